@@ -1,0 +1,74 @@
+const { readdirSync } = require('node:fs');
+
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+// Each layer may import only from the layers after it.
+const LAYERS = [
+  ['dev', 'ops', 'tests'],
+  ['app'],
+  ['src/features'],
+  ['src/components', 'src/hooks'],
+  ['src/store'],
+  ['src/lib', 'src/theme'],
+  ['supabase/functions'],
+];
+
+const layerZones = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports point one way: see docs/architecture.md.',
+}));
+
+const featureZones = readdirSync('src/features').map((feature) => ({
+  target: `src/features/${feature}`,
+  from: 'src/features',
+  except: [feature],
+  message: 'Features link by route. Move what two of them need down a layer.',
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', '.cache', 'test-results', 'src/locales/compiled'] },
+  expo,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      // TypeScript checks these, and far faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+    settings: { 'import/internal-regex': '^@(contracts|rules)?/' },
+  },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+    },
+  },
+  {
+    files: ['{app,src,supabase}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Alert'],
+          message: 'Use a sheet or a toast from components/ui.',
+        },
+      ],
+    },
+  },
+]);
