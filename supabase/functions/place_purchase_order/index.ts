@@ -1,0 +1,4 @@
+import { placePurchaseOrder } from '../_shared/contracts/orders.ts';
+import { serveCommand } from '../_shared/serve.ts';
+
+serveCommand(placePurchaseOrder);

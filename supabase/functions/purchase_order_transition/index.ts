@@ -1,0 +1,4 @@
+import { purchaseOrderTransition } from '../_shared/contracts/orders.ts';
+import { serveCommand } from '../_shared/serve.ts';
+
+serveCommand(purchaseOrderTransition);

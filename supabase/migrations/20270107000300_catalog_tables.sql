@@ -1,0 +1,73 @@
+create table public.catalog_items (
+  id uuid primary key default gen_random_uuid(),
+  supplier_id uuid not null default private.my_supplier() references suppliers,
+  name label not null,
+  code label,
+  ingredient prose not null default '',
+  strength prose not null default '',
+  reg_no label,
+  old_reg_no label,
+  rx boolean not null default false,
+  maker prose not null default '',
+  packing prose not null default '',
+  barcode label,
+  -- One `unit` (hộp) holds `pack_size` (100) of `base_unit` (viên). An unclear size stays null.
+  unit label not null default 'hộp',
+  pack_size positive_quantity,
+  base_unit label,
+  price unit_price not null,
+  in_stock boolean not null default true,
+  min_order_qty positive_quantity not null default 1,
+  archived boolean not null default false,
+  barcode_key text generated always as (private.barcode_key(barcode)) stored,
+  folded_name text collate "C" generated always as (private.fold(name)) stored,
+  search_text text collate "C" generated always as (private.fold(
+    name || ' ' || ingredient || ' ' || strength || ' ' || maker || ' ' || coalesce(code, '') || ' '
+    || coalesce(reg_no, '') || ' ' || coalesce(old_reg_no, '') || ' ' || coalesce(barcode, ''))) stored,
+  unique (supplier_id, id)
+);
+create index on catalog_items (supplier_id, folded_name, id);
+create index on catalog_items (barcode_key) where barcode_key is not null;
+create index on catalog_items (reg_no) where reg_no is not null;
+create index on catalog_items using gin (search_text extensions.gin_trgm_ops);
+
+create table public.discount_tiers (
+  id uuid primary key default gen_random_uuid(),
+  supplier_id uuid not null default private.my_supplier() references suppliers,
+  name label not null,
+  percent tier_percent not null,
+  unique (supplier_id, id)
+);
+
+create table public.tier_assignments (
+  pharmacy_id uuid references pharmacies,
+  supplier_id uuid,
+  tier_id uuid not null,
+  primary key (pharmacy_id, supplier_id),
+  foreign key (supplier_id, tier_id) references discount_tiers (supplier_id, id) on delete cascade
+);
+create index on tier_assignments (supplier_id, tier_id);
+
+alter table catalog_items enable row level security;
+alter table discount_tiers enable row level security;
+alter table tier_assignments enable row level security;
+
+grant select, insert, update on catalog_items to authenticated;
+grant select, insert, update, delete on discount_tiers to authenticated;
+grant select on tier_assignments to authenticated;
+
+create policy "a supplier keeps its catalog" on catalog_items to authenticated
+  using (supplier_id = (select private.my_supplier()));
+
+create policy "pharmacies read what is on offer" on catalog_items for select to authenticated
+  using (not archived and (select private.my_pharmacy()) is not null
+         and supplier_id in (select id from suppliers where approved));
+
+create policy "a supplier keeps its tiers" on discount_tiers to authenticated
+  using (supplier_id = (select private.my_supplier()));
+
+create policy "a pharmacy reads its own tier" on discount_tiers for select to authenticated
+  using (id in (select tier_id from tier_assignments where pharmacy_id = (select private.my_pharmacy())));
+
+create policy "both sides read an assignment" on tier_assignments for select to authenticated
+  using (pharmacy_id = (select private.my_pharmacy()) or supplier_id = (select private.my_supplier()));

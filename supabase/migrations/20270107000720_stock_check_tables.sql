@@ -1,0 +1,37 @@
+create table public.stock_checks (
+  id uuid primary key,
+  pharmacy_id uuid not null references pharmacies,
+  number text not null,
+  user_id uuid,
+  at timestamptz not null default now(),
+  unique (pharmacy_id, id),
+  foreign key (pharmacy_id, user_id) references profiles (pharmacy_id, id) on delete set null (user_id)
+);
+create index on stock_checks (pharmacy_id, at desc, id desc);
+
+create table public.stock_check_lines (
+  stock_check_id uuid,
+  lot_id uuid,
+  pharmacy_id uuid not null,
+  counted quantity not null,
+  counted_at timestamptz not null,
+  -- The ledger's quantity at `counted_at`.
+  system_qty bigint not null,
+  -- Only a posted line binds the ledger. A later count supersedes it; one that can't be true needs a recount.
+  result text not null check (result in ('posted', 'superseded', 'recount')),
+  primary key (stock_check_id, lot_id),
+  foreign key (pharmacy_id, stock_check_id) references stock_checks (pharmacy_id, id),
+  foreign key (pharmacy_id, lot_id) references lots (pharmacy_id, id)
+);
+create index on stock_check_lines (lot_id, counted_at) where result = 'posted';
+
+alter table stock_checks enable row level security;
+alter table stock_check_lines enable row level security;
+
+grant select on stock_checks, stock_check_lines to authenticated;
+
+create policy "members read stock checks" on stock_checks for select to authenticated
+  using (pharmacy_id = (select private.my_pharmacy()));
+
+create policy "members read their lines" on stock_check_lines for select to authenticated
+  using (pharmacy_id = (select private.my_pharmacy()));
