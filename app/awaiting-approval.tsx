@@ -1,0 +1,1 @@
+export { AwaitingApprovalScreen as default } from '@/features/account/welcome/AwaitingApprovalScreen';

@@ -1,0 +1,1 @@
+export { ChoosePathScreen as default } from '@/features/account/welcome/ChoosePathScreen';

@@ -1,0 +1,1 @@
+export { JoinPharmacyScreen as default } from '@/features/account/welcome/JoinPharmacyScreen';

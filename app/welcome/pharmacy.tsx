@@ -1,0 +1,1 @@
+export { CreatePharmacyScreen as default } from '@/features/account/welcome/CreatePharmacyScreen';

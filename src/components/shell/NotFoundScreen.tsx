@@ -1,0 +1,16 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+
+import { Screen } from '../navigation/Screen';
+import { Button } from '../ui/Button';
+import { Empty } from '../ui/Empty';
+
+export function NotFoundScreen() {
+  return (
+    <Screen title={t`Not found`}>
+      <Empty icon="compass-outline" title={t`There is nothing at this address`}>
+        <Button small label={t`Go to the start`} onPress={() => router.replace('/')} />
+      </Empty>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { ReadState } from '@/hooks/useRead';
+
+import { NotLoaded, StaleNotice } from './Loaded';
+
+interface Props<Item> {
+  rows: readonly Item[] | undefined;
+  /** Where the rows come from: gives the list its loading states, pull to refresh and further pages. */
+  read?: ReadState<unknown>;
+  keyOf: (row: Item) => string;
+  renderRow: (row: Item, index: number) => ReactElement;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: ReactElement;
+}
+
+const CONTENT = { paddingHorizontal: 20, paddingBottom: 12 };
+// The default would hold the old first row in place and hide new ones above it.
+const START_AT_TOP = { disabled: true };
+
+/** A long list that draws only what is in view. Use it in a `Screen` with `scroll={false}`. */
+export function RowList<Item>({ rows, read, keyOf, renderRow, header, footer, empty }: Props<Item>) {
+  const pull = usePullToRefresh(read?.refetch);
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      // The key stops a recycled cell from carrying one row's typing or swipe over to another.
+      renderItem={({ item, index }) => (
+        <View key={keyOf(item)} className="pb-3">
+          {renderRow(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={
+        <View className={header || read?.error ? 'gap-3 pb-3' : ''}>
+          {header}
+          {read && <StaleNotice read={read} />}
+        </View>
+      }
+      ListFooterComponent={<View className="gap-3">{footer}</View>}
+      ListEmptyComponent={read && !rows ? <NotLoaded read={read} /> : empty}
+      onEndReached={read?.loadMore}
+      onEndReachedThreshold={1}
+      contentContainerStyle={CONTENT}
+      maintainVisibleContentPosition={START_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      {...(read && pull)}
+    />
+  );
+}

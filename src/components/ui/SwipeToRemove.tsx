@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon } from './Icon';
+
+const Bin = () => (
+  <View className="ml-3 w-20 items-center justify-center rounded-inset bg-danger-tint">
+    <Icon name="trash-outline" tone="danger" size={22} />
+  </View>
+);
+
+/** Swiping left removes the row. Give the row a visible button for the same, and offer undo. */
+export function SwipeToRemove({ onRemove, children }: { onRemove: () => void; children: ReactNode }) {
+  return (
+    <Swipeable renderRightActions={Bin} rightThreshold={72} onSwipeableOpen={() => onRemove()}>
+      {children}
+    </Swipeable>
+  );
+}

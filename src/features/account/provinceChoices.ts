@@ -1,0 +1,3 @@
+import { PROVINCES } from '@contracts/provinces';
+
+export const PROVINCE_CHOICES = PROVINCES.map((province) => ({ value: province, label: province }));

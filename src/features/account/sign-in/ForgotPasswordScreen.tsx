@@ -1,0 +1,27 @@
+import { t } from '@lingui/core/macro';
+import type { User } from '@supabase/supabase-js';
+import { useState } from 'react';
+
+import { goBack } from '@/components/navigation/goBack';
+import { Button } from '@/components/ui/Button';
+import { beginSession } from '@/store/session';
+
+import { AuthFrame } from './AuthFrame';
+import { MailedCodeSteps } from './MailedCodeSteps';
+import { NewPasswordForm } from './NewPasswordForm';
+
+export function ForgotPasswordScreen() {
+  const [verified, setVerified] = useState<User>();
+  return (
+    <AuthFrame
+      title={t`Choose a new password`}
+      below={<Button look="link" label={t`Back to sign-in`} onPress={goBack} />}
+    >
+      {verified ? (
+        <NewPasswordForm onChanged={() => beginSession(verified)} />
+      ) : (
+        <MailedCodeSteps mayCreate={false} onVerified={setVerified} />
+      )}
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,40 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import { signOut, useSession } from '@/store/session';
+
+export function ChoosePathScreen() {
+  const email = useSession(({ login }) => login?.email);
+  return (
+    <Screen kind="alone" title={t`Welcome`} subtitle={email}>
+      <Text tone="muted">{t`How will you use Senkho?`}</Text>
+      <Row
+        surface="card"
+        leading={<Tile icon="storefront-outline" />}
+        title={t`Create pharmacy`}
+        detail={t`I own a pharmacy or a clinic`}
+        onPress={() => router.push('/welcome/pharmacy')}
+      />
+      <Row
+        surface="card"
+        leading={<Tile icon="people-outline" tone="info" />}
+        title={t`Join by invite code`}
+        detail={t`I work at one that already uses Senkho`}
+        onPress={() => router.push('/welcome/join')}
+      />
+      <Row
+        surface="card"
+        leading={<Tile icon="business-outline" tone="transit" />}
+        title={t`Register supplier`}
+        detail={t`My company sells to pharmacies`}
+        onPress={() => router.push('/welcome/supplier')}
+      />
+      <Button look="link" label={t`Sign out`} onPress={signOut} />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
+import { isOnline, onConnectionChange } from '@/lib/network';
+
+export const useOnline = () => useSyncExternalStore(onConnectionChange, isOnline);

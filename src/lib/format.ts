@@ -1,0 +1,36 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+
+import { vietnamDay } from '@rules/days';
+
+import { addDays, inVietnam, today } from './clock';
+
+export const formatNumber = (value: number, decimals = 2) =>
+  i18n.number(value, { maximumFractionDigits: decimals }).replace('-', '−');
+
+/** A change, always with its sign: +5, −2, 0. */
+export const formatChange = (value: number) => `${value > 0 ? '+' : ''}${formatNumber(value)}`;
+
+export const formatMoney = (dong: number) => `${formatNumber(dong || 0, 0)}\u00a0₫`;
+
+export const formatPercent = (percent: number) => `${formatNumber(percent)}%`;
+
+export const formatQty = (qty: number, unit: string) => `${formatNumber(qty)}\u00a0${unit}`;
+
+// Day first in both languages: that is how packs and invoices in Vietnam are printed.
+export const formatDay = (when: string) => inVietnam(when).format('DD/MM/YYYY');
+
+export const formatTime = (instant: string) => inVietnam(instant).format('HH:mm');
+
+export const formatInstant = (instant: string) => `${formatDay(instant)} ${formatTime(instant)}`;
+
+/** An instant for lists: "Today 09:12", "Yesterday 17:40", else the full date. */
+export function formatRecent(instant: string): string {
+  const time = formatTime(instant);
+  if (vietnamDay(instant) === today()) return t`Today ${time}`;
+  if (vietnamDay(instant) === addDays(today(), -1)) return t`Yesterday ${time}`;
+  return formatInstant(instant);
+}
+
+/** Joins the parts of a detail line, leaving out the empty ones. */
+export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');

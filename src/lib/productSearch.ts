@@ -1,0 +1,62 @@
+import type { Pack, Product } from '@contracts/stockCopy';
+import { barcodeKey } from '@rules/barcode';
+import { fold, matcherFor } from '@rules/text';
+
+interface SearchEntry {
+  name: string;
+  text: string;
+  packByBarcode: Map<string, Pack | null>;
+}
+
+// Folding is the costly part, and a product object lasts until the product changes.
+const entries = new WeakMap<Product, SearchEntry>();
+
+function entryOf(product: Product): SearchEntry {
+  let entry = entries.get(product);
+  if (!entry) {
+    const { name, ingredient, strength, reg_no, barcode, packs, lots } = product;
+    const packByBarcode = new Map<string, Pack | null>(barcode ? [[barcodeKey(barcode), null]] : []);
+    packs.forEach((pack) => pack.barcode && packByBarcode.set(barcodeKey(pack.barcode), pack));
+    const words = [
+      name,
+      ingredient,
+      strength,
+      reg_no,
+      ...packByBarcode.keys(),
+      ...lots.map((lot) => lot.lot_no),
+    ];
+    entry = { name: fold(name), text: fold(words.join(' ')), packByBarcode };
+    entries.set(product, entry);
+  }
+  return entry;
+}
+
+export function sortedByName(products: Iterable<Product>): Product[] {
+  return Array.from(products, (product) => ({ product, name: entryOf(product).name }))
+    .sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name))
+    .map(({ product }) => product);
+}
+
+/** By name, ingredient, registration number, barcode or lot number. Names that start with the query come first. */
+export function searchProducts(products: readonly Product[], query: string): readonly Product[] {
+  const start = fold(query);
+  if (!start) return products;
+  const matches = matcherFor(query);
+  const leading: Product[] = [];
+  const others: Product[] = [];
+  for (const product of products) {
+    const { name, text } = entryOf(product);
+    if (matches(text)) (name.startsWith(start) ? leading : others).push(product);
+  }
+  return leading.concat(others);
+}
+
+/** The product that has this barcode, with the pack when the code is a pack's. */
+export function findByBarcode(products: Iterable<Product>, code: string) {
+  const key = barcodeKey(code);
+  for (const product of products) {
+    const pack = entryOf(product).packByBarcode.get(key);
+    if (pack !== undefined) return { product, pack };
+  }
+  return undefined;
+}

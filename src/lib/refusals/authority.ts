@@ -1,0 +1,5 @@
+import { authorityRefusals } from '@contracts/authority';
+
+import { wording } from './wording';
+
+export const authorityWording = wording(authorityRefusals, {});

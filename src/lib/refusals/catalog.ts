@@ -1,0 +1,5 @@
+import { catalogRefusals } from '@contracts/catalog';
+
+import { wording } from './wording';
+
+export const catalogWording = wording(catalogRefusals, {});

@@ -1,0 +1,5 @@
+import { importRefusals } from '@contracts/imports';
+
+import { wording } from './wording';
+
+export const importWording = wording(importRefusals, {});

@@ -1,0 +1,5 @@
+import { productRefusals } from '@contracts/products';
+
+import { wording } from './wording';
+
+export const productWording = wording(productRefusals, {});

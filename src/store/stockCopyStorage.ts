@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { readFolder, removeFolder, writeStored } from '@/lib/storage';
+import { product, type Product, stockCursor } from '@contracts/stockCopy';
+
+const FOLDER = 'stock';
+
+/** Android holds about 2 MB an entry, so products are kept in 256 chunks by the end of their id. */
+const chunkOf = (productId: string) => productId.slice(-2);
+
+const storedCopy = z.object({ cursor: stockCursor, products: z.array(product) });
+
+export async function loadStockCopy(pharmacyId: string) {
+  const { cursor, ...chunks } = await readFolder(`${FOLDER}/${pharmacyId}`);
+  const stored = storedCopy.safeParse({ cursor, products: Object.values(chunks).flat() }).data;
+  return (
+    stored && { cursor: stored.cursor, products: new Map(stored.products.map((each) => [each.id, each])) }
+  );
+}
+
+export async function saveStockCopy(
+  pharmacyId: string,
+  products: ReadonlyMap<string, Product>,
+  changedIds: ReadonlySet<string>,
+  cursor: z.infer<typeof stockCursor>,
+) {
+  const chunks = new Map([...changedIds].map((id): [string, Product[]] => [chunkOf(id), []]));
+  products.forEach((each) => chunks.get(chunkOf(each.id))?.push(each));
+  await Promise.all(
+    [...chunks].map(([name, content]) => writeStored(`${FOLDER}/${pharmacyId}/${name}`, content)),
+  );
+  // Last, so that an interrupted save only means fetching the same changes again.
+  await writeStored(`${FOLDER}/${pharmacyId}/cursor`, cursor);
+}
+
+export const eraseStockCopy = () => removeFolder(FOLDER);
