@@ -1,0 +1,4 @@
+import { startSupabase } from './localSupabase';
+import { runScript } from './script';
+
+runScript(startSupabase);
