@@ -48,16 +48,20 @@ export async function functionsAnswer(url = local().url) {
   );
 }
 
+// A local data API may set itself up on its first request, and fail those that arrive beside it.
+const wakeDataApi = () => asOperator().client.rpc('ping', { input: {} }).throwOnError();
+
 /** Starts the local Supabase with today's migrations and functions, keeping its data. */
 export async function startSupabase() {
   runSupabase('start');
   // Functions come up a few seconds after the command returns.
   for (const deadline = Date.now() + START_TIMEOUT_MS; !(await functionsAnswer()); await sleep(250)) {
-    if (Date.now() > deadline)
-      throw new Error('The local Supabase started, but its functions do not answer.');
+    if (Date.now() > deadline) throw new Error('The local Supabase started, but no function answers.');
   }
+  await wakeDataApi();
 }
 
 export async function ensureSupabase() {
-  if (!(await functionsAnswer().catch(() => false))) await startSupabase();
+  const running = await functionsAnswer().catch(() => false);
+  await (running ? wakeDataApi() : startSupabase());
 }
