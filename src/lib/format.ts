@@ -4,6 +4,7 @@ import { t } from '@lingui/core/macro';
 import { vietnamDay } from '@rules/days';
 
 import { addDays, inVietnam, today } from './clock';
+import type { DateRange } from './dateRange';
 
 export const formatNumber = (value: number, decimals = 2) =>
   i18n.number(value, { maximumFractionDigits: decimals }).replace('-', '−');
@@ -34,3 +35,6 @@ export function formatRecent(instant: string): string {
 
 /** Joins the parts of a detail line, leaving out the empty ones. */
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+
+export const formatRange = ({ from, to }: DateRange) =>
+  from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;

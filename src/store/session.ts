@@ -24,6 +24,7 @@ const SIGNED_OUT: Session = {
   profile: null,
   pharmacy: null,
   supplier: null,
+  deactivated: false,
   clock_offset_ms: 0,
 };
 

@@ -111,6 +111,7 @@ begin
     'profile', case when me.id is not null then to_jsonb(me) end,
     'pharmacy', (select to_jsonb(pharmacies) from pharmacies where id = me.pharmacy_id),
     'supplier', (select to_jsonb(suppliers) from suppliers where id = me.supplier_id),
+    'deactivated', me.id is null and exists (select from profiles where auth_id = auth.uid()),
     'server_time', clock_timestamp());
 end $$;
 

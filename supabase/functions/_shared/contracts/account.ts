@@ -47,13 +47,15 @@ export const account = z.object({
   profile: profile.nullable(),
   pharmacy: pharmacy.nullable(),
   supplier: supplier.nullable(),
+  /** They have no active profile because an owner deactivated it. */
+  deactivated: z.boolean(),
 });
 export type Account = z.infer<typeof account>;
 
 export const myAccount = rpc('my_account', z.object({}), account.extend({ server_time: instant }));
 
 const contact = { address: prose.optional(), phone: optionalLabel };
-const invite = z.object({ invite_code: z.string() });
+export const invite = z.object({ invite_code: z.string() });
 
 export const createPharmacy = rpc(
   'create_pharmacy',
@@ -88,4 +90,5 @@ export const accountRefusals = {
   already_member: noDetails,
   membership_ended: noDetails,
   unknown_invite_code: noDetails,
+  last_owner: noDetails,
 };
