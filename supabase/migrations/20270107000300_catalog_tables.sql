@@ -26,6 +26,8 @@ create table public.catalog_items (
     || coalesce(reg_no, '') || ' ' || coalesce(old_reg_no, '') || ' ' || coalesce(barcode, ''))) stored,
   unique (supplier_id, id)
 );
+-- An archived item gives up its code, which its successor in another pack size may then take.
+create unique index catalog_items_one_per_code on catalog_items (supplier_id, code) where not archived;
 create index on catalog_items (supplier_id, folded_name, id);
 create index on catalog_items (barcode_key) where barcode_key is not null;
 create index on catalog_items (reg_no) where reg_no is not null;

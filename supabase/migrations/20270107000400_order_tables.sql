@@ -28,6 +28,7 @@ create table public.purchase_orders (
 );
 create index on purchase_orders (pharmacy_id, created_at desc, id desc);
 create index on purchase_orders (supplier_id, created_at desc, id desc);
+create index on purchase_orders (supplier_id, status, created_at desc, id desc);
 
 create table public.purchase_order_lines (
   purchase_order_id uuid,
@@ -36,6 +37,9 @@ create table public.purchase_order_lines (
   supplier_id uuid not null,
   line_no integer not null,
   name text not null,
+  folded_name text collate "C" not null default '',
+  code text,
+  strength text not null default '',
   maker text not null,
   packing text not null,
   unit text not null,

@@ -20,6 +20,16 @@ language sql immutable as $$
   select po.status in ('shipped', 'delivered') and po.received_at is null
 $$;
 
+create function private.is_open(po purchase_orders) returns boolean
+language sql immutable as $$
+  select po.status not in ('rejected', 'cancelled') and po.received_at is null
+$$;
+
+create function private.is_overdue(po purchase_orders) returns boolean
+language sql stable as $$
+  select private.is_open(po) and now() > po.created_at + make_interval(days => po.delivery_days + 7)
+$$;
+
 -- The order's row with the actions open to this role: target states, and `receive`.
 create function private.order_json(po purchase_orders, viewer member_role) returns jsonb
 language plpgsql stable as $$
@@ -83,9 +93,11 @@ begin
   returning * into po;
 
   insert into purchase_order_lines (purchase_order_id, catalog_item_id, pharmacy_id, supplier_id, line_no, name,
-                                    maker, packing, unit, pack_size, base_unit, price, percent, qty)
-  select po.id, asked.catalog_item_id, po.pharmacy_id, po.supplier_id, asked.line_no, item.name, item.maker,
-         item.packing, item.unit, item.pack_size, item.base_unit, asked.price, po.percent, asked.qty
+                                    folded_name, code, strength, maker, packing, unit, pack_size, base_unit,
+                                    price, percent, qty)
+  select po.id, asked.catalog_item_id, po.pharmacy_id, po.supplier_id, asked.line_no, item.name,
+         item.folded_name, item.code, item.strength, item.maker, item.packing, item.unit, item.pack_size,
+         item.base_unit, asked.price, po.percent, asked.qty
   from private.asked_order_lines(input -> 'lines') as asked
   -- Left, so that an item deleted this instant fails the order and doesn't drop out of it.
   left join catalog_items as item on item.id = asked.catalog_item_id;

@@ -1,0 +1,38 @@
+import { plural, t } from '@lingui/core/macro';
+import { View } from 'react-native';
+
+import { dotted, formatMoney, formatRecent } from '@/lib/format';
+import type { ListedOrder } from '@contracts/orders';
+
+import { OrderStatusPill } from './OrderStatusPill';
+import { Card } from '../ui/Card';
+import { Pill, Pills } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Monogram } from '../ui/Tile';
+
+export function ListedOrderCard({ order, onPress }: { order: ListedOrder; onPress: () => void }) {
+  const count = order.line_count;
+  return (
+    <Card onPress={onPress}>
+      <Row
+        leading={<Monogram name={order.other_party} />}
+        title={order.other_party}
+        detail={dotted(order.number, formatRecent(order.created_at))}
+      />
+      <Pills>
+        <OrderStatusPill status={order.status} />
+        {order.status === 'delivered' && !order.received_at && (
+          <Pill tone="warning" label={t`Not received yet`} />
+        )}
+        {order.overdue && <Pill tone="danger" icon="time-outline" label={t`Overdue`} />}
+        <View className="ml-auto max-w-full flex-row flex-wrap items-baseline justify-end gap-x-2">
+          <Text variant="detail">{plural(count, { one: '# item', other: '# items' })}</Text>
+          <Text variant="heading" figures>
+            {formatMoney(order.total)}
+          </Text>
+        </View>
+      </Pills>
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import { fold } from '@rules/text';
+
+import { dotted, formatQty } from './format';
+
+interface Packed {
+  unit: string;
+  pack_size: number | null;
+  base_unit: string | null;
+  packing: string;
+}
+
+/** "Hộp 100 viên" where the size is known, else the supplier's own words for it. */
+export function describePack({ unit, pack_size, base_unit, packing }: Packed): string {
+  const container = unit.charAt(0).toUpperCase() + unit.slice(1);
+  const holdsOthers = pack_size !== null && base_unit !== null && (pack_size > 1 || base_unit !== unit);
+  return holdsOthers ? `${container} ${formatQty(pack_size, base_unit)}` : packing || container;
+}
+
+const squeezed = (words: string) => fold(words).replaceAll(' ', '');
+
+/** What tells an item from others of its name: the strength where the name lacks it, the maker and the pack. */
+export function describeItem(item: Packed & { name: string; strength: string; maker: string }): string {
+  const named = squeezed(item.name).includes(squeezed(item.strength));
+  return dotted(!named && item.strength, item.maker, describePack(item));
+}
