@@ -47,3 +47,6 @@ export async function discardTokens() {
   );
   await AsyncStorage.removeItem(TOKENS_KEY);
 }
+
+/** For a token that the server rejects while the phone's clock still calls it good. */
+export const renewToken = () => void supabase().auth.refreshSession();

@@ -1,6 +1,6 @@
 create type public.pay_type as enum ('cash', 'transfer', 'card');
 
--- Made from what the phone already knows, so a receipt's number is the same offline and after syncing.
+-- Twin of rules/sales.ts. The phone knows both parts, so a number is the same offline and after syncing.
 create function private.sale_number(id uuid, at timestamptz) returns text
 language sql stable as $$
   select 'HD-' || to_char(private.vietnam_day(at), 'YYMMDD') || '-' || upper(right(id::text, 8))
@@ -27,6 +27,7 @@ create table public.sales (
   foreign key (pharmacy_id, user_id) references profiles (pharmacy_id, id) on delete set null (user_id)
 );
 create index on sales (pharmacy_id, at desc, id desc);
+create index on sales (user_id, at desc, id desc);
 
 -- The lots a line took are its movements: `ref_id` is the sale and `line_no` the line.
 create table public.sale_lines (

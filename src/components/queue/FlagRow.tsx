@@ -1,0 +1,33 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+
+import { dotted, formatRecent } from '@/lib/format';
+import { describeError } from '@/lib/refusals/describeError';
+import type { Flag } from '@contracts/queue';
+import { Refusal } from '@contracts/refusal';
+
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Tile } from '../ui/Tile';
+
+export const flagTitle = ({ command }: Flag) =>
+  command === 'post_sale' ? t`Flagged sale` : t`Flagged stock check`;
+
+export const flagReason = ({ code, details }: Flag) => describeError(new Refusal(code, details));
+
+export function FlagRow({ flag, surface }: { flag: Flag; surface?: 'card' }) {
+  const tone = flag.status === 'open' ? 'danger' : 'muted';
+  return (
+    <Row
+      surface={surface}
+      leading={<Tile icon="flag-outline" tone={tone} />}
+      title={flagTitle(flag)}
+      detail={dotted(flag.user_name ?? t`Former member`, formatRecent(flag.flagged_at))}
+      onPress={() => router.push(`/flagged/${flag.id}`)}
+    >
+      <Text variant="detail" tone={tone}>
+        {flagReason(flag)}
+      </Text>
+    </Row>
+  );
+}

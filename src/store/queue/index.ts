@@ -1,0 +1,4 @@
+export { type QueueItem, useQueue, useWaitingCount } from './items';
+export { startQueue, whenQueueEmpty } from './lifecycle';
+export { sendWaiting } from './sender';
+export { submitSale, submitStockCheck } from './submit';

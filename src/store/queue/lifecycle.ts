@@ -1,0 +1,48 @@
+import { onResume } from '@/lib/network';
+
+import { useSession } from '../session';
+import { listItems, loadItems, useQueue } from './items';
+import { sendWaiting } from './sender';
+
+let opened: { authId?: string; loading?: Promise<void> } = {};
+
+/** A queue belongs to a login and not to a profile, so that someone removed from a pharmacy still hands hers in. */
+function followLogin() {
+  const authId = useSession.getState().login?.auth_id;
+  if (authId === opened.authId) return;
+  useQueue.setState(useQueue.getInitialState());
+  const opening: typeof opened = { authId };
+  opened = opening;
+  if (!authId) return;
+  opening.loading = loadItems(authId).then((items) => {
+    if (opening !== opened) return;
+    listItems(items);
+    void sendWaiting();
+  });
+}
+
+export const whenQueueOpen = async () => opened.loading;
+
+/** Call once, after the session has been restored. */
+export function startQueue() {
+  useSession.subscribe(followLogin);
+  onResume(() => void sendWaiting());
+  followLogin();
+  return whenQueueOpen();
+}
+
+/** Sends now. True as soon as nothing waits, false if something still does after `timeoutMs`. */
+export async function whenQueueEmpty(timeoutMs: number): Promise<boolean> {
+  await whenQueueOpen();
+  if (!useQueue.getState().waiting.length) return true;
+  return new Promise((resolve) => {
+    const finish = (empty: boolean) => {
+      clearTimeout(timer);
+      stop();
+      resolve(empty);
+    };
+    const timer = setTimeout(() => finish(false), timeoutMs);
+    const stop = useQueue.subscribe(({ waiting }) => waiting.length || finish(true));
+    void sendWaiting();
+  });
+}

@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+
+import { postSale } from '@contracts/sales';
+
+export const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
+
+/** A sale's line for a product of `givenProduct`, at its base unit's price. */
+export const lineOf = (product, qty, more = {}) => ({
+  product_id: product.id,
+  qty,
+  price: product.sell_price,
+  ...more,
+});
+
+export const saleOf = (lines, more = {}) => ({
+  id: randomUUID(),
+  at: minutesAgo(0),
+  pay_type: 'cash',
+  lines,
+  ...more,
+});
+
+/** A sale as a phone of `owner`'s pharmacy sends it after being offline. */
+export const queuedSaleOf = (owner, at, lines, more = {}) =>
+  saleOf(lines, { at, queued: true, pharmacy_id: owner.pharmacy.id, ...more });
+
+export const sell = (seller, lines, more) => seller.send(postSale, saleOf(lines, more));
