@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { edge, pagedRpc, rpc } from './contract.ts';
+import { id, instant, linesOf, quantity } from './fields.ts';
+import { documentLine, documentSummary } from './goods.ts';
+import { LIMITS } from './limits.ts';
+
+const stockCheck = documentSummary.extend({
+  gap_count: z.number(),
+  /** The lots whose count couldn't be posted. */
+  recount: z.array(id),
+  /** The adjustments at cost: negative when stock was missing. */
+  value: z.number(),
+});
+export type StockCheck = z.infer<typeof stockCheck>;
+
+export const postStockCheck = edge(
+  'post_stock_check',
+  z.object({
+    id,
+    queued: z.boolean().optional(),
+    pharmacy_id: id.optional(),
+    lines: linesOf(z.object({ lot_id: id, counted: quantity, counted_at: instant }), LIMITS.stockCheckLines),
+  }),
+  stockCheck.extend({ outcome: z.literal('posted') }),
+);
+
+export const stockCheckHistory = pagedRpc('stock_check_history', {}, stockCheck);
+
+export const stockCheckDetail = rpc('stock_check_detail', z.object({ id }), stockCheck);
+
+const countedLot = documentLine.extend({
+  system_qty: z.number(),
+  counted: z.number(),
+  result: z.enum(['posted', 'superseded', 'recount']),
+  value: z.number(),
+});
+export type CountedLot = z.infer<typeof countedLot>;
+
+export const countedLots = pagedRpc('counted_lots', { id, only_gaps: z.boolean().optional() }, countedLot);
+
+export const lotsToRecount = rpc('lots_to_recount', z.object({}), z.object({ lot_ids: z.array(id) }));

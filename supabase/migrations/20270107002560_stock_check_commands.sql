@@ -1,0 +1,76 @@
+-- Posting a stock check. Each count is measured against the ledger at the moment it was made.
+
+create function private.stock_check_json(stock_check stock_checks) returns jsonb
+language plpgsql stable as $$
+begin
+  return to_jsonb(stock_check) || (
+    select jsonb_build_object(
+      'user_name', (select name from profiles where id = stock_check.user_id),
+      'line_count', count(*),
+      'gap_count', count(*) filter (where result = 'posted' and counted <> system_qty),
+      'recount', coalesce(jsonb_agg(lot_id) filter (where result = 'recount'), '[]'),
+      'value', (select coalesce(sum(value), 0) from stock_movements where ref_id = stock_check.id))
+    from stock_check_lines where stock_check_id = stock_check.id);
+end $$;
+
+create function private.write_counts(stock_check stock_checks, lines jsonb) returns void
+language plpgsql as $$
+begin
+  with written as (
+    insert into stock_check_lines (stock_check_id, lot_id, pharmacy_id, line_no, name, unit, counted, counted_at,
+                                   system_qty, result)
+    select stock_check.id, lot.id, stock_check.pharmacy_id, asked.ordinality, product.name, product.unit,
+           asked.counted, moment.at, lot.qty_on_hand - since.change,
+           case
+             when exists (select from stock_check_lines
+                          where lot_id = lot.id and result = 'posted' and counted_at >= moment.at) then 'superseded'
+             -- More has left since than was counted, or what remains wouldn't cover what is promised.
+             when asked.counted + since.lowest < 0 or asked.counted + since.change < lot.qty_reserved then 'recount'
+             else 'posted'
+           end
+    from rows from (jsonb_to_recordset(lines) as (lot_id uuid, counted quantity, counted_at timestamptz))
+      with ordinality as asked
+    join lots as lot on lot.id = asked.lot_id
+    join products as product on product.id = lot.product_id,
+    -- Whatever a phone's clock says, it counted after the lot was made and before now.
+    lateral (select greatest(least(asked.counted_at, now()), lot.created_at) as at) as moment,
+    lateral (select coalesce(sum(qty), 0) as change, min(running) as lowest
+             from (select qty, sum(qty) over (order by at) as running from stock_movements
+                   where lot_id = lot.id and at > moment.at) as later) as since
+    returning *
+  )
+  insert into stock_movements (pharmacy_id, lot_id, type, qty, source, ref_id, line_no, user_id, at)
+  select pharmacy_id, lot_id, 'adjust', counted - system_qty, 'stock_check', stock_check_id, line_no,
+         stock_check.user_id, counted_at
+  from written where result = 'posted' and counted <> system_qty;
+end $$;
+
+create function private.record_stock_check(me profiles, input jsonb) returns jsonb
+language plpgsql set jit = off as $$
+declare
+  stock_check stock_checks;
+begin
+  if private.is_repeat('post_stock_check', me.pharmacy_id, input) then
+    return (select private.stock_check_json(stock_checks) from stock_checks where id = (input ->> 'id')::uuid);
+  end if;
+  perform private.check_lines(input -> 'lines', 10000);
+  if exists (select from jsonb_array_elements(input -> 'lines') as line where line ->> 'counted_at' is null) then
+    perform private.refuse('invalid_input', '{"field": "counted_at"}');
+  end if;
+  perform private.lock_stock(me.pharmacy_id);
+  perform private.check_own_lots(me.pharmacy_id, input -> 'lines');
+
+  insert into stock_checks (id, pharmacy_id, number, user_id)
+  values ((input ->> 'id')::uuid, me.pharmacy_id, private.next_number(me.pharmacy_id, 'KK'), me.id)
+  returning * into stock_check;
+  perform private.write_counts(stock_check, input -> 'lines');
+  return private.stock_check_json(stock_check);
+end $$;
+
+create function public.post_stock_check(input jsonb) returns jsonb
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  return private.record_stock_check(private.caller('owner', 'staff'), input) || '{"outcome": "posted"}';
+end $$;
+
+grant execute on function public.post_stock_check to authenticated;
