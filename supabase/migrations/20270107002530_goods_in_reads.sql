@@ -1,16 +1,5 @@
 -- What the Goods In screens read.
 
-create function private.history_page_size() returns integer
-language sql immutable as $$ select 30 $$;
-
--- A page of stock documents, newest first, with the key of the next page.
-create function private.history_page(documents jsonb[]) returns jsonb
-language sql stable as $$
-  select jsonb_build_object('rows', documents, 'next', (
-    select jsonb_build_object('at', last -> 'at', 'id', last -> 'id')
-    from unnest(documents[private.history_page_size():]) as last))
-$$;
-
 create function private.goods_in_summary(receipt goods_in) returns jsonb
 language plpgsql stable as $$
 begin

@@ -1,14 +1,5 @@
 -- Goods Out: returns to a supplier, destruction and loss.
 
-create function private.check_own_lots(pharmacy uuid, lines jsonb) returns void
-language plpgsql as $$
-begin
-  if exists (select from jsonb_to_recordset(lines) as line (lot_id uuid)
-             where (select pharmacy_id from lots where id = line.lot_id) is distinct from pharmacy) then
-    perform private.refuse('not_found');
-  end if;
-end $$;
-
 create function private.goods_out_json(dispatch goods_out) returns jsonb
 language plpgsql stable as $$
 begin

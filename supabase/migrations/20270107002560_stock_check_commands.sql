@@ -45,32 +45,31 @@ begin
   from written where result = 'posted' and counted <> system_qty;
 end $$;
 
-create function private.record_stock_check(me profiles, input jsonb) returns jsonb
+-- Run by `post_or_flag`, which has claimed the id and holds the stock lock.
+create function private.record_stock_check(me profiles, input jsonb) returns void
 language plpgsql set jit = off as $$
 declare
   stock_check stock_checks;
 begin
-  if private.is_repeat('post_stock_check', me.pharmacy_id, input) then
-    return (select private.stock_check_json(stock_checks) from stock_checks where id = (input ->> 'id')::uuid);
-  end if;
   perform private.check_lines(input -> 'lines', 10000);
   if exists (select from jsonb_array_elements(input -> 'lines') as line where line ->> 'counted_at' is null) then
     perform private.refuse('invalid_input', '{"field": "counted_at"}');
   end if;
-  perform private.lock_stock(me.pharmacy_id);
   perform private.check_own_lots(me.pharmacy_id, input -> 'lines');
 
   insert into stock_checks (id, pharmacy_id, number, user_id)
   values ((input ->> 'id')::uuid, me.pharmacy_id, private.next_number(me.pharmacy_id, 'KK'), me.id)
   returning * into stock_check;
   perform private.write_counts(stock_check, input -> 'lines');
-  return private.stock_check_json(stock_check);
 end $$;
 
 create function public.post_stock_check(input jsonb) returns jsonb
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  flagged jsonb := private.post_or_flag('post_stock_check', input);
 begin
-  return private.record_stock_check(private.caller('owner', 'staff'), input) || '{"outcome": "posted"}';
+  return coalesce(flagged, (select private.stock_check_json(stock_checks) || '{"outcome": "posted"}'
+                            from stock_checks where id = (input ->> 'id')::uuid));
 end $$;
 
 grant execute on function public.post_stock_check to authenticated;

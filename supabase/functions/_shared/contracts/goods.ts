@@ -200,6 +200,12 @@ export const goodsOutDetail = rpc(
   goodsOut.extend({ lines: z.array(documentLine.extend({ qty: z.number(), value: z.number() })) }),
 );
 
+export const reservingOrders = rpc(
+  'reserving_orders',
+  z.object({ lot_id: id }),
+  z.object({ references: z.array(z.string()) }),
+);
+
 /** Counted from 1, in the order sent. */
 export const refusedLine = z.object({ line_no: z.number() });
 

@@ -4,6 +4,7 @@ import { edge, pagedRpc, rpc } from './contract.ts';
 import { id, instant, linesOf, quantity } from './fields.ts';
 import { documentLine, documentSummary } from './goods.ts';
 import { LIMITS } from './limits.ts';
+import { postedOrFlagged, queueFields } from './queue.ts';
 
 const stockCheck = documentSummary.extend({
   gap_count: z.number(),
@@ -17,12 +18,10 @@ export type StockCheck = z.infer<typeof stockCheck>;
 export const postStockCheck = edge(
   'post_stock_check',
   z.object({
-    id,
-    queued: z.boolean().optional(),
-    pharmacy_id: id.optional(),
+    ...queueFields,
     lines: linesOf(z.object({ lot_id: id, counted: quantity, counted_at: instant }), LIMITS.stockCheckLines),
   }),
-  stockCheck.extend({ outcome: z.literal('posted') }),
+  postedOrFlagged(stockCheck),
 );
 
 export const stockCheckHistory = pagedRpc('stock_check_history', {}, stockCheck);
