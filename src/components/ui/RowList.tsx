@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -17,6 +17,7 @@ interface Props<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   empty: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 const CONTENT = { paddingHorizontal: 20, paddingBottom: 12 };
@@ -24,10 +25,11 @@ const CONTENT = { paddingHorizontal: 20, paddingBottom: 12 };
 const START_AT_TOP = { disabled: true };
 
 /** A long list that draws only what is in view. Use it in a `Screen` with `scroll={false}`. */
-export function RowList<Item>({ rows, read, keyOf, renderRow, header, footer, empty }: Props<Item>) {
+export function RowList<Item>({ rows, read, keyOf, renderRow, header, footer, empty, ref }: Props<Item>) {
   const pull = usePullToRefresh(read?.refetch);
   return (
     <FlashList
+      ref={ref}
       data={rows}
       keyExtractor={keyOf}
       // The key stops a recycled cell from carrying one row's typing or swipe over to another.
