@@ -51,8 +51,13 @@ export function searchProducts(products: readonly Product[], query: string): rea
   return leading.concat(others);
 }
 
-/** The product that has this barcode, with the pack when the code is a pack's. */
-export function findByBarcode(products: Iterable<Product>, code: string) {
+/** The product that has a barcode, with the pack when the code is a pack's. */
+export interface BarcodeMatch {
+  product: Product;
+  pack: Pack | null;
+}
+
+export function findByBarcode(products: Iterable<Product>, code: string): BarcodeMatch | undefined {
   const key = barcodeKey(code);
   for (const product of products) {
     const pack = entryOf(product).packByBarcode.get(key);

@@ -49,6 +49,42 @@ create table public.product_links (
 create index on product_links (product_id);
 create index on product_links (catalog_item_id);
 
+-- Runs before a plain write's policy is checked, so it must see only what the caller may: no definer.
+-- Every writer holds the pharmacy's lock by now, which is what keeps the two tables apart.
+create function private.keep_barcode_unique() returns trigger
+language plpgsql set search_path = public, pg_temp as $$
+declare
+  wanted text := private.barcode_key(new.barcode);
+  holder uuid;
+begin
+  select id into holder from products
+  where pharmacy_id = new.pharmacy_id and barcode_key = wanted and (tg_table_name <> 'products' or id <> new.id)
+  union all
+  select product_id from product_packs
+  where pharmacy_id = new.pharmacy_id and barcode_key = wanted and (tg_table_name = 'products' or id <> new.id);
+  if found then
+    perform private.refuse('barcode_taken',
+      jsonb_build_object('barcode', new.barcode, 'name', (select name from products where id = holder)));
+  end if;
+  return new;
+end $$;
+
+create trigger keep_barcode_unique before insert or update of barcode on products
+  for each row when (new.barcode is not null) execute function private.keep_barcode_unique();
+create trigger keep_barcode_unique before insert or update of barcode on product_packs
+  for each row when (new.barcode is not null) execute function private.keep_barcode_unique();
+
+-- Not even before its first sale, which may be waiting on a phone that is offline.
+create function private.keep_pack_size() returns trigger
+language plpgsql as $$
+begin
+  perform private.refuse('forbidden');
+  return null;
+end $$;
+
+create trigger keep_pack_size before update of size on product_packs
+  for each row when (new.size <> old.size) execute function private.keep_pack_size();
+
 alter table products enable row level security;
 alter table product_packs enable row level security;
 alter table product_links enable row level security;

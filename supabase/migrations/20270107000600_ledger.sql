@@ -21,6 +21,7 @@ create table public.lots (
   constraint lots_identity unique nulls not distinct (product_id, lot_no, expiry),
   foreign key (pharmacy_id, product_id) references products (pharmacy_id, id)
 );
+create index on lots (pharmacy_id, expiry);
 
 create table public.stock_movements (
   id bigint generated always as identity primary key,
@@ -68,9 +69,11 @@ begin
       received_value = lots.received_value + change.received_value
   from (
     select lot_id, sum(qty) as qty,
-           coalesce(sum(qty) filter (where type = 'in'), 0) as received_qty,
-           coalesce(sum(value) filter (where type = 'in'), 0) as received_value
-    from written group by lot_id
+           coalesce(sum(qty) filter (where is_receipt), 0) as received_qty,
+           coalesce(sum(value) filter (where is_receipt), 0) as received_value
+    -- Stock that a correction moves into a lot brings its cost along.
+    from written, lateral (select type = 'in' or (source = 'lot_correction' and qty > 0)) as kind (is_receipt)
+    group by lot_id
   ) as change
   where lots.id = change.lot_id;
   return null;
@@ -91,6 +94,20 @@ end $$;
 
 create trigger keep_movement before update or delete on stock_movements
   for each row execute function private.keep_movement();
+
+-- Movements and links count in the base unit. Links can be made again, so another unit just drops them.
+create function private.change_base_unit() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if exists (select from stock_movements where product_id = old.id) then
+    perform private.refuse('unit_fixed', jsonb_build_object('unit', old.unit));
+  end if;
+  delete from product_links where product_id = old.id and private.fold(new.unit) <> private.fold(old.unit);
+  return new;
+end $$;
+
+create trigger change_base_unit before update of unit on products
+  for each row when (new.unit <> old.unit) execute function private.change_base_unit();
 
 -- Twin of rules/lots.ts. A lot is good through its expiry day.
 create function private.lot_status(expiry date, today date, window_days integer) returns text
