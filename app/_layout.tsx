@@ -27,6 +27,12 @@ export default function RootLayout() {
             <Stack.Screen name={route} />
           </Stack.Protected>
         ))}
+        <Stack.Protected guard={current === 'pharmacy' || current === 'supplier'}>
+          <Stack.Screen name="(member)" />
+        </Stack.Protected>
+        <Stack.Protected guard={current !== 'signed-out'}>
+          <Stack.Screen name="delete-data" />
+        </Stack.Protected>
       </PlainStack>
     </AppShell>
   );

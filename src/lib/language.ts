@@ -27,3 +27,5 @@ export async function chooseLanguage(chosen: Language) {
   i18n.activate(chosen);
   await writeStored('language', chosen);
 }
+
+export const currentLanguage = () => language.parse(i18n.locale);

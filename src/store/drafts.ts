@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { z } from 'zod';
 import { create } from 'zustand';
 
-import { readFolder, removeStored, writeStored } from '@/lib/storage';
+import { readFolder, removeFolder, removeStored, writeStored } from '@/lib/storage';
 
 import { showToast } from './toast';
 
@@ -36,6 +36,10 @@ export function saveDraft(name: string, value: unknown) {
 export function dropDraft(name: string) {
   delete drafts[name];
   if (folder) removeStored(`${folder}/${name}`).catch(reportUnsaved);
+}
+
+export async function eraseDrafts() {
+  if (folder) await removeFolder(folder);
 }
 
 /** A zustand store of plain data that is saved as a draft on every change. */

@@ -57,11 +57,12 @@ create index on lot_reservations (lot_id);
 create function private.apply_reservation() returns trigger
 language plpgsql set search_path = public, pg_temp as $$
 begin
-  update lots set qty_reserved = qty_reserved + coalesce(new.qty, -old.qty) where id = coalesce(new.lot_id, old.lot_id);
+  update lots set qty_reserved = qty_reserved + coalesce(new.qty, 0) - coalesce(old.qty, 0)
+  where id = coalesce(new.lot_id, old.lot_id);
   return null;
 end $$;
 
-create trigger apply_reservation after insert or delete on lot_reservations
+create trigger apply_reservation after insert or update or delete on lot_reservations
   for each row execute function private.apply_reservation();
 
 -- The references of the online orders that hold part of a lot, to name what is in the way.

@@ -40,6 +40,20 @@ begin
   return (select to_jsonb(deletion_requests) from deletion_requests where user_id = me.id);
 end $$;
 
+create function public.open_deletion_requests(input jsonb default '{}') returns jsonb
+language sql stable security definer set search_path = public, pg_temp as $$
+  select jsonb_build_object('requests', coalesce(jsonb_agg(waiting order by at), '[]'))
+  from (
+    select request.id, at, profiles.name, role, coalesce(pharmacies.name, suppliers.name) as business,
+           private.is_last_in_charge(profiles) as closes_business
+    from deletion_requests as request
+    join profiles on profiles.id = user_id
+    left join pharmacies on pharmacies.id = pharmacy_id
+    left join suppliers on suppliers.id = supplier_id
+    where status = 'open'
+  ) as waiting
+$$;
+
 -- Records name people only through `user_id`, which the cascade from the sign-in account sets to null.
 create function public.delete_request(input jsonb) returns jsonb
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -74,4 +88,4 @@ begin
 end $$;
 
 grant execute on function public.deletion_outlook, public.request_deletion to authenticated;
-grant execute on function public.delete_request to service_role;
+grant execute on function public.open_deletion_requests, public.delete_request to service_role;

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/account/more/MoreScreen';
+export { TeamScreen as default } from '@/features/account/team/TeamScreen';

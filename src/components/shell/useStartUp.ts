@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 
 import { restoreLanguage } from '@/lib/language';
 import { hasSettings } from '@/lib/settings';
+import { startQueue } from '@/store/queue';
 import { restoreSession } from '@/store/session';
 
 void SplashScreen.preventAutoHideAsync();
@@ -21,7 +22,7 @@ export function useStartUp(): boolean {
     void Promise.all([
       loadAsync({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font }),
       restoreLanguage(),
-      hasSettings && restoreSession(),
+      hasSettings && restoreSession().then(startQueue),
     ])
       .then(
         () => setOutcome({}),

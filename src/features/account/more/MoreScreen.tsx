@@ -1,46 +1,111 @@
-import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { Rows } from '@/components/ui/Rows';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
-import { Tile } from '@/components/ui/Tile';
-import { chooseLanguage, type Language, LANGUAGE_NAMES } from '@/lib/language';
-import { signOut } from '@/store/session';
+import { Text } from '@/components/ui/Text';
+import { Monogram, Tile } from '@/components/ui/Tile';
+import { dotted } from '@/lib/format';
+import { chooseLanguage, currentLanguage, LANGUAGE_NAMES } from '@/lib/language';
+import { useIsOwner, useSession } from '@/store/session';
+import { showToast } from '@/store/toast';
 
+import { describeRole } from '../describeRole';
 import { NewPasswordForm } from '../sign-in/NewPasswordForm';
+import { WaysOut } from '../WaysOut';
 
-export function MoreScreen() {
-  const [changingPassword, setChangingPassword] = useState(false);
-  const close = () => setChangingPassword(false);
+const LANGUAGES = (['vi', 'en'] as const).map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+function PasswordRow() {
+  const [open, setOpen] = useState(false);
+  const finish = () => {
+    setOpen(false);
+    showToast(t`Password changed`);
+  };
   return (
-    <Screen kind="tab" title={t`More`}>
+    <>
       <Row
-        surface="card"
-        leading={<Tile icon="key-outline" />}
+        leading={<Tile icon="key-outline" tone="warning" />}
         title={t`Change password`}
-        onPress={() => setChangingPassword(true)}
+        onPress={() => setOpen(true)}
       />
-      <Card title={t`Language`}>
-        <Segments<Language>
-          value={i18n.locale as Language}
-          onChange={chooseLanguage}
-          choices={[
-            { value: 'vi', label: LANGUAGE_NAMES.vi },
-            { value: 'en', label: LANGUAGE_NAMES.en },
-          ]}
-        />
-      </Card>
-      <Button look="white" label={t`Sign out`} onPress={signOut} />
-      {changingPassword && (
-        <Sheet title={t`Change password`} onClose={close}>
-          <NewPasswordForm onChanged={close} />
+      {open && (
+        <Sheet title={t`Change password`} onClose={() => setOpen(false)}>
+          <NewPasswordForm onChanged={finish} />
         </Sheet>
       )}
+    </>
+  );
+}
+
+export function MoreScreen() {
+  const { login, profile, pharmacy, supplier } = useSession();
+  const isOwner = useIsOwner();
+  const version = Constants.expoConfig?.version ?? '';
+  return (
+    <Screen kind="tab" title={t`More`} subtitle={(pharmacy ?? supplier)?.name}>
+      {profile && (
+        <Row
+          surface="card"
+          leading={<Monogram name={profile.name} />}
+          title={profile.name}
+          detail={dotted(describeRole(profile.role), login?.email)}
+          onPress={() => router.push('/profile')}
+        />
+      )}
+      <Card>
+        <Rows>
+          {isOwner && (
+            <Row
+              leading={<Tile icon="storefront-outline" />}
+              title={t`Pharmacy settings`}
+              detail={t`Details, expiry warnings, online orders`}
+              onPress={() => router.push('/pharmacy-settings')}
+            />
+          )}
+          {isOwner && (
+            <Row
+              leading={<Tile icon="people-outline" tone="transit" />}
+              title={t`Staff`}
+              detail={t`Invite code and roles`}
+              onPress={() => router.push('/staff')}
+            />
+          )}
+          {pharmacy && (
+            <Row
+              leading={<Tile icon="shield-checkmark-outline" tone="success" />}
+              title={t`Authority export`}
+              detail={t`Send goods in and sales`}
+              onPress={() => router.push('/authority')}
+            />
+          )}
+          {supplier && (
+            <Row
+              leading={<Tile icon="business-outline" />}
+              title={t`Company details`}
+              detail={t`Address, phone, delivery days`}
+              onPress={() => router.push('/supplier/company')}
+            />
+          )}
+          <Row
+            leading={<Tile icon="newspaper-outline" tone="info" />}
+            title={t`News`}
+            onPress={() => router.push('/news')}
+          />
+          <PasswordRow />
+        </Rows>
+      </Card>
+      <Card title={t`Language`}>
+        <Segments choices={LANGUAGES} value={currentLanguage()} onChange={chooseLanguage} />
+      </Card>
+      <WaysOut />
+      <Text variant="detail" className="text-center">{t`Senkho, version ${version}`}</Text>
     </Screen>
   );
 }

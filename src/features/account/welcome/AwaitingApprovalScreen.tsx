@@ -5,7 +5,9 @@ import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
 import { Empty } from '@/components/ui/Empty';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
-import { refreshSession, signOut, useSession } from '@/store/session';
+import { refreshSession, useSession } from '@/store/session';
+
+import { WaysOut } from '../WaysOut';
 
 export function AwaitingApprovalScreen() {
   const company = useSession(({ supplier }) => supplier?.name);
@@ -22,7 +24,7 @@ export function AwaitingApprovalScreen() {
       </Empty>
       {check.isSuccess && <Notice message={t`Not approved yet.`} />}
       <ErrorNotice error={check.error} />
-      <Button look="link" label={t`Sign out`} onPress={signOut} />
+      <WaysOut />
     </Screen>
   );
 }

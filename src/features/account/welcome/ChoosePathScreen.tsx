@@ -2,16 +2,21 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { signOut, useSession } from '@/store/session';
+import { useSession } from '@/store/session';
+
+import { WaysOut } from '../WaysOut';
 
 export function ChoosePathScreen() {
-  const email = useSession(({ login }) => login?.email);
+  const { login, deactivated } = useSession();
   return (
-    <Screen kind="alone" title={t`Welcome`} subtitle={email}>
+    <Screen kind="alone" title={t`Welcome`} subtitle={login?.email}>
+      {deactivated && (
+        <Notice message={t`Your access to your pharmacy has ended. Its owner can give it back.`} />
+      )}
       <Text tone="muted">{t`How will you use Senkho?`}</Text>
       <Row
         surface="card"
@@ -34,7 +39,7 @@ export function ChoosePathScreen() {
         detail={t`My company sells to pharmacies`}
         onPress={() => router.push('/welcome/supplier')}
       />
-      <Button look="link" label={t`Sign out`} onPress={signOut} />
+      <WaysOut mayDelete={deactivated} />
     </Screen>
   );
 }

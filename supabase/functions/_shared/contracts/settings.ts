@@ -50,3 +50,19 @@ export const deletionOutlook = rpc(
 );
 export const requestDeletion = rpc('request_deletion', z.object({}), deletionRequest);
 export const completeDeletion = edge('delete_request', z.object({ id }), deletionRequest);
+export const openDeletionRequests = rpc(
+  'open_deletion_requests',
+  z.object({}),
+  z.object({
+    requests: z.array(
+      z.object({
+        id,
+        at: instant,
+        name: z.string(),
+        role: z.string(),
+        business: z.string(),
+        closes_business: z.boolean(),
+      }),
+    ),
+  }),
+);

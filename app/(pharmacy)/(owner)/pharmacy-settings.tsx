@@ -1,0 +1,1 @@
+export { PharmacySettingsScreen as default } from '@/features/account/more/PharmacySettingsScreen';

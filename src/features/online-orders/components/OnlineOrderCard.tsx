@@ -1,0 +1,59 @@
+import { t } from '@lingui/core/macro';
+
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { Rows } from '@/components/ui/Rows';
+import { Monogram } from '@/components/ui/Tile';
+import { Fact, TotalLine } from '@/components/ui/Totals';
+import { useTimeLeft } from '@/hooks/useTimeLeft';
+import { dotted, formatNumber, formatRecent } from '@/lib/format';
+import type { OnlineOrder } from '@contracts/onlineOrders';
+
+import { OnlineOrderActions } from './OnlineOrderActions';
+import { OnlineOrderLineRow } from './OnlineOrderLineRow';
+
+function StatePill({
+  order: { status, delivered },
+  timeLeft,
+}: {
+  order: OnlineOrder;
+  timeLeft: string | null;
+}) {
+  if (status === 'accepted') return <Pill tone="info" label={t`Being prepared`} />;
+  if (status === 'ready') return <Pill tone="transit" label={t`Ready`} />;
+  if (status === 'completed')
+    return <Pill tone="success" label={delivered ? t`Delivered` : t`Handed over`} />;
+  if (status === 'rejected') return <Pill tone="danger" label={t`Rejected`} />;
+  return timeLeft ? (
+    <Pill tone="warning" icon="time-outline" label={timeLeft} />
+  ) : (
+    <Pill label={t`Deadline passed`} />
+  );
+}
+
+export function OnlineOrderCard({ order }: { order: OnlineOrder }) {
+  const timeLeft = useTimeLeft(order.status === 'new' ? order.deadline : null);
+  const lapsed = order.status === 'new' && !timeLeft;
+  return (
+    <Card role="group" aria-label={order.external_ref}>
+      <Rows>
+        <Row
+          leading={<Monogram name={order.contact_name} />}
+          title={order.contact_name}
+          detail={dotted(`${formatNumber(order.distance_km, 1)} km`, order.external_ref)}
+          trailing={<StatePill order={order} timeLeft={timeLeft} />}
+        />
+        {order.items.map((line) => (
+          <OnlineOrderLineRow key={line.line_no} orderId={order.id} line={line} />
+        ))}
+        {order.items.every(({ price }) => price !== null) && (
+          <TotalLine label={t`Total`} total={order.total} />
+        )}
+      </Rows>
+      {!order.actions.length && <Fact label={t`Ordered at`} value={formatRecent(order.created_at)} />}
+      {order.reason ? <Fact label={t`Reason`} value={order.reason} /> : null}
+      {order.actions.length > 0 && !lapsed && <OnlineOrderActions order={order} />}
+    </Card>
+  );
+}
