@@ -3,7 +3,8 @@ import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
 import { sortedByName } from '@/lib/productSearch';
-import { refreshStockCopy, useStockCopy } from '@/store/stockCopy';
+import { useShelf } from '@/store/shelf';
+import { refreshStockCopy } from '@/store/stockCopy';
 import type { Product } from '@contracts/stockCopy';
 
 import type { ReadState } from './useRead';
@@ -20,7 +21,7 @@ function useStockRefresh() {
 
 /** Every product by name, archived ones included. Works offline. */
 export function useProducts(): ReadState<readonly Product[]> {
-  const { products, complete } = useStockCopy();
+  const { products, complete } = useShelf();
   const data = useMemo(() => (complete ? sortedByName(products.values()) : undefined), [products, complete]);
   return { ...useStockRefresh(), data };
 }
@@ -28,7 +29,7 @@ export function useProducts(): ReadState<readonly Product[]> {
 /** One product, or null once it is certain that there is none. */
 export function useProduct(id: string): ReadState<Product | null> {
   const refresh = useStockRefresh();
-  const product = useStockCopy(({ products }) => products.get(id));
-  const complete = useStockCopy((copy) => copy.complete);
+  const product = useShelf(({ products }) => products.get(id));
+  const complete = useShelf((copy) => copy.complete);
   return { ...refresh, data: product ?? (complete && !refresh.isFetching ? null : undefined) };
 }

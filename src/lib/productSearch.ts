@@ -65,3 +65,12 @@ export function findByBarcode(products: Iterable<Product>, code: string): Barcod
   }
   return undefined;
 }
+
+const SHORTEST_LOT_QUERY = 3;
+
+/** The lot that a search was for, if it was for one. */
+export function findSoughtLot(product: Product, query: string) {
+  const sought = fold(query);
+  if (sought.length < SHORTEST_LOT_QUERY) return undefined;
+  return product.lots.find(({ lot_no }) => lot_no && fold(lot_no).includes(sought));
+}

@@ -1,5 +1,21 @@
--- The phone lists stock warnings from its own copy (features/stock/warnings). Home only needs how many.
+-- The phone lists stock warnings from its own copy, so they show offline. Home only needs how many.
 
+create function private.owner_warnings(me profiles, out flagged integer)
+language plpgsql stable as $$
+begin
+  flagged := (select count(*) from flagged_commands
+              where pharmacy_id = me.pharmacy_id and status = 'open' and me.role = 'owner');
+end $$;
+
+create function public.owner_warnings(input jsonb default '{}') returns jsonb
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+declare
+  me profiles := private.caller('owner', 'staff');
+begin
+  return jsonb_build_object('flagged', private.owner_warnings(me));
+end $$;
+
+-- Twin of features/stock/warnings: lots expired or expiring, products low or without a price, and the above.
 create function private.warning_count(me profiles) returns integer
 language plpgsql stable as $$
 declare
@@ -11,5 +27,8 @@ begin
     + (select count(*) from products
        where pharmacy_id = me.pharmacy_id and not archived and min_stock > 0
          and min_stock > (select coalesce(sum(private.lot_available(lots, today)), 0) from lots
-                          where product_id = products.id));
+                          where product_id = products.id))
+    + private.owner_warnings(me);
 end $$;
+
+grant execute on function public.owner_warnings to authenticated;

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import { dotted, formatMoney } from '@/lib/format';
+import { dotted, formatMoney, formatQty } from '@/lib/format';
 import type { Product } from '@contracts/stockCopy';
 import { fold } from '@rules/text';
 
@@ -13,3 +13,12 @@ export const describeProduct = ({ name, strength, maker }: Pick<Product, 'name' 
 /** "1.500 ₫/viên" */
 export const describePrice = ({ sell_price, unit }: Pick<Product, 'sell_price' | 'unit'>) =>
   sell_price === null ? t`No price` : `${formatMoney(sell_price)}/${unit}`;
+
+/** What a product is sold in: its base unit, which has no id, then its packs. */
+export const unitsOf = ({ unit, sell_price, barcode, packs }: Product) => [
+  { id: null, name: unit, size: 1, price: sell_price, barcode },
+  ...packs,
+];
+
+export const describeUnit = ({ id, size, barcode }: ReturnType<typeof unitsOf>[number], product: Product) =>
+  dotted(id && formatQty(size, product.unit), barcode);

@@ -2,12 +2,11 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { useCommand } from '@/hooks/useCommand';
-import { dotted, formatQty } from '@/lib/format';
 import { attachBarcode } from '@contracts/products';
 import type { Product } from '@contracts/stockCopy';
 
 import { ProductChoices } from '../products/ProductChoices';
-import { describeProduct } from '../products/productWords';
+import { describeProduct, describeUnit, unitsOf } from '../products/productWords';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
 import { Row } from '../ui/Row';
@@ -16,28 +15,30 @@ import { Text } from '../ui/Text';
 
 function UnitChoices({ product, code }: { product: Product; code: string }) {
   const attach = useCommand(attachBarcode);
-  const units = [{ id: null, name: product.unit, size: 1, barcode: product.barcode }, ...product.packs];
   return (
     <>
       <Text variant="label">{t`Which unit carries this code?`}</Text>
-      {units.map(({ id, name, size, barcode }) => (
-        <Row
-          key={id ?? product.id}
-          surface="inset"
-          title={name}
-          detail={dotted(id && formatQty(size, product.unit), barcode)}
-          trailing={
-            <Button
-              small
-              look={barcode ? 'white' : 'primary'}
-              label={barcode ? t`Replace code` : t`Attach`}
-              spokenLabel={barcode ? t`Replace code: ${name}` : t`Attach: ${name}`}
-              disabled={attach.isPending}
-              onPress={() => attach.mutate({ product_id: product.id, pack_id: id, barcode: code })}
-            />
-          }
-        />
-      ))}
+      {unitsOf(product).map((unit) => {
+        const action = unit.barcode ? t`Replace code` : t`Attach`;
+        return (
+          <Row
+            key={unit.id ?? product.id}
+            surface="inset"
+            title={unit.name}
+            detail={describeUnit(unit, product)}
+            trailing={
+              <Button
+                small
+                look={unit.barcode ? 'white' : 'primary'}
+                label={action}
+                spokenLabel={`${action}: ${unit.name}`}
+                disabled={attach.isPending}
+                onPress={() => attach.mutate({ product_id: product.id, pack_id: unit.id, barcode: code })}
+              />
+            }
+          />
+        );
+      })}
       <ErrorNotice error={attach.error} />
     </>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { haptics } from '@/lib/haptics';
 import { type BarcodeMatch, findByBarcode } from '@/lib/productSearch';
-import { useStockCopy } from '@/store/stockCopy';
+import { useShelf } from '@/store/shelf';
 import { isGtin } from '@rules/barcode';
 
 import { readScan, type Scan } from './readScan';
@@ -12,7 +12,7 @@ export interface ScannedProduct extends BarcodeMatch {
   scan: Scan;
 }
 
-const lookUp = ({ code }: Scan) => findByBarcode(useStockCopy.getState().products.values(), code);
+const lookUp = ({ code }: Scan) => findByBarcode(useShelf.getState().products.values(), code);
 
 /** Turns scans into the pharmacy's products, archived ones included. Render `unknownCodeSheet`. */
 export function useProductScanner(onMatch: (found: ScannedProduct) => void, onCreate?: (scan: Scan) => void) {

@@ -1,7 +1,17 @@
 import { z } from 'zod';
 
-import { rpc } from './contract.ts';
-import { id, label, optionalLabel, positiveQuantity, prose, quantity, unitPrice } from './fields.ts';
+import { pagedRpc, rpc } from './contract.ts';
+import {
+  day,
+  id,
+  instant,
+  label,
+  optionalLabel,
+  positiveQuantity,
+  prose,
+  quantity,
+  unitPrice,
+} from './fields.ts';
 import { noDetails } from './refusal.ts';
 import { product } from './stockCopy.ts';
 
@@ -49,8 +59,47 @@ export const attachBarcode = rpc(
 
 export const deleteProduct = rpc('delete_product', z.object({ id }), z.object({ id }));
 
+export const correctLot = rpc(
+  'correct_lot',
+  z.object({ id, lot_id: id, lot_no: optionalLabel, expiry: day.nullish(), reason: prose.optional() }),
+  z.object({ id, lot_id: id, qty: z.number() }),
+);
+
+const movement = z.object({
+  id: z.number(),
+  at: instant,
+  type: z.enum(['in', 'sale', 'return', 'destroy', 'adjust', 'online']),
+  source: z.enum(['goods_in', 'goods_out', 'stock_check', 'sale', 'lot_correction']),
+  qty: z.number(),
+  lot_no: z.string().nullable(),
+  expiry: day.nullable(),
+  /** Null for a colleague's sale, of which staff learn only what left the shelf. */
+  document: z
+    .object({
+      id,
+      number: z.string().nullable(),
+      user_name: z.string().nullable(),
+      reason: z.string().nullable(),
+    })
+    .nullable(),
+});
+export type Movement = z.infer<typeof movement>;
+
+export const productMovements = pagedRpc(
+  'product_movements',
+  { product_id: id, lot_id: id.optional() },
+  movement,
+);
+
+/** The warnings that the phone can't work out from its copy of the stock. Staff have none. */
+export const ownerWarnings = rpc('owner_warnings', z.object({}), z.object({ flagged: z.number() }));
+
 export const productRefusals = {
   barcode_taken: z.object({ barcode: z.string(), name: z.string() }),
   unit_fixed: z.object({ unit: z.string() }),
   product_in_use: noDetails,
+  correction_unchanged: noDetails,
+  correction_blank: noDetails,
+  correction_of_empty_lot: noDetails,
+  correction_of_reserved_lot: noDetails,
 };

@@ -1,0 +1,1 @@
+export { ProductEditorScreen as default } from '@/features/stock/products/editor/ProductEditorScreen';
