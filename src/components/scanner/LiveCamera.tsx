@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { onResume } from '@/lib/network';
 
 import { openCameraSettings } from './cameraHost';
+import { printedUpcE } from './upcE';
 import { type ScanListener, useOncePerShowing } from './useOncePerShowing';
 import { NoCameraNotice, Viewfinder } from './Viewfinder';
 import { Icon } from '../ui/Icon';
@@ -49,7 +50,9 @@ export function LiveCamera({ tall, ...listener }: CameraProps) {
         enableTorch={torch}
         barcodeScannerSettings={SYMBOLS}
         // Android's `data` is for display, and may lack GS1's separators.
-        onBarcodeScanned={({ raw, data }) => see(raw || data || '')}
+        onBarcodeScanned={({ type, raw, data }) =>
+          see(type === 'upc_e' ? printedUpcE(data) : raw || data || '')
+        }
         onMountError={() => setBroken(true)}
       />
       <View className="h-2/3 w-3/5 items-center justify-end rounded-inset border-2 border-white p-1.5">
