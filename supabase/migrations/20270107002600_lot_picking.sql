@@ -1,22 +1,22 @@
 -- Which lots a sale or a reservation takes.
 
-create function private.first_count_after(lot uuid, instant timestamptz) returns timestamptz
+-- The first count that already misses goods sold at an instant. Null when there has been none.
+create function private.first_count_since(lot uuid, instant timestamptz) returns stock_check_lines
 language plpgsql stable strict as $$
 begin
-  return (select min(counted_at) from stock_check_lines
-          where lot_id = lot and result = 'posted' and counted_at > instant);
+  return (select line from stock_check_lines as line
+          where lot_id = lot and result = 'posted' and counted_at >= instant
+          order by counted_at, stock_check_id limit 1);
 end $$;
 
--- The least that the ledger held of a lot from one instant until just before another.
+-- The least that a lot held before any of its movements in a stretch of time. Null if it did not move.
 create function private.lowest_stock(lot lots, since timestamptz, until timestamptz) returns bigint
 language plpgsql stable as $$
 begin
   return (
-    select greatest(min(held_before), 0)
+    select min(held_before)
     from (select at, lot.qty_on_hand - sum(qty) over (order by at desc) as held_before
-          from (select at, qty from stock_movements where lot_id = lot.id and at > since
-                union all
-                select until, 0) as later) as moments
+          from stock_movements where lot_id = lot.id and at > since) as moments
     where at <= until);
 end $$;
 
@@ -27,16 +27,17 @@ returns bigint
 language plpgsql stable as $$
 declare
   any_quantity constant bigint := 1e15;
-  counted_at timestamptz := private.first_count_after(lot.id, sold_at);
+  later_count stock_check_lines := private.first_count_since(lot.id, sold_at);
   available_now bigint := private.lot_available(lot, private.vietnam_day(sold_at));
 begin
-  return case
+  return greatest(0, case
     when lot.expiry < private.vietnam_day(sold_at) then 0
-    when counted_at is not null and approved then any_quantity
-    when counted_at is not null then private.lowest_stock(lot, sold_at, counted_at)
+    when later_count.lot_id is not null and approved then any_quantity
+    when later_count.lot_id is not null
+      then least(later_count.system_qty, private.lowest_stock(lot, sold_at, later_count.counted_at))
     when named or approved then available_now
     else least(available_now, private.lowest_stock(lot, sold_at, 'infinity'))
-  end;
+  end);
 end $$;
 
 -- Twin of rules/picking.ts. `wanted` is [{product_id, qty, lots?}] in base units. A line takes the lots it

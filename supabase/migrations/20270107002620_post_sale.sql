@@ -64,33 +64,51 @@ begin
   end if;
 end $$;
 
--- Takes the goods from stock and writes the lines. Where a lot has been counted since a queued sale, an
--- opposite adjustment at that count keeps the count true.
+-- For movements dated at or before a posted count, given as [{stock_check_id, lot_id, qty}]: the count found
+-- the ledger wrong by that much, so its adjustment is corrected and the counted quantity stands.
+create function private.keep_counts_true(movements jsonb) returns void
+language plpgsql strict as $$
+begin
+  with corrected as (
+    update stock_check_lines as line set system_qty = system_qty + late.qty
+    from (select stock_check_id, lot_id, sum(qty) as qty
+          from jsonb_to_recordset(movements) as (stock_check_id uuid, lot_id uuid, qty bigint) group by 1, 2) as late
+    where (line.stock_check_id, line.lot_id) = (late.stock_check_id, late.lot_id)
+    returning late.*, counted_at
+  )
+  insert into stock_movements (pharmacy_id, lot_id, type, qty, source, ref_id, user_id, at)
+  select pharmacy_id, lot_id, 'adjust', -qty, 'stock_check', id, user_id, counted_at
+  from corrected join stock_checks on id = stock_check_id;
+end $$;
+
+-- Takes the goods from stock and writes the lines.
 create function private.write_sale_lines(sale sales, lines private.asked_sale_line[], queued boolean, approved boolean)
 returns void
 language plpgsql as $$
 declare
   late_at timestamptz := case when queued then sale.at end;
-  shares bigint[];
   wanted jsonb := (
     select jsonb_agg(jsonb_build_object('product_id', product_id, 'qty', qty::bigint * unit_size, 'lots', lots)
                      order by line_no)
     from unnest(lines));
+  movements jsonb;
+  before_counts jsonb;
+  shares bigint[];
 begin
+  select jsonb_agg(movement), jsonb_agg(movement) filter (where stock_check_id is not null)
+  into movements, before_counts
+  from (select line_no, lot_id, -qty as qty, (private.first_count_since(lot_id, late_at)).stock_check_id
+        from private.pick_lots(sale.pharmacy_id, wanted, late_at, approved)) as movement;
+  -- First, so that a lot counted down to nothing never dips below it on the way.
+  perform private.keep_counts_true(before_counts);
   if sale.discount > 0 then
     shares := private.spread(sale.discount, array(select qty * price - discount from unnest(lines) order by line_no));
   end if;
 
-  with picked as (
-    select *, private.first_count_after(lot_id, late_at) as counted_at
-    from private.pick_lots(sale.pharmacy_id, wanted, late_at, approved)
-  ), moved as (
-    -- One statement, so that a lot counted down to nothing never dips below it on the way.
+  with moved as (
     insert into stock_movements (pharmacy_id, lot_id, type, qty, source, ref_id, line_no, user_id, at)
-    select sale.pharmacy_id, lot_id, entry.type, entry.qty, 'sale', sale.id, entry.line_no, sale.user_id, entry.at
-    from picked, lateral (values ('sale'::movement_type, -qty, line_no, sale.at),
-                                 ('adjust', qty, null, counted_at)) as entry (type, qty, line_no, at)
-    where entry.at is not null
+    select sale.pharmacy_id, lot_id, 'sale', qty, 'sale', sale.id, line_no, sale.user_id, sale.at
+    from jsonb_to_recordset(movements) as (line_no integer, lot_id uuid, qty bigint)
     returning line_no, value
   )
   insert into sale_lines (sale_id, line_no, pharmacy_id, product_id, pack_id, name, unit, unit_size, qty, price,

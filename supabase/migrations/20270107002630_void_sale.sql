@@ -1,9 +1,21 @@
 -- Voiding puts the goods back into the lots they came from, at the value they left with.
 
+-- What a sale took, each with the latest count of its lot since then, if there has been one.
+create function private.sold_goods(sale sales)
+returns table (lot_id uuid, type movement_type, qty bigint, value bigint, line_no integer, stock_check_id uuid,
+               counted_at timestamptz)
+language sql stable as $$
+  select lot_id, type, -qty, -value, line_no, latest.*
+  from stock_movements as sold
+  left join lateral (select stock_check_id, counted_at from stock_check_lines
+                     where lot_id = sold.lot_id and result = 'posted' and counted_at >= sold.at
+                     order by counted_at desc limit 1) as latest on true
+  where ref_id = sale.id and source = 'sale' and qty < 0
+$$;
+
 create function private.counted_since(sale sales) returns boolean
 language sql stable as $$
-  select exists (select from stock_movements
-                 where ref_id = sale.id and source = 'sale' and private.first_count_after(lot_id, sale.at) is not null)
+  select exists (select from private.sold_goods(sale) where counted_at is not null)
 $$;
 
 create function public.void_sale(input jsonb) returns jsonb
@@ -31,16 +43,14 @@ begin
   update sales set status = 'voided', voided_at = clock_timestamp(), void_reason = why
   where id = sale.id returning * into sale;
 
-  -- Goods that were on the shelf for a count are in stock already, so an adjustment cancels their return.
+  -- Goods that were on the shelf for a count had come back by then, and are in stock already.
   insert into stock_movements (pharmacy_id, lot_id, type, qty, value, source, ref_id, line_no, user_id, at, reason)
-  select pharmacy_id, lot_id, entry.type, entry.sign * qty, entry.sign * value, source, ref_id, entry.line_no,
-         me.id, sale.voided_at, why
-  from stock_movements as sold,
-       lateral (select sold.type, -1, sold.line_no
-                union all
-                select 'adjust', 1, null where in_count and private.first_count_after(lot_id, sale.at) is not null
-       ) as entry (type, sign, line_no)
-  where ref_id = sale.id and source = 'sale' and sold.type <> 'adjust';
+  select sale.pharmacy_id, lot_id, type, qty, value, 'sale', sale.id, line_no, me.id,
+         coalesce(case when in_count then counted_at end, sale.voided_at), why
+  from private.sold_goods(sale);
+  if in_count then
+    perform private.keep_counts_true(jsonb_agg(goods)) from private.sold_goods(sale) as goods;
+  end if;
   return private.sale_json(sale, me.role);
 end $$;
 
