@@ -13,6 +13,9 @@ import { Tile } from '../ui/Tile';
 export const flagTitle = ({ command }: Flag) =>
   command === 'post_sale' ? t`Flagged sale` : t`Flagged stock check`;
 
+export const flagOrigin = ({ user_name, flagged_at }: Flag) =>
+  dotted(user_name ?? t`Former member`, formatRecent(flagged_at));
+
 export const flagReason = ({ code, details }: Flag) => describeError(new Refusal(code, details));
 
 export function FlagRow({ flag, surface }: { flag: Flag; surface?: 'card' }) {
@@ -22,7 +25,7 @@ export function FlagRow({ flag, surface }: { flag: Flag; surface?: 'card' }) {
       surface={surface}
       leading={<Tile icon="flag-outline" tone={tone} />}
       title={flagTitle(flag)}
-      detail={dotted(flag.user_name ?? t`Former member`, formatRecent(flag.flagged_at))}
+      detail={flagOrigin(flag)}
       onPress={() => router.push(`/flagged/${flag.id}`)}
     >
       <Text variant="detail" tone={tone}>

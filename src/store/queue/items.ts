@@ -22,12 +22,21 @@ interface Queue {
   waiting: readonly QueueItem[];
   /** What the phone's copy of the stock may not show yet: all that waits, and what was answered just now. */
   unreflected: readonly QueueItem[];
+  /** The ids that the server has flagged since the app opened. */
+  flagged: readonly string[];
+  sending: boolean;
   /** Why the last try failed, until one succeeds. */
   error: unknown;
 }
 
 /** The signed-in user's queue. */
-export const useQueue = create<Queue>(() => ({ waiting: [], unreflected: [], error: null }));
+export const useQueue = create<Queue>(() => ({
+  waiting: [],
+  unreflected: [],
+  flagged: [],
+  sending: false,
+  error: null,
+}));
 
 const folderOf = (authId: string) => `queue/${authId}`;
 

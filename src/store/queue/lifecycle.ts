@@ -10,7 +10,7 @@ let opened: { authId?: string; loading?: Promise<void> } = {};
 function followLogin() {
   const authId = useSession.getState().login?.auth_id;
   if (authId === opened.authId) return;
-  useQueue.setState(useQueue.getInitialState());
+  useQueue.setState(({ sending }) => ({ ...useQueue.getInitialState(), sending }));
   const opening: typeof opened = { authId };
   opened = opening;
   if (!authId) return;

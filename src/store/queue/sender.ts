@@ -59,10 +59,12 @@ async function deliver(item: QueueItem) {
     const reply = await send(edge(item.command, z.unknown(), answer), { ...item.input, queued });
     // If it stays stored it is sent again after a restart, and the server gives the same answer.
     await eraseItem(item).catch(() => undefined);
+    if (reply.outcome === 'flagged') {
+      useQueue.setState(({ flagged }) => ({ flagged: [...flagged, item.id] }));
+      showToast(t`Some offline work couldn't be posted. It is kept for the owner to review.`);
+    }
     unlistItems('waiting', [item]);
     stopWatching(item)?.(reply);
-    if (reply.outcome === 'flagged')
-      showToast(t`Some offline work couldn't be posted. The owner will review it.`);
   } catch (error) {
     if (queued || !isAboutItem(error)) throw error;
     await handBack(item, error);
@@ -96,7 +98,6 @@ async function reflectAnswers() {
   unlistItems('unreflected', answered);
 }
 
-let sending = false;
 let failures = 0;
 let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -107,8 +108,8 @@ function retryLater() {
 
 /** Sends now, without waiting out the back-off. */
 export async function sendWaiting() {
-  if (sending) return;
-  sending = true;
+  if (useQueue.getState().sending) return;
+  useQueue.setState({ sending: true });
   clearTimeout(retry);
   let error: unknown = null;
   try {
@@ -119,8 +120,7 @@ export async function sendWaiting() {
     if (isSignedOut(failure)) renewToken();
     retryLater();
   }
-  sending = false;
-  useQueue.setState({ error });
+  useQueue.setState({ sending: false, error });
   await reflectAnswers().then(() => {
     if (!error) failures = 0;
   }, retryLater);

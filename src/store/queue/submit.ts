@@ -19,7 +19,11 @@ function author() {
 }
 
 /** Saves first, then sends. It throws only when nothing has been recorded and nothing will be. */
-async function submit<Output>(item: QueueItem, output: z.ZodType<Output>): Promise<Output | typeof QUEUED> {
+async function submit<Output>(
+  item: QueueItem,
+  output: z.ZodType<Output>,
+  onSaved?: () => void,
+): Promise<Output | typeof QUEUED> {
   await whenQueueOpen();
   if (useQueue.getState().waiting.some(({ id }) => id === item.id)) {
     throw new Refusal('id_reused', { id: item.id });
@@ -27,6 +31,7 @@ async function submit<Output>(item: QueueItem, output: z.ZodType<Output>): Promi
   await saveItem(item).catch(() => Promise.reject(new Refusal('not_saved')));
   if (item.input.auth_id !== useSession.getState().login?.auth_id) return QUEUED;
 
+  onSaved?.();
   listItems([item]);
   const answered = isOnline() ? watch(item) : QUEUED;
   void sendWaiting();
@@ -41,11 +46,12 @@ async function submit<Output>(item: QueueItem, output: z.ZodType<Output>): Promi
 }
 
 /** `receipt` is the sale as the phone worked it out, which is shown for as long as it waits. */
-export async function submitSale(receipt: Sale) {
+export async function submitSale(receipt: Sale, onSaved: () => void) {
   const input = { ...parseOrRefuse(postSale.input, receipt), ...author() };
   return submit(
     { command: 'post_sale', id: receipt.id, made_at: receipt.at, input, receipt },
     postSale.output,
+    onSaved,
   );
 }
 

@@ -1,0 +1,1 @@
+export { FlagScreen as default } from '@/features/selling/offline/FlagScreen';

@@ -1,0 +1,1 @@
+export { FlaggedWorkScreen as default } from '@/features/selling/offline/FlaggedWorkScreen';

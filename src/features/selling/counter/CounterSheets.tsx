@@ -1,0 +1,57 @@
+import { t } from '@lingui/core/macro';
+import { useEffect } from 'react';
+
+import { changeLine, useCart } from './cart';
+import { backToCart, useCheckout } from './checkout';
+import { DiscountSheet } from './DiscountSheet';
+import { nameOfLine } from './LineInCart';
+import { PaymentSheet } from './PaymentSheet';
+import { canBePaid, type PricedCart } from './pricing';
+
+export const WHOLE_CART = 'whole cart';
+
+interface Props {
+  cart: PricedCart;
+  /** A line's key, or `WHOLE_CART`. */
+  discounting: string | undefined;
+  onDiscountDone: () => void;
+}
+
+/** Whichever sheet is open over the counter. */
+export function CounterSheets({ cart, discounting, onDiscountDone }: Props) {
+  const { discount, pay_type } = useCart();
+  const checkout = useCheckout();
+  // Stock can run out on another phone while the customer is looking for her money.
+  const interrupted = checkout.step === 'paying' && !canBePaid(cart);
+  useEffect(() => {
+    if (interrupted) backToCart();
+  }, [interrupted]);
+
+  if (checkout.step === 'sending')
+    return <PaymentSheet busy cart={checkout.cart} payType={checkout.sale.pay_type} />;
+  if (checkout.step === 'paying') return <PaymentSheet busy={interrupted} cart={cart} payType={pay_type} />;
+
+  const line = cart.lines.find(({ key }) => key === discounting);
+  if (line) {
+    return (
+      <DiscountSheet
+        subject={nameOfLine(line)}
+        amount={line.qty * line.price}
+        discount={line.discount}
+        onApply={(chosen) => changeLine(line.key, { discount: chosen })}
+        onClose={onDiscountDone}
+      />
+    );
+  }
+  return (
+    discounting === WHOLE_CART && (
+      <DiscountSheet
+        subject={t`The whole cart`}
+        amount={cart.subtotal}
+        discount={discount}
+        onApply={(chosen) => useCart.setState({ discount: chosen })}
+        onClose={onDiscountDone}
+      />
+    )
+  );
+}

@@ -1,0 +1,148 @@
+import { t } from '@lingui/core/macro';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { describeLot } from '@/components/products/describeLot';
+import { describeProduct } from '@/components/products/productWords';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Row } from '@/components/ui/Row';
+import { Segments } from '@/components/ui/Segments';
+import { Stepper } from '@/components/ui/Stepper';
+import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
+import { Text } from '@/components/ui/Text';
+import { dotted, formatQty } from '@/lib/format';
+import { useIsOwner } from '@/store/session';
+import { showToast } from '@/store/toast';
+
+import { changeLine, removeLines, toggleLine } from './cart';
+import { discountLabel } from './DiscountSheet';
+import type { PricedLine } from './pricing';
+import { Amount, DiscountNote } from '../receipts/SaleParts';
+import { describeQty } from '../receipts/saleWords';
+
+export const nameOfLine = ({ product }: PricedLine) => product?.name ?? t`Removed product`;
+
+function remove(line: PricedLine) {
+  const name = nameOfLine(line);
+  showToast(
+    t`Removed ${name}`,
+    removeLines(({ key }) => key === line.key),
+  );
+}
+
+function LineProblem({ line }: { line: PricedLine }) {
+  const isOwner = useIsOwner();
+  if (line.problem === 'withdrawn') return <Notice tone="danger" message={t`This is no longer sold.`} />;
+  if (line.problem === 'no_price') {
+    const setPrice = {
+      label: t`Set price`,
+      onPress: () => router.push(`/product-editor?id=${line.product_id}`),
+    };
+    return (
+      <Notice
+        tone="danger"
+        message={t`It can't be sold until the owner sets its price.`}
+        action={isOwner ? setPrice : undefined}
+      />
+    );
+  }
+  const available = formatQty(line.picked, line.product?.unit ?? '');
+  const qty = Math.floor(line.picked / line.unitSize);
+  const most = formatQty(qty, line.unit);
+  return (
+    <Notice
+      tone="danger"
+      message={t`Not enough stock: ${available} available.`}
+      action={qty ? { label: t`Sell ${most}`, onPress: () => changeLine(line.key, { qty }) } : undefined}
+    />
+  );
+}
+
+interface Props {
+  line: PricedLine;
+  open: boolean;
+  onDiscount: (key: string) => void;
+}
+
+function LineControls({ line, onDiscount }: Omit<Props, 'open'>) {
+  const { key, product } = line;
+  const name = nameOfLine(line);
+  const units = product && [
+    { value: null, label: product.unit },
+    ...product.packs.map((pack) => ({ value: pack.id, label: pack.name })),
+  ];
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      {units && units.length > 1 && (
+        <View className="grow" style={{ flexBasis: units.length * 48, maxWidth: '100%' }}>
+          <Segments<string | null>
+            choices={units}
+            value={line.pack_id}
+            onChange={(pack_id) => changeLine(key, { pack_id })}
+          />
+        </View>
+      )}
+      <Stepper
+        name={name}
+        unit={line.unit}
+        min={1}
+        value={line.qty}
+        onChange={(qty) => changeLine(key, { qty })}
+      />
+      <View className="grow flex-row items-center justify-end gap-3">
+        <Button
+          look="link"
+          icon="pricetag-outline"
+          label={discountLabel()}
+          spokenLabel={t`Discount on ${name}`}
+          onPress={() => onDiscount(key)}
+        />
+        <RoundButton
+          icon="trash-outline"
+          tone="muted"
+          label={t`Remove ${name}`}
+          onPress={() => remove(line)}
+        />
+      </View>
+    </View>
+  );
+}
+
+function Line({ line, open, onDiscount }: Props) {
+  const { product, picks } = line;
+  return (
+    <SwipeToRemove onRemove={() => remove(line)}>
+      <View role="group" aria-label={nameOfLine(line)} className="gap-2 bg-card">
+        <Row
+          title={nameOfLine(line)}
+          detail={open && product ? describeProduct(product) : undefined}
+          onPress={() => toggleLine(line.key)}
+          trailing={
+            <>
+              <Amount dong={line.amount} />
+              {product?.rx && <Pill tone="danger" label={t`Prescription`} />}
+            </>
+          }
+        >
+          <Text variant="detail">{describeQty(line)}</Text>
+          {picks.map(({ lot, qty }) => (
+            <Text key={lot.id} variant="detail" tone="accent">
+              {dotted(describeLot(lot), picks.length > 1 && formatQty(qty, product?.unit ?? ''))}
+            </Text>
+          ))}
+          <DiscountNote off={line.off} />
+        </Row>
+        {line.problem && <LineProblem line={line} />}
+        {open && <LineControls line={line} onDiscount={onDiscount} />}
+      </View>
+    </SwipeToRemove>
+  );
+}
+
+/** Pricing makes every line anew on each change, so a row is drawn again only when its content differs. */
+export const LineInCart = memo(Line, (before, after) => replaceEqualDeep(before, after) === before);

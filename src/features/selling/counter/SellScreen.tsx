@@ -1,0 +1,127 @@
+import { plural, t } from '@lingui/core/macro';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useCallback, useMemo, useRef, useState } from 'react';
+
+import { Screen } from '@/components/navigation/Screen';
+import { QueueBanner } from '@/components/queue/QueueBanner';
+import { Button } from '@/components/ui/Button';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { RowList } from '@/components/ui/RowList';
+import { Text } from '@/components/ui/Text';
+import { useExpiryWindow } from '@/hooks/useExpiryWindow';
+import { useProducts } from '@/hooks/useProducts';
+import { haptics } from '@/lib/haptics';
+import { searchProducts } from '@/lib/productSearch';
+import { describeLimit } from '@/lib/refusals/common';
+import { useShelf } from '@/store/shelf';
+import { showToast } from '@/store/toast';
+import { LIMITS } from '@contracts/limits';
+import type { Product } from '@contracts/stockCopy';
+
+import { addOne, removeLines, useCart } from './cart';
+import { useCheckout } from './checkout';
+import { CounterSheets, WHOLE_CART } from './CounterSheets';
+import { LineInCart } from './LineInCart';
+import { NothingToSell } from './NothingToSell';
+import { PayBar } from './PayBar';
+import { priceCart, type PricedLine } from './pricing';
+import { ProductFinder } from './ProductFinder';
+import { ProductToSell } from './ProductToSell';
+import { SoldCard } from './SoldCard';
+import { CardPart } from '../CardPart';
+import { useShortcuts } from '../queries';
+
+type CounterRow = PricedLine | Product;
+
+const emptyTheCart = () =>
+  showToast(
+    t`Cart emptied`,
+    removeLines(() => true),
+  );
+
+export function SellScreen() {
+  const products = useProducts();
+  const shelf = useShelf((state) => state.products);
+  const { today } = useExpiryWindow();
+  const { lines, discount, openKey } = useCart();
+  const checkout = useCheckout();
+  const shortcuts = useShortcuts(products.data, today);
+  const [query, setQuery] = useState('');
+  const [discounting, setDiscounting] = useState<string>();
+  const list = useRef<FlashListRef<CounterRow>>(null);
+
+  const cart = useMemo(() => priceCart({ lines, discount }, shelf, today), [lines, discount, shelf, today]);
+  const count = lines.length;
+  const rows = useMemo((): readonly CounterRow[] | undefined => {
+    if (!products.data) return undefined;
+    if (query) return searchProducts(products.data, query).filter(({ archived }) => !archived);
+    return cart.lines.length ? [...cart.lines].reverse() : shortcuts.products;
+  }, [products.data, query, cart, shortcuts]);
+  const showsCart = Boolean(rows && count && !query);
+
+  const add = useCallback((productId: string, packId?: string) => {
+    if (!addOne(productId, packId ?? null)) {
+      return showToast(describeLimit({ limit: 'lines', min: 1, max: LIMITS.documentLines }));
+    }
+    haptics.tap();
+    setQuery('');
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, []);
+
+  return (
+    <Screen
+      kind="tab"
+      title={t`Sell`}
+      subtitle={
+        count ? plural(count, { one: '# line in the cart', other: '# lines in the cart' }) : t`Scan or search`
+      }
+      actions={
+        <RoundButton icon="time-outline" label={t`Sales history`} onPress={() => router.push('/sales')} />
+      }
+      offlineMessage={t`Offline. You can keep selling.`}
+      scroll={false}
+      footer={showsCart && <PayBar cart={cart} onDiscount={() => setDiscounting(WHOLE_CART)} />}
+    >
+      <RowList
+        ref={list}
+        read={products}
+        rows={rows}
+        keyOf={(row) => ('key' in row ? row.key : row.id)}
+        header={
+          <>
+            <QueueBanner />
+            <ProductFinder
+              query={query}
+              onQuery={setQuery}
+              onAdd={add}
+              paused={Boolean(discounting) || checkout.step === 'paying' || checkout.step === 'sending'}
+            />
+            {!query && checkout.step === 'sold' && (
+              <SoldCard sale={checkout.sale} received={checkout.received} />
+            )}
+            {rows === shortcuts.products && Boolean(rows?.length) && (
+              <Text variant="heading" role="heading" aria-level={2} className="px-1 pt-1">
+                {shortcuts.areBestSellers ? t`Best sellers` : t`Ready to sell`}
+              </Text>
+            )}
+          </>
+        }
+        renderRow={(row, place) => (
+          <CardPart first={place === 0} last={row === rows?.at(-1)}>
+            {'key' in row ? (
+              <LineInCart line={row} open={row.key === openKey} onDiscount={setDiscounting} />
+            ) : (
+              <ProductToSell product={row} today={today} onAdd={add} />
+            )}
+          </CardPart>
+        )}
+        footer={
+          showsCart && count > 1 && <Button look="link" label={t`Empty the cart`} onPress={emptyTheCart} />
+        }
+        empty={<NothingToSell searching={Boolean(query)} hasProducts={shelf.size > 0} />}
+      />
+      <CounterSheets cart={cart} discounting={discounting} onDiscountDone={() => setDiscounting(undefined)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { t } from '@lingui/core/macro';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { describeLot } from '@/components/products/describeLot';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Fact, Totals } from '@/components/ui/Totals';
+import { formatMoney } from '@/lib/format';
+import type { Sale, SaleLine } from '@contracts/sales';
+
+import { describeDiscount, describeQty, discountFacts, lineAmount, saleFacts } from './saleWords';
+
+export const Amount = ({ dong }: { dong: number }) => (
+  <Text variant="row" figures>
+    {formatMoney(dong)}
+  </Text>
+);
+
+export const DiscountNote = ({ off }: { off: number }) =>
+  off > 0 && (
+    <Text variant="detail" tone="deal">
+      {describeDiscount(off)}
+    </Text>
+  );
+
+export const Facts = ({ facts }: { facts: [string, string][] }) => (
+  <View className="gap-2">
+    {facts.map(([label, value]) => (
+      <Fact key={label} label={label} value={value} />
+    ))}
+  </View>
+);
+
+export const SaleFacts = ({ sale }: { sale: Sale }) => <Facts facts={saleFacts(sale)} />;
+
+export function SaleTotals({ sale }: { sale: Pick<Sale, 'total' | 'discount'> }) {
+  return (
+    <Totals label={t`Total`} total={sale.total}>
+      {sale.discount > 0 && <Facts facts={discountFacts(sale)} />}
+    </Totals>
+  );
+}
+
+export function SoldLine({ line, children }: { line: SaleLine; children?: ReactNode }) {
+  return (
+    <Row title={line.name} detail={describeQty(line)} trailing={<Amount dong={lineAmount(line)} />}>
+      {line.lots.map((lot) => (
+        <Text key={lot.lot_id} variant="detail">
+          {describeLot(lot)}
+        </Text>
+      ))}
+      <DiscountNote off={line.discount} />
+      {children}
+    </Row>
+  );
+}
