@@ -28,6 +28,8 @@ export default defineConfig({
   projects: [
     { name: 'api', testDir: 'tests/api' },
     { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'soak-short', testDir: 'tests/soak', timeout: 5 * MINUTE_MS, metadata: { commands: 1_000 } },
+    { name: 'soak', testDir: 'tests/soak', timeout: 20 * MINUTE_MS, metadata: { commands: 20_000 } },
     ...['vi', 'en'].map((language) => ({
       name: `screenshots-${language}`,
       testDir: 'tests/screenshots',
