@@ -59,13 +59,11 @@ const count = ({ send, roll, shop }) =>
     id: randomUUID(),
     queued: true,
     pharmacy_id: shop.id,
-    lines: roll
-      .some(shop.products, 3)
-      .map((product) => ({
-        lot_id: lotOf(product, roll).id,
-        counted: roll.below(60),
-        counted_at: minutesAgo(roll.below(2) / 60),
-      })),
+    lines: roll.some(shop.products, 3).map((product) => ({
+      lot_id: lotOf(product, roll).id,
+      counted: roll.below(60),
+      counted_at: minutesAgo(roll.below(2) / 60),
+    })),
   });
 
 async function serveOnline({ send, roll, shop }) {

@@ -2,27 +2,70 @@ import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 import { createSavedStore } from '@/store/drafts';
+import type { PlacedOrder } from '@contracts/marketplace';
 
-import { type Cart, supplierCart, type Wanted, withQuantities } from './cart';
+import { type Cart, lessOrdered, supplierCart, type Wanted, withQuantities, withRestored } from './cart';
 
-export const useCarts = createSavedStore('carts', z.object({ carts: z.array(supplierCart) }), () => ({
-  carts: [],
-}));
+const sentOrder = z.object({
+  id: z.string(),
+  number: z.string(),
+  total: z.number(),
+  supplier_name: z.string(),
+});
+export type SentOrder = z.infer<typeof sentOrder>;
 
-function changeCarts(change: (carts: Cart[]) => Cart[]) {
-  useCarts.setState(({ carts }) => ({ carts: change(carts).filter(({ lines }) => lines.length > 0) }));
+/** A cart per supplier, and the orders whose success she has yet to see. */
+export const useCarts = createSavedStore(
+  'carts',
+  z.object({ carts: z.array(supplierCart), sent: z.array(sentOrder) }),
+  () => ({ carts: [], sent: [] }),
+);
+
+const withLines = (carts: Cart[]) => carts.filter(({ lines }) => lines.length > 0);
+
+export function changeCarts(change: (carts: Cart[]) => Cart[]) {
+  useCarts.setState(({ carts }) => ({ carts: withLines(change(carts)) }));
+}
+
+function changeCart(supplierId: string, change: (cart: Cart) => Partial<Cart>) {
+  changeCarts((carts) =>
+    carts.map((cart) => (cart.supplier_id === supplierId ? { ...cart, ...change(cart) } : cart)),
+  );
 }
 
 /** Sets each offer's quantity in its supplier's cart, so doing it twice doubles nothing. Zero removes. */
 export const setCartQuantities = (wanted: readonly Wanted[]) =>
   changeCarts((carts) => withQuantities(carts, wanted, randomUUID));
 
-export function removeFromCarts(itemIds: readonly string[]) {
+export const setLineQty = (supplierId: string, itemId: string, qty: number) =>
+  changeCart(supplierId, ({ lines }) => ({
+    lines: lines.map((line) => (line.id === itemId ? { ...line, qty } : line)),
+  }));
+
+export const setNote = (supplierId: string, note: string) => changeCart(supplierId, () => ({ note }));
+
+/** Returns the way to undo it. */
+export function removeFromCarts(itemIds: readonly string[]): () => void {
   const unwanted = new Set(itemIds);
+  const before = useCarts.getState().carts;
   changeCarts((carts) =>
     carts.map((cart) => ({ ...cart, lines: cart.lines.filter(({ id }) => !unwanted.has(id)) })),
   );
+  return () => changeCarts((carts) => withRestored(carts, before, unwanted));
 }
+
+/** Takes an order that went through out of its cart. Hearing of it a second time changes nothing. */
+export function settleOrder(order: PlacedOrder) {
+  const { carts, sent } = useCarts.getState();
+  const ordered = carts.find(({ order_id }) => order_id === order.id);
+  if (!ordered) return;
+  useCarts.setState({
+    carts: withLines(carts.map((cart) => (cart === ordered ? lessOrdered(cart, order, randomUUID()) : cart))),
+    sent: [...sent, sentOrder.parse({ ...order, supplier_name: ordered.supplier_name })],
+  });
+}
+
+export const dismissSent = () => useCarts.setState({ sent: [] });
 
 /** How many of a catalog item are in the cart, or 0. */
 export const useCartQty = (itemId: string) =>

@@ -1,0 +1,1 @@
+export { PastOrdersScreen as default } from '@/features/ordering/order-again/PastOrdersScreen';

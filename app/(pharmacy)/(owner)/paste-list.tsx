@@ -1,0 +1,1 @@
+export { PasteListScreen as default } from '@/features/ordering/paste-list/PasteListScreen';

@@ -1,0 +1,89 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { OrderTotals } from '@/components/orders/OrderTotals';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Input } from '@/components/ui/Input';
+import { Notice } from '@/components/ui/Notice';
+import { formatNumber } from '@/lib/format';
+import { LIMITS } from '@contracts/limits';
+import { orderTotals } from '@rules/money';
+
+import { type Cart, oldTotalOf } from './cart';
+import { countItems } from './cartWords';
+import { TierChange, TotalChange } from './ChangeNotices';
+import { setNote } from './store';
+import { SellerRow } from '../marketplace/SellerRow';
+
+// A supplier's card is drawn in pieces, so that a long cart draws only the lines in view.
+
+export function CartTop({ cart }: { cart: Cart }) {
+  return (
+    <View className="rounded-t-card bg-card px-4 pb-3 pt-4">
+      <SellerRow
+        seller={cart}
+        detail={countItems(cart.lines.length)}
+        onPress={() => router.push(`/suppliers/${cart.supplier_id}`)}
+      />
+    </View>
+  );
+}
+
+function NoteInput({ cart }: { cart: Cart }) {
+  // The list hands a cell its new cart a render late, which would rewrite the text under the keyboard.
+  const [typed, setTyped] = useState(cart.note);
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <Icon name="create-outline" tone="muted" />
+      <Input
+        aria-label={t`Note for the supplier`}
+        placeholder={t`Note for the supplier`}
+        value={typed}
+        onChangeText={(note) => {
+          setTyped(note);
+          setNote(cart.supplier_id, note);
+        }}
+        maxLength={LIMITS.textLength}
+        returnKeyType="done"
+        style={{ flex: 1, minHeight: 44 }}
+      />
+    </View>
+  );
+}
+
+export function CartSums({ cart }: { cart: Cart }) {
+  const sums = orderTotals(cart.lines, cart.percent);
+  return (
+    <>
+      <TierChange from={cart.old_percent} to={cart.percent} />
+      <TotalChange from={oldTotalOf(cart)} to={sums.total} />
+      <OrderTotals {...sums} percent={cart.percent} tier_name={cart.tier_name} />
+    </>
+  );
+}
+
+export function CartBottom({ cart, onPlace }: { cart: Cart; onPlace?: () => void }) {
+  const supplier = cart.supplier_name;
+  const most = formatNumber(LIMITS.documentLines);
+  return (
+    <View className="mb-3 gap-2 rounded-b-card bg-card px-4 pb-4">
+      <NoteInput cart={cart} />
+      <CartSums cart={cart} />
+      {cart.lines.length > LIMITS.documentLines && (
+        <Notice message={t`An order holds ${most} lines. The rest will stay here for a second order.`} />
+      )}
+      {onPlace && (
+        <Button
+          look="tinted"
+          icon="paper-plane"
+          label={t`Place this order`}
+          spokenLabel={t`Place this order with ${supplier}`}
+          onPress={onPlace}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Divider } from '@/components/ui/Rows';
+import { Stepper } from '@/components/ui/Stepper';
+import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { describeItem } from '@/lib/describePack';
+import { formatMoney, formatNumber, formatPercent } from '@/lib/format';
+import { showToast } from '@/store/toast';
+
+import { type CartLine, problemOf } from './cart';
+import { describeMinimum } from './cartWords';
+import { PriceChange } from './ChangeNotices';
+import { removeFromCarts, setLineQty } from './store';
+
+interface Cheaper {
+  supplier_name: string;
+  saving_percent: number;
+}
+
+interface Props {
+  supplierId: string;
+  line: CartLine;
+  cheaper: Cheaper | undefined;
+}
+
+function remove({ id, name }: CartLine) {
+  showToast(t`Removed ${name}`, removeFromCarts([id]));
+}
+
+function Problem({ supplierId, line }: Omit<Props, 'cheaper'>) {
+  const problem = problemOf(line);
+  if (!problem) return null;
+  if (problem === 'under_minimum') {
+    const minimum = formatNumber(line.min_order_qty);
+    const raise = () => setLineQty(supplierId, line.id, line.min_order_qty);
+    return (
+      <Notice message={describeMinimum(line)} action={{ label: t`Raise to ${minimum}`, onPress: raise }} />
+    );
+  }
+  return (
+    <Notice
+      tone="danger"
+      message={problem === 'withdrawn' ? t`No longer on offer` : t`Out of stock`}
+      action={{ label: t`Remove`, onPress: () => remove(line) }}
+    />
+  );
+}
+
+function describeSaving({ supplier_name: supplier, saving_percent }: Cheaper) {
+  const saving = formatPercent(saving_percent);
+  return t`${saving} cheaper at ${supplier}`;
+}
+
+export const LineInCart = memo(function LineInCart({ supplierId, line, cheaper }: Props) {
+  const { id, name, unit, price, qty } = line;
+  const compare = () => router.push(`/compare?item=${id}&qty=${qty}`);
+  return (
+    <View className="bg-card px-4">
+      <Divider />
+      <SwipeToRemove onRemove={() => remove(line)}>
+        <View className="gap-1.5 bg-card py-3">
+          <View className="flex-row items-start">
+            <Touch onPress={compare} className="min-h-11 flex-1 gap-0.5">
+              <Text variant="row">{name}</Text>
+              <Text variant="detail">{describeItem(line)}</Text>
+            </Touch>
+            <Touch
+              aria-label={t`Remove ${name}`}
+              onPress={() => remove(line)}
+              className="h-11 w-11 items-center pt-0.5"
+            >
+              <Icon name="trash-outline" tone="muted" size={18} />
+            </Touch>
+          </View>
+          <View className="flex-row flex-wrap items-center justify-end gap-2">
+            <View className="grow">
+              <Text variant="detail">{`${formatMoney(price)}/${unit}`}</Text>
+              <Text variant="row" figures>
+                {formatMoney(qty * price)}
+              </Text>
+            </View>
+            <Stepper
+              name={name}
+              unit={unit}
+              value={qty}
+              zeroRemoves
+              onChange={(wanted) => (wanted ? setLineQty(supplierId, id, wanted) : remove(line))}
+            />
+          </View>
+          <Problem supplierId={supplierId} line={line} />
+          <PriceChange from={line.old_price} to={price} />
+          {cheaper && (
+            <Notice
+              tone="deal"
+              icon="pricetag-outline"
+              message={describeSaving(cheaper)}
+              action={{ label: t`Compare`, onPress: compare }}
+            />
+          )}
+        </View>
+      </SwipeToRemove>
+    </View>
+  );
+});

@@ -1,0 +1,82 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { formatMoney, formatQty } from '@/lib/format';
+import { haptics } from '@/lib/haptics';
+import type { Offer } from '@contracts/marketplace';
+
+import { combined, totalOf, type Wanted, withQuantities } from './cart';
+import { countItems } from './cartWords';
+import { setCartQuantities, useCartQty } from './store';
+import { OfferTitle } from '../marketplace/OfferTitle';
+import { PriceLine } from '../marketplace/PriceLine';
+
+// What a pasted list or a past order would put in the cart, for her to review first.
+
+interface Props extends Wanted {
+  onQty: (qty: number) => void;
+  withSupplier?: boolean;
+  /** Notices about the line, shown while it can be ordered. */
+  children?: ReactNode;
+}
+
+export function ProposedLine({ offer, qty, onQty, withSupplier, children }: Props) {
+  const cartQty = useCartQty(offer.id);
+  const inCart = formatQty(cartQty, offer.unit);
+  const compare = () => router.push(`/compare?item=${offer.id}&qty=${qty}`);
+  return (
+    <View className="gap-2">
+      <Touch onPress={compare} className="min-h-11 gap-0.5">
+        <OfferTitle offer={offer} withSupplier={withSupplier} />
+      </Touch>
+      {offer.in_stock ? (
+        <>
+          <PriceLine offer={offer}>
+            <Stepper name={offer.name} unit={offer.unit} value={qty} onChange={onQty} />
+          </PriceLine>
+          {children}
+          {cartQty > 0 && qty > 0 && (
+            <Text variant="detail">{t`Replaces the ${inCart} already in the cart`}</Text>
+          )}
+        </>
+      ) : (
+        <Notice tone="danger" message={t`Out of stock`} action={{ label: t`Compare`, onPress: compare }} />
+      )}
+    </View>
+  );
+}
+
+export function RaisedToMinimum({ offer, wanted }: { offer: Offer; wanted: number }) {
+  const minimum = formatQty(offer.min_order_qty, offer.unit);
+  return wanted < offer.min_order_qty ? (
+    <Notice message={t`Raised to the minimum order of ${minimum}`} />
+  ) : null;
+}
+
+/** The main button: puts the lines that are in stock and above zero in the carts, and opens them. */
+export function AddProposed({ proposed, onAdded }: { proposed: readonly Wanted[]; onAdded?: () => void }) {
+  const wanted = combined(proposed.filter(({ offer, qty }) => offer.in_stock && qty > 0));
+  const items = countItems(wanted.length);
+  const add = () => {
+    haptics.tap();
+    setCartQuantities(wanted);
+    onAdded?.();
+    router.replace('/cart');
+  };
+  return (
+    <Button
+      icon="cart-outline"
+      label={t`Add ${items}`}
+      value={formatMoney(totalOf(withQuantities([], wanted, () => '')))}
+      disabled={wanted.length === 0}
+      onPress={add}
+    />
+  );
+}

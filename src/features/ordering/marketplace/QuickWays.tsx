@@ -1,0 +1,47 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Tile } from '@/components/ui/Tile';
+
+/** The ways to fill a cart without browsing. */
+export function QuickWays() {
+  return (
+    <Card>
+      <Row
+        leading={<Tile icon="sparkles-outline" />}
+        title={t`Restock suggestions`}
+        detail={t`From your sales and stock`}
+        trailing={
+          <Button
+            small
+            label={t`View`}
+            spokenLabel={t`View restock suggestions`}
+            onPress={() => router.push('/restock')}
+          />
+        }
+      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          small
+          look="secondary"
+          icon="clipboard-outline"
+          label={t`Paste a list`}
+          onPress={() => router.push('/paste-list')}
+          className="grow !px-2"
+        />
+        <Button
+          small
+          look="secondary"
+          icon="repeat-outline"
+          label={t`Order again`}
+          onPress={() => router.push('/order-again')}
+          className="grow !px-2"
+        />
+      </View>
+    </Card>
+  );
+}

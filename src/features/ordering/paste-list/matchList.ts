@@ -1,0 +1,53 @@
+import type { InputOf, OutputOf } from '@contracts/contract';
+import { type Candidate, LINES_PER_LOOKUP, type listCandidates, type Offer } from '@contracts/marketplace';
+import { fold } from '@rules/text';
+
+import { judge, strayFigures } from './judge';
+import { type ListLine, readList } from './readList';
+import { termsOf } from './terms';
+
+export interface MatchedLine extends ListLine {
+  place: number;
+  options: Candidate[];
+  /** Absent while she has yet to choose, or when nothing was found. */
+  chosen?: { offer: Offer; qty: number };
+}
+
+type LookUp = (input: InputOf<typeof listCandidates>) => Promise<OutputOf<typeof listCandidates>>;
+
+/** A line's quantity in the unit that the offer is sold in. `unsure` when her unit can't be turned into that. */
+export function packsFor({ qty = 1, unit }: ListLine, offer: Offer): { packs: number; unsure: boolean } {
+  if (!unit || fold(unit) === fold(offer.unit)) return { packs: qty, unsure: false };
+  const size = fold(unit) === fold(offer.base_unit ?? '') ? offer.pack_size : null;
+  return { packs: Math.ceil(qty / (size ?? 1)), unsure: size === null };
+}
+
+export const choiceOf = (line: ListLine, offer: Offer) => ({
+  offer,
+  qty: Math.max(packsFor(line, offer).packs, offer.min_order_qty),
+});
+
+/** `efferalgan: 500` gives a strength if some Efferalgan has it, and else a quantity. */
+function settled(line: ListLine, candidates: readonly Candidate[]): ListLine {
+  if (!line.bare || !line.qty || termsOf(line.name).figures.length > 0) return line;
+  const name = `${line.name} ${line.qty}`;
+  const isStrength = judge(name, candidates).options.some((item) => strayFigures(name, item).length === 0);
+  return isStrength ? { text: line.text, name, doubtful: line.qty } : line;
+}
+
+/** Every line of a list as a match, a choice among its `options`, or neither. */
+export async function matchList(list: string, lookUp: LookUp): Promise<MatchedLine[]> {
+  const lines = readList(list);
+  const candidates: Candidate[][] = [];
+  for (let start = 0; start < lines.length; start += LINES_PER_LOOKUP) {
+    const batch = lines.slice(start, start + LINES_PER_LOOKUP);
+    const found = await lookUp({ lines: batch.map(({ name, qty = 1 }) => ({ words: name, qty })) });
+    candidates.push(...found.candidates);
+  }
+  return lines.map((read, place) => {
+    const found = candidates[place] ?? [];
+    const line = settled(read, found);
+    const { options, sure } = judge(line.name, found);
+    return { ...line, place, options, chosen: sure && choiceOf(line, sure) };
+  });
+}
