@@ -4,6 +4,7 @@ import postgres from 'postgres';
 
 import { placePurchaseOrder } from '@contracts/orders';
 
+import { hasFunctionSettings, writeFunctionSettings } from './authority/settings';
 import { connect } from '../ops/connect';
 import { localStatus, runSupabase } from '../ops/localStatus';
 
@@ -54,6 +55,12 @@ const wakeDataApi = () => asOperator().client.rpc('ping', { input: {} }).throwOn
 /** Starts the local Supabase with today's migrations and functions, keeping its data. */
 export async function startSupabase() {
   runSupabase('start');
+  if (!hasFunctionSettings()) {
+    // The settings need the port of a running Supabase, and it reads them only when it starts.
+    writeFunctionSettings();
+    runSupabase('stop');
+    runSupabase('start');
+  }
   // Functions come up a few seconds after the command returns.
   for (const deadline = Date.now() + START_TIMEOUT_MS; !(await functionsAnswer()); await sleep(250)) {
     if (Date.now() > deadline) throw new Error('The local Supabase started, but no function answers.');
@@ -62,6 +69,6 @@ export async function startSupabase() {
 }
 
 export async function ensureSupabase() {
-  const running = await functionsAnswer().catch(() => false);
+  const running = hasFunctionSettings() && (await functionsAnswer().catch(() => false));
   await (running ? wakeDataApi() : startSupabase());
 }

@@ -1,6 +1,9 @@
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 
+import { STAND_IN_LOGIN } from './authority/server';
+import { FUNCTION_SETTINGS, settingsNameStandIn } from './authority/settings';
+import { serveStandIn } from './authority/standIn';
 import { loadDemo } from './demo/load';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins';
 import { runExpo } from './expo';
@@ -16,12 +19,20 @@ async function addressForPhones() {
   return (await functionsAnswer(origin)) ? origin : local().url;
 }
 
-async function startLocalProject() {
-  console.log('No Supabase settings found, so starting the local one with the demo.');
-  await startSupabase();
+async function startDemo() {
+  serveStandIn();
   await loadDemo();
   console.log(`\nDemo logins, all with the password ${DEMO_PASSWORD}`);
   console.table(DEMO_LOGINS);
+  const { username, password } = STAND_IN_LOGIN;
+  console.log(`The stand-in drug authority needs no account. To try one: ${username} / ${password}\n`);
+}
+
+async function startLocalProject() {
+  console.log('No Supabase settings found, so starting the local one.');
+  await startSupabase();
+  if (settingsNameStandIn()) await startDemo();
+  else console.log(`${FUNCTION_SETTINGS} is your own, so the demo and its stand-in authority stay off.`);
   return { ...local(), url: await addressForPhones() };
 }
 

@@ -1,0 +1,4 @@
+import { connectHandler } from '../_shared/authority/handlers.ts';
+import { deployedDependencies } from '../_shared/authority/settings.ts';
+
+Deno.serve(connectHandler(deployedDependencies()));

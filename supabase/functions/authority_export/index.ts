@@ -1,0 +1,4 @@
+import { exportHandler } from '../_shared/authority/handlers.ts';
+import { deployedDependencies } from '../_shared/authority/settings.ts';
+
+Deno.serve(exportHandler(deployedDependencies()));
