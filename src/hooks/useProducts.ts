@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
 
 import { sortedByName } from '@/lib/productSearch';
 import { useShelf } from '@/store/shelf';
@@ -19,11 +18,19 @@ function useStockRefresh() {
   return { error, isPaused, isFetching, refetch };
 }
 
+// Several screens hold the list at once, and every sale changes it.
+const sortedLists = new WeakMap<object, readonly Product[]>();
+
+function listOf(products: ReadonlyMap<string, Product>) {
+  const list = sortedLists.get(products) ?? sortedByName(products.values());
+  sortedLists.set(products, list);
+  return list;
+}
+
 /** Every product by name, archived ones included. Works offline. */
 export function useProducts(): ReadState<readonly Product[]> {
   const { products, complete } = useShelf();
-  const data = useMemo(() => (complete ? sortedByName(products.values()) : undefined), [products, complete]);
-  return { ...useStockRefresh(), data };
+  return { ...useStockRefresh(), data: complete ? listOf(products) : undefined };
 }
 
 /** One product, or null once it is certain that there is none. */
@@ -33,3 +40,6 @@ export function useProduct(id: string): ReadState<Product | null> {
   const complete = useShelf((copy) => copy.complete);
   return { ...refresh, data: product ?? (complete && !refresh.isFetching ? null : undefined) };
 }
+
+/** For a command whose next screen reads its result from the copy. A failed refresh doesn't fail it. */
+export const UNTIL_IN_COPY = { onSuccess: () => refreshStockCopy().catch(() => undefined) };

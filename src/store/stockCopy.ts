@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { send } from '@/lib/send';
 import { type Product, stockChanges, type stockCursor } from '@contracts/stockCopy';
 
-import { eraseStockCopy, loadStockCopy, saveStockCopy } from './stockCopyStorage';
+import { eraseStockCopy, loadStockCopy, saveCursor, saveProducts } from './stockCopyStorage';
 
 interface StockCopy {
   /** A product keeps its identity until it changes, so rows and indexes can be memoised on it. */
@@ -20,6 +20,7 @@ interface Source {
   pharmacyId: string;
   cursor: z.infer<typeof stockCursor>;
   unsaved: Set<string>;
+  outOfSpace?: boolean;
   lastFetch: Promise<unknown>;
   nextFetch?: Promise<void>;
 }
@@ -36,6 +37,18 @@ export async function openStockCopy(pharmacyId: string | undefined) {
   const stored = await loadStockCopy(pharmacyId);
   source = { pharmacyId, cursor: stored?.cursor ?? null, unsaved: new Set(), lastFetch: Promise.resolve() };
   useStockCopy.setState({ products: stored?.products ?? new Map(), complete: Boolean(stored) });
+}
+
+async function save(from: Source) {
+  try {
+    await saveProducts(from.pharmacyId, useStockCopy.getState().products, from.unsaved);
+    // Last, so that an interrupted save only means fetching again, and never into a copy erased meanwhile.
+    if (from === source) await saveCursor(from.pharmacyId, from.cursor);
+  } catch {
+    // Queued sales need the space more. The copy in memory is still right, and the next start tries again.
+    from.outOfSpace = true;
+    await eraseStockCopy();
+  }
 }
 
 async function fetchChanges(from: Source) {
@@ -57,11 +70,8 @@ async function fetchChanges(from: Source) {
   if (wasComplete && !from.unsaved.size) return;
 
   useStockCopy.setState({ complete: true });
-  // On a full phone the copy in memory is still right, and the next fetch tries saving again.
-  await saveStockCopy(from.pharmacyId, useStockCopy.getState().products, from.unsaved, from.cursor).then(
-    () => from.unsaved.clear(),
-    () => undefined,
-  );
+  if (!from.outOfSpace) await save(from);
+  from.unsaved.clear();
 }
 
 /** Fetches what changed. When it resolves, the copy holds everything committed before the call. */

@@ -18,19 +18,19 @@ export async function loadStockCopy(pharmacyId: string) {
   );
 }
 
-export async function saveStockCopy(
+export async function saveProducts(
   pharmacyId: string,
   products: ReadonlyMap<string, Product>,
   changedIds: ReadonlySet<string>,
-  cursor: z.infer<typeof stockCursor>,
 ) {
   const chunks = new Map([...changedIds].map((id): [string, Product[]] => [chunkOf(id), []]));
   products.forEach((each) => chunks.get(chunkOf(each.id))?.push(each));
   await Promise.all(
     [...chunks].map(([name, content]) => writeStored(`${FOLDER}/${pharmacyId}/${name}`, content)),
   );
-  // Last, so that an interrupted save only means fetching the same changes again.
-  await writeStored(`${FOLDER}/${pharmacyId}/cursor`, cursor);
 }
+
+export const saveCursor = (pharmacyId: string, cursor: z.infer<typeof stockCursor>) =>
+  writeStored(`${FOLDER}/${pharmacyId}/cursor`, cursor);
 
 export const eraseStockCopy = () => removeFolder(FOLDER);

@@ -21,6 +21,8 @@ create table public.products (
   unique (pharmacy_id, id),
   unique (pharmacy_id, barcode_key)
 );
+create index on products (pharmacy_id) where sell_price is null and not archived;
+create index on products (pharmacy_id, id) include (min_stock) where min_stock > 0 and not archived;
 
 create table public.product_packs (
   id uuid primary key default gen_random_uuid(),

@@ -110,11 +110,6 @@ create trigger change_base_unit before update of unit on products
   for each row when (new.unit <> old.unit) execute function private.change_base_unit();
 
 -- Twin of rules/lots.ts. A lot is good through its expiry day.
-create function private.lot_status(expiry date, today date, window_days integer) returns text
-language sql immutable as $$
-  select case when expiry < today then 'expired' when expiry <= today + window_days then 'expiring' else 'good' end
-$$;
-
 create function private.lot_available(lot lots, day date) returns bigint
 language sql immutable as $$
   select case when lot.expiry < day then 0 else lot.qty_on_hand - lot.qty_reserved end

@@ -72,43 +72,52 @@ create trigger mark_changed after insert or update or delete on lots
   for each row execute function private.mark_product_changed();
 
 -- A product as the phone keeps it. Lots that are both empty and expired stay on the server.
-create function private.product_json(product products) returns jsonb
-language plpgsql stable as $$
-begin
-  return to_jsonb(product) - '{pharmacy_id, barcode_key, created_at, estimated_daily_use}'::text[] || jsonb_build_object(
-    'packs', (
-      select coalesce(jsonb_agg(pack order by size), '[]')
-      from (select id, name, size, price, barcode from product_packs
-            where product_id = product.id and not archived) as pack),
-    'lots', (
-      select coalesce(jsonb_agg(lot order by expiry, id), '[]')
-      from (select id, lot_no, expiry, qty_on_hand, qty_reserved, cost from lots
-            where product_id = product.id
-              and (qty_on_hand > 0 or expiry is null or expiry >= private.vietnam_day())) as lot));
-end $$;
+-- A set of one row, which lets the planner inline it.
+create function private.product_copy(pharmacy uuid, product uuid) returns setof json
+language sql stable as $$
+  select to_json(copy) from (
+    select id, name, ingredient, strength, maker, unit, barcode, reg_no, sell_price, min_stock, rx, is_medicine,
+           archived,
+           array(select pack from (select id, name, size, price, barcode from product_packs
+                                   where product_id = product and not archived order by size, id) as pack) as packs,
+           array(select lot from (select id, lot_no, expiry, qty_on_hand, qty_reserved, cost from lots
+                                  where product_id = product
+                                    and (qty_on_hand > 0 or expiry is null or expiry >= private.vietnam_day())
+                                  order by expiry, id) as lot) as lots
+    -- `is true` keeps the plan on the product's key: the pharmacy's index would read all its products.
+    from products where id = product and (pharmacy_id = pharmacy) is true) as copy
+$$;
 
--- Products changed after a cursor, a page at a time.
-create function public.stock_changes(input jsonb) returns jsonb
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+create function private.product_json(product products) returns jsonb
+language sql stable as $$
+  select copy::jsonb from private.product_copy(product.pharmacy_id, product.id) as copy
+$$;
+
+-- Products changed after a cursor, a page at a time. In json, because a page this large is slow to build as jsonb.
+create function public.stock_changes(input jsonb) returns json
+language plpgsql stable security definer set search_path = public, pg_temp set jit = off as $$
 declare
   me profiles := private.caller('owner', 'staff');
-  page_size constant integer := 1000;
-  after_version bigint := coalesce((input #>> '{after, version}')::bigint, 0);
-  after_product uuid := input #>> '{after, product_id}';
+  page_size constant integer := 2000;
+  -- One more than a page, to learn whether another follows.
+  changed private.product_versions[] := array(
+    select product_versions from private.product_versions
+    where pharmacy_id = me.pharmacy_id
+      and (version, product_id) > (coalesce((input #>> '{after, version}')::bigint, 0),
+                                   (input #>> '{after, product_id}')::uuid)
+    order by version, product_id limit page_size + 1);
+  last private.product_versions := changed[least(cardinality(changed), page_size)];
 begin
   return (
-    with page as (
-      select version, product_id from private.product_versions
-      where pharmacy_id = me.pharmacy_id and (version, product_id) > (after_version, after_product)
-      order by version, product_id limit page_size
+    with page as materialized (
+      select product_id, (select * from private.product_copy(pharmacy_id, product_id)) as copy
+      from unnest(changed[:page_size])
     )
-    select jsonb_build_object(
-      'products', coalesce(jsonb_agg(private.product_json(products)) filter (where products.id is not null), '[]'),
-      'removed', coalesce(jsonb_agg(product_id) filter (where products.id is null), '[]'),
-      'cursor', coalesce((select to_jsonb(page) from page order by version desc, product_id desc limit 1),
-                         input -> 'after'),
-      'more', count(*) = page_size)
-    from page left join products on products.id = product_id and products.pharmacy_id = me.pharmacy_id);
+    select json_build_object(
+      'products', array(select copy from page where copy is not null),
+      'removed', array(select product_id from page where copy is null),
+      'cursor', case when last is null then input -> 'after' else to_jsonb(last) - 'pharmacy_id' end,
+      'more', cardinality(changed) > page_size));
 end $$;
 
 grant execute on function public.stock_changes to authenticated;

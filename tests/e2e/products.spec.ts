@@ -133,7 +133,7 @@ test('filters and warnings agree, and a warning leads to its remedy', async ({ o
   for (const [filter, row] of Object.entries({
     'Low stock': /^Oresol.*9 viên/,
     Expiring: /^Berberin.*58 days left/,
-    Expired: /^Dầu gió.*6.viên expired0 viên/,
+    Expired: /^Dầu gió0 viên.*6.viên expired/,
     Prescription: /^Berberin/,
   })) {
     await chip(page, filter).click();
@@ -187,8 +187,8 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Asia/Ho_Chi_Minh', 'Pacific/Pag
     await page.clock.install({ time: '2026-03-31T23:59:00+07:00' });
     await page.reload();
 
-    await expect(button(page, /20 viên Expires today/)).toBeVisible();
+    await expect(button(page, /20 viên .* Expires today/)).toBeVisible();
     await page.clock.fastForward('01:00');
-    await expect(button(page, /20.viên expired 0 viên/)).toBeVisible();
+    await expect(button(page, / 0 viên .* 20.viên expired/)).toBeVisible();
   });
 }

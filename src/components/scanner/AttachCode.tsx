@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { useCommand } from '@/hooks/useCommand';
+import { UNTIL_IN_COPY } from '@/hooks/useProducts';
 import { attachBarcode } from '@contracts/products';
 import type { Product } from '@contracts/stockCopy';
 
@@ -14,7 +15,7 @@ import { SearchBox } from '../ui/SearchBox';
 import { Text } from '../ui/Text';
 
 function UnitChoices({ product, code }: { product: Product; code: string }) {
-  const attach = useCommand(attachBarcode);
+  const attach = useCommand(attachBarcode, UNTIL_IN_COPY);
   return (
     <>
       <Text variant="label">{t`Which unit carries this code?`}</Text>

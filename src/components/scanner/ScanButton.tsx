@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Tone } from '@/theme/tokens';
 
@@ -13,21 +13,29 @@ interface Props {
   tone?: Tone;
 }
 
-/** A round button that opens the camera in a sheet, for one scan. */
-export function ScanButton({ onScan, tone }: Props) {
-  const [open, setOpen] = useState(false);
+function ScanSheet({ onScan, onClose }: Pick<Props, 'onScan'> & { onClose: () => void }) {
+  // The camera goes on reporting while the sheet slides away, and one frame can hold two codes.
+  const done = useRef(false);
   const finish = (scan: Scan) => {
-    setOpen(false);
+    if (done.current) return;
+    done.current = true;
+    onClose();
     onScan(scan);
   };
   return (
+    <Sheet title={t`Scan a code`} onClose={onClose}>
+      <ScannerView tall onScan={finish} />
+    </Sheet>
+  );
+}
+
+/** A round button that opens the camera in a sheet, for one scan. */
+export function ScanButton({ onScan, tone }: Props) {
+  const [open, setOpen] = useState(false);
+  return (
     <>
       <RoundButton icon="barcode-outline" tone={tone} label={t`Scan a code`} onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet title={t`Scan a code`} onClose={() => setOpen(false)}>
-          <ScannerView tall onScan={finish} />
-        </Sheet>
-      )}
+      {open && <ScanSheet onScan={onScan} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { haptics } from '@/lib/haptics';
-import { type BarcodeMatch, findByBarcode } from '@/lib/productSearch';
+import { type BarcodeMatch, findByBarcode, searchProducts } from '@/lib/productSearch';
 import { useShelf } from '@/store/shelf';
-import { isGtin } from '@rules/barcode';
 
 import { readScan, type Scan } from './readScan';
 import { UnknownCodeSheet } from './UnknownCodeSheet';
@@ -12,7 +11,14 @@ export interface ScannedProduct extends BarcodeMatch {
   scan: Scan;
 }
 
-const lookUp = ({ code }: Scan) => findByBarcode(useShelf.getState().products.values(), code);
+const ONE_WORD_WITH_DIGITS = /^\S*\d{4}\S*$/;
+
+const products = () => useShelf.getState().products.values();
+const lookUp = ({ code }: Scan) => findByBarcode(products(), code);
+
+/** A lot or registration number looks like a code too, but searching for it finds something. */
+const isStrangeCode = ({ code }: Scan) =>
+  ONE_WORD_WITH_DIGITS.test(code) && !searchProducts([...products()], code).length;
 
 /** Turns scans into the pharmacy's products, archived ones included. Render `unknownCodeSheet`. */
 export function useProductScanner(onMatch: (found: ScannedProduct) => void, onCreate?: (scan: Scan) => void) {
@@ -29,7 +35,7 @@ export function useProductScanner(onMatch: (found: ScannedProduct) => void, onCr
   /** For Enter in a search box. True when the text was a code, false when it is a search. */
   const takeTyped = (text: string) => {
     const scan = readScan(text);
-    const isCode = isGtin(scan.code) || lookUp(scan) !== undefined;
+    const isCode = lookUp(scan) !== undefined || isStrangeCode(scan);
     if (isCode) onScan(scan);
     return isCode;
   };

@@ -4,19 +4,19 @@ import { View } from 'react-native';
 import { describeLot } from '@/components/products/describeLot';
 import { ExpiryPill } from '@/components/products/ExpiryPill';
 import { describeProduct } from '@/components/products/productWords';
-import { StockFigure } from '@/components/products/StockFigure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
 import { today } from '@/lib/clock';
-import { formatQty } from '@/lib/format';
+import { dotted, formatQty } from '@/lib/format';
 import { useIsOwner } from '@/store/session';
 import { availableStock } from '@rules/lots';
 
 import type { StockWarning } from './stockWarnings';
 import { openEditor, openGoodsOut, openOffers, openProduct } from '../products/links';
+import { NameAndStock } from '../products/NameAndStock';
 
 function explain({ kind, product, lot }: StockWarning) {
   if (lot) {
@@ -47,16 +47,10 @@ export function WarningCard({ warning }: { warning: StockWarning }) {
   const { pill, why, remedy } = explain(warning);
   return (
     <Card>
-      <Row
-        title={product.name}
-        detail={describeProduct(product)}
-        trailing={
-          <StockFigure qty={lot?.qty_on_hand ?? availableStock(product.lots, today())} unit={product.unit} />
-        }
-        onPress={() => openProduct(product.id)}
-      >
-        <Text variant="detail">{why}</Text>
-      </Row>
+      <Touch onPress={() => openProduct(product.id)} className="min-h-11 gap-1">
+        <NameAndStock product={product} qty={lot?.qty_on_hand ?? availableStock(product.lots, today())} />
+        <Text variant="detail">{dotted(why, describeProduct(product))}</Text>
+      </Touch>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {pill}
         {(isOwner || lot) && (

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
-import { describeLot } from '@/components/products/describeLot';
+import { describeLot, nameLot } from '@/components/products/describeLot';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -44,7 +44,7 @@ export function MovementRow({ movement, unit }: { movement: Movement; unit: stri
       surface="card"
       leading={<Tile {...tile} />}
       title={nameMovement(movement)}
-      detail={describeLot(movement)}
+      detail={movement.source === 'lot_correction' ? describeLot(movement) : nameLot(movement.lot_no)}
       trailing={
         <>
           <Text variant="heading" tone={qty > 0 ? 'success' : 'ink'} figures>

@@ -4,7 +4,7 @@ import { useReducer, useState } from 'react';
 
 import { goBack } from '@/components/navigation/goBack';
 import { useCommand } from '@/hooks/useCommand';
-import { useProduct } from '@/hooks/useProducts';
+import { UNTIL_IN_COPY, useProduct } from '@/hooks/useProducts';
 import { createProduct, updateProduct } from '@contracts/products';
 import type { Product } from '@contracts/stockCopy';
 
@@ -20,7 +20,7 @@ interface Restartable {
 
 function NewProduct({ barcode, onDiscarded }: Restartable & { barcode?: string }) {
   const [initial] = useState(() => blankProduct(barcode));
-  const create = useCommand(createProduct);
+  const create = useCommand(createProduct, UNTIL_IN_COPY);
   return (
     <ProductFormScreen
       title={t`New product`}
@@ -38,7 +38,7 @@ function NewProduct({ barcode, onDiscarded }: Restartable & { barcode?: string }
 function EditProduct({ product, onDiscarded }: Restartable & { product: Product }) {
   const [asOpened] = useState(product);
   const hasMoved = useHasMoved(product);
-  const update = useCommand(updateProduct);
+  const update = useCommand(updateProduct, UNTIL_IN_COPY);
   return (
     <ProductFormScreen
       title={t`Edit product`}

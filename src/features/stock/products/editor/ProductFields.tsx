@@ -24,6 +24,28 @@ export function ProductFields({ control, unitFixed }: { control: ProductControl;
     <>
       <Card>
         <TextField control={control} name="name" label={t`Product name`} />
+        {unitFixed ? (
+          <TextField
+            {...unitField}
+            readOnly
+            icon="lock-closed-outline"
+            hint={t`Fixed now that stock has moved.`}
+          />
+        ) : (
+          <UnitField {...unitField} hint={t`The smallest you sell. It is fixed once stock has moved.`} />
+        )}
+        <TypedField control={control} name="sell_price" kind={MONEY} label={t`Sell price`} />
+        <BarcodeField control={control} name="barcode" />
+        <TypedField
+          control={control}
+          name="min_stock"
+          kind={WHOLE}
+          label={t`Minimum stock`}
+          hint={t`You are warned when less than this is available.`}
+          trailing={<Text variant="detail">{unit}</Text>}
+        />
+      </Card>
+      <Card>
         <TextField control={control} name="ingredient" label={t`Active ingredient`} />
         <TextField control={control} name="strength" label={t`Strength`} autoCapitalize="none" />
         <TextField control={control} name="maker" label={t`Maker`} />
@@ -48,28 +70,6 @@ export function ProductFields({ control, unitFixed }: { control: ProductControl;
             onChange={(isNot) => isMedicine.onChange(!isNot)}
           />
         </Rows>
-      </Card>
-      <Card title={t`Unit and price`}>
-        {unitFixed ? (
-          <TextField
-            {...unitField}
-            readOnly
-            icon="lock-closed-outline"
-            hint={t`Fixed now that stock has moved.`}
-          />
-        ) : (
-          <UnitField {...unitField} hint={t`The smallest you sell. It is fixed once stock has moved.`} />
-        )}
-        <TypedField control={control} name="sell_price" kind={MONEY} label={t`Sell price`} />
-        <BarcodeField control={control} name="barcode" />
-        <TypedField
-          control={control}
-          name="min_stock"
-          kind={WHOLE}
-          label={t`Minimum stock`}
-          hint={t`You are warned when less than this is available.`}
-          trailing={<Text variant="detail">{unit}</Text>}
-        />
       </Card>
       <PackFields control={control} />
     </>

@@ -1,16 +1,17 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 
 import { describeLot } from '@/components/products/describeLot';
 import { ExpiryPill } from '@/components/products/ExpiryPill';
 import { describePrice, describeProduct } from '@/components/products/productWords';
-import { StockFigure } from '@/components/products/StockFigure';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
 import { dotted } from '@/lib/format';
 import type { Lot, Product } from '@contracts/stockCopy';
 import { availableStock, type ExpiryWindow, isExpired } from '@rules/lots';
 
 import { openProduct } from '../links';
+import { NameAndStock } from '../NameAndStock';
 import { ProductPills } from '../ProductPills';
 
 interface Props {
@@ -23,24 +24,20 @@ interface Props {
 export const ProductCard = memo(function ProductCard({ product, window, soughtLot }: Props) {
   const nearest = product.lots.find((lot) => lot.qty_on_hand > 0 && !isExpired(lot.expiry, window.today));
   return (
-    <Row
-      surface="card"
-      title={product.name}
-      detail={dotted(describePrice(product), describeProduct(product))}
-      trailing={
-        <>
-          <StockFigure qty={availableStock(product.lots, window.today)} unit={product.unit} />
-          {nearest && <ExpiryPill expiry={nearest.expiry} />}
-        </>
-      }
-      onPress={() => openProduct(product.id)}
-    >
+    <Touch onPress={() => openProduct(product.id)} className="gap-1 rounded-card bg-card p-4">
+      <NameAndStock product={product} qty={availableStock(product.lots, window.today)} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text variant="detail" className="shrink">
+          {dotted(describePrice(product), describeProduct(product))}
+        </Text>
+        {nearest && <ExpiryPill expiry={nearest.expiry} />}
+      </View>
       {soughtLot && (
         <Text variant="label" tone="accent">
           {describeLot(soughtLot)}
         </Text>
       )}
       <ProductPills product={product} window={window} />
-    </Row>
+    </Touch>
   );
 });
