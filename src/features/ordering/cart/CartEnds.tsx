@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { OrderTotals } from '@/components/orders/OrderTotals';
@@ -8,6 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
+import { Touch } from '@/components/ui/Touch';
+import { useOnline } from '@/hooks/useOnline';
 import { formatNumber } from '@/lib/format';
 import { LIMITS } from '@contracts/limits';
 import { orderTotals } from '@rules/money';
@@ -15,37 +16,32 @@ import { orderTotals } from '@rules/money';
 import { type Cart, oldTotalOf } from './cart';
 import { countItems } from './cartWords';
 import { TierChange, TotalChange } from './ChangeNotices';
-import { setNote } from './store';
+import { setNote, useCart } from './store';
 import { SellerRow } from '../marketplace/SellerRow';
 
 // A supplier's card is drawn in pieces, so that a long cart draws only the lines in view.
 
-export function CartTop({ cart }: { cart: Cart }) {
+export function CartTop({ supplierId }: { supplierId: string }) {
+  const cart = useCart(supplierId);
+  if (!cart) return null;
   return (
     <View className="rounded-t-card bg-card px-4 pb-3 pt-4">
-      <SellerRow
-        seller={cart}
-        detail={countItems(cart.lines.length)}
-        onPress={() => router.push(`/suppliers/${cart.supplier_id}`)}
-      />
+      <Touch onPress={() => router.push(`/suppliers/${supplierId}`)}>
+        <SellerRow linked seller={cart} detail={countItems(cart.lines.length)} />
+      </Touch>
     </View>
   );
 }
 
 function NoteInput({ cart }: { cart: Cart }) {
-  // The list hands a cell its new cart a render late, which would rewrite the text under the keyboard.
-  const [typed, setTyped] = useState(cart.note);
   return (
     <View className="flex-row items-center gap-2.5">
       <Icon name="create-outline" tone="muted" />
       <Input
         aria-label={t`Note for the supplier`}
         placeholder={t`Note for the supplier`}
-        value={typed}
-        onChangeText={(note) => {
-          setTyped(note);
-          setNote(cart.supplier_id, note);
-        }}
+        value={cart.note}
+        onChangeText={(note) => setNote(cart.supplier_id, note)}
         maxLength={LIMITS.textLength}
         returnKeyType="done"
         style={{ flex: 1, minHeight: 44 }}
@@ -65,7 +61,16 @@ export function CartSums({ cart }: { cart: Cart }) {
   );
 }
 
-export function CartBottom({ cart, onPlace }: { cart: Cart; onPlace?: () => void }) {
+export function CartBottom({
+  supplierId,
+  onPlace,
+}: {
+  supplierId: string;
+  onPlace?: (supplierId: string) => void;
+}) {
+  const cart = useCart(supplierId);
+  const online = useOnline();
+  if (!cart) return null;
   const supplier = cart.supplier_name;
   const most = formatNumber(LIMITS.documentLines);
   return (
@@ -81,7 +86,8 @@ export function CartBottom({ cart, onPlace }: { cart: Cart; onPlace?: () => void
           icon="paper-plane"
           label={t`Place this order`}
           spokenLabel={t`Place this order with ${supplier}`}
-          onPress={onPlace}
+          disabled={!online}
+          onPress={() => onPlace(supplierId)}
         />
       )}
     </View>

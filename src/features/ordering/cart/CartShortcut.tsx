@@ -7,7 +7,7 @@ import { dotted, formatMoney } from '@/lib/format';
 
 import { lineCountOf, totalOf } from './cart';
 import { countItems } from './cartWords';
-import { useCarts } from './store';
+import { useCart, useCarts } from './store';
 
 /** The header's cart, with the number of lines in all carts. */
 export function CartShortcut() {
@@ -19,7 +19,7 @@ export function CartShortcut() {
 
 /** A main button with one supplier's line count and total. */
 export function CartBar({ supplierId }: { supplierId: string }) {
-  const cart = useCarts(({ carts }) => carts.find(({ supplier_id }) => supplier_id === supplierId));
+  const cart = useCart(supplierId);
   if (!cart) return null;
   return (
     <Button

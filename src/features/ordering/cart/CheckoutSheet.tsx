@@ -8,6 +8,7 @@ import { TextField } from '@/components/forms/TextField';
 import { useZodForm } from '@/components/forms/useZodForm';
 import { fullAddress } from '@/components/orders/orderWords';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Rows } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
@@ -64,12 +65,14 @@ export function CheckoutSheet({ carts, firstOrder, onDone, onClose }: Props) {
   const { pharmacy } = useSession();
   const [asksContact] = useState(firstOrder && !(pharmacy?.address && pharmacy.phone));
   const checkout = useCheckout(onDone);
-  const { control, handleSubmit } = useZodForm(schema, {
+  const { control, handleSubmit, formState } = useZodForm(schema, {
     orders: carts.map(orderFrom),
     contact: { address: pharmacy?.address, phone: pharmacy?.phone ?? '' },
   });
+  const { errors, isDirty } = formState;
+  const badQty = errors.orders?.find?.(Boolean)?.lines?.find?.(Boolean)?.qty?.message;
   const submit = handleSubmit(({ orders, contact }) =>
-    checkout.mutate({ orders, contact: asksContact ? contact : undefined }),
+    checkout.mutate({ orders, contact: isDirty ? contact : undefined }),
   );
   const count = carts.length;
   const only = count === 1 ? carts[0] : undefined;
@@ -114,6 +117,7 @@ export function CheckoutSheet({ carts, firstOrder, onDone, onClose }: Props) {
         </Fields>
       )}
       {only ? <CartSums cart={only} /> : <Totals label={t`Total`} total={totalOf(carts)} />}
+      {badQty ? <Notice tone="danger" message={badQty} /> : null}
       {checkout.error && !(checkout.error instanceof Refusal) && (
         <Text variant="detail">{t`Sending again is safe: an order is never placed twice.`}</Text>
       )}

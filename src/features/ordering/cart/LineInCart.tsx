@@ -17,7 +17,7 @@ import { showToast } from '@/store/toast';
 import { type CartLine, problemOf } from './cart';
 import { describeMinimum } from './cartWords';
 import { PriceChange } from './ChangeNotices';
-import { removeFromCarts, setLineQty } from './store';
+import { removeFromCarts, setLineQty, useCartLine } from './store';
 
 interface Cheaper {
   supplier_name: string;
@@ -25,8 +25,7 @@ interface Cheaper {
 }
 
 interface Props {
-  supplierId: string;
-  line: CartLine;
+  itemId: string;
   cheaper: Cheaper | undefined;
 }
 
@@ -34,12 +33,12 @@ function remove({ id, name }: CartLine) {
   showToast(t`Removed ${name}`, removeFromCarts([id]));
 }
 
-function Problem({ supplierId, line }: Omit<Props, 'cheaper'>) {
+function Problem({ line }: { line: CartLine }) {
   const problem = problemOf(line);
   if (!problem) return null;
   if (problem === 'under_minimum') {
     const minimum = formatNumber(line.min_order_qty);
-    const raise = () => setLineQty(supplierId, line.id, line.min_order_qty);
+    const raise = () => setLineQty(line.id, line.min_order_qty);
     return (
       <Notice message={describeMinimum(line)} action={{ label: t`Raise to ${minimum}`, onPress: raise }} />
     );
@@ -58,7 +57,9 @@ function describeSaving({ supplier_name: supplier, saving_percent }: Cheaper) {
   return t`${saving} cheaper at ${supplier}`;
 }
 
-export const LineInCart = memo(function LineInCart({ supplierId, line, cheaper }: Props) {
+export const LineInCart = memo(function LineInCart({ itemId, cheaper }: Props) {
+  const line = useCartLine(itemId);
+  if (!line) return null;
   const { id, name, unit, price, qty } = line;
   const compare = () => router.push(`/compare?item=${id}&qty=${qty}`);
   return (
@@ -91,10 +92,10 @@ export const LineInCart = memo(function LineInCart({ supplierId, line, cheaper }
               unit={unit}
               value={qty}
               zeroRemoves
-              onChange={(wanted) => (wanted ? setLineQty(supplierId, id, wanted) : remove(line))}
+              onChange={(wanted) => (wanted ? setLineQty(id, wanted) : remove(line))}
             />
           </View>
-          <Problem supplierId={supplierId} line={line} />
+          <Problem line={line} />
           <PriceChange from={line.old_price} to={price} />
           {cheaper && (
             <Notice

@@ -43,12 +43,13 @@ export const FoundOfferCard = memo(function FoundOfferCard({ offer, withSupplier
   return (
     <View className="gap-2 rounded-card bg-card p-4">
       <Touch onPress={() => router.push(`/compare?item=${offer.id}`)} className="min-h-11 gap-0.5">
-        <OfferTitle offer={offer} withSupplier={withSupplier} />
-        {identity ? (
-          <Text variant="detail" numberOfLines={1}>
-            {identity}
-          </Text>
-        ) : null}
+        <OfferTitle offer={offer} withSupplier={withSupplier}>
+          {identity ? (
+            <Text variant="detail" numberOfLines={1}>
+              {identity}
+            </Text>
+          ) : null}
+        </OfferTitle>
         <OwnStock offer={offer} />
       </Touch>
       <PriceLine offer={offer}>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
 import { RowList } from '@/components/ui/RowList';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -20,12 +21,9 @@ const SHORTEST_SHOP_QUERY = 4;
 
 function ShopCard({ shop }: { shop: Shop }) {
   return (
-    <SellerRow
-      surface="card"
-      seller={shop}
-      detail={countItems(shop.item_count)}
-      onPress={() => router.push(`/suppliers/${shop.supplier_id}`)}
-    />
+    <Card onPress={() => router.push(`/suppliers/${shop.supplier_id}`)}>
+      <SellerRow linked seller={shop} detail={countItems(shop.item_count)} />
+    </Card>
   );
 }
 

@@ -29,7 +29,9 @@ export function OfferSearchBox(box: BoxProps) {
     <SearchBox
       {...box}
       onSubmitEditing={() => box.onChangeText(readScan(box.value).code)}
-      trailing={<ScanButton onScan={({ code }) => box.onChangeText(code)} />}
+      trailing={
+        <ScanButton tone={box.inset ? 'muted' : undefined} onScan={({ code }) => box.onChangeText(code)} />
+      }
     />
   );
 }

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Text } from '@/components/ui/Text';
 import { describeItem } from '@/lib/describePack';
 import { dotted } from '@/lib/format';
@@ -5,14 +7,22 @@ import type { Offer } from '@contracts/marketplace';
 
 import { describeMinimum } from '../cart/cartWords';
 
+interface Props {
+  offer: Offer;
+  withSupplier?: boolean;
+  /** More details, above the supplier. */
+  children?: ReactNode;
+}
+
 /** An offer's name over what tells it from others of that name. */
-export function OfferTitle({ offer, withSupplier }: { offer: Offer; withSupplier?: boolean }) {
+export function OfferTitle({ offer, withSupplier, children }: Props) {
   return (
     <>
       <Text variant="row">{offer.name}</Text>
       <Text variant="detail">
         {dotted(describeItem(offer), offer.min_order_qty > 1 && describeMinimum(offer))}
       </Text>
+      {children}
       {withSupplier && (
         <Text variant="label" tone="accent">
           {offer.supplier_name}

@@ -1,20 +1,31 @@
-import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 
 import { TierPill } from '@/components/orders/TierPill';
-import { Row } from '@/components/ui/Row';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { Monogram } from '@/components/ui/Tile';
 import type { Seller } from '@contracts/marketplace';
 
-type Props = { seller: Seller } & Pick<ComponentProps<typeof Row>, 'detail' | 'surface' | 'onPress'>;
+interface Props {
+  seller: Seller;
+  detail: string;
+  /** What holds the row can be tapped. */
+  linked?: boolean;
+}
 
-/** A supplier with the tier it gave her. */
-export function SellerRow({ seller: { supplier_name, tier_name, percent }, ...row }: Props) {
+/** A supplier with the tier it gave her. The tier moves under a name that needs the whole width. */
+export function SellerRow({ seller: { supplier_name, tier_name, percent }, detail, linked }: Props) {
   return (
-    <Row
-      {...row}
-      leading={<Monogram name={supplier_name} />}
-      title={supplier_name}
-      trailing={tier_name !== null && <TierPill name={tier_name} percent={percent} />}
-    />
+    <View className="flex-row items-center gap-3">
+      <Monogram name={supplier_name} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="max-w-full grow gap-0.5">
+          <Text variant="row">{supplier_name}</Text>
+          <Text variant="detail">{detail}</Text>
+        </View>
+        <TierPill name={tier_name} percent={percent} />
+      </View>
+      {linked && tier_name === null && <Icon name="chevron-forward" tone="muted" size={18} />}
+    </View>
   );
 }

@@ -16,8 +16,8 @@ import { CartBar, CartShortcut } from '../cart/CartShortcut';
 import { countItems, describeDelivery } from '../cart/cartWords';
 import { useCarts } from '../cart/store';
 
-function TierBanner({ seller: { tier_name: tier, percent } }: { seller: Seller }) {
-  if (tier === null || percent === 0) return null;
+function TierBanner({ seller: { tier_name, percent } }: { seller: Seller }) {
+  const tier = tier_name ?? '';
   const rate = formatPercent(percent);
   return <Notice tone="deal" icon="ribbon-outline" message={t`${tier} tier: ${rate} off the whole order`} />;
 }
@@ -44,15 +44,18 @@ export function ShopScreen() {
         <NotLoaded read={read} />
       ) : (
         <>
-          <View className="gap-3 px-5 pb-2">
-            {shop && <TierBanner seller={shop} />}
+          <View className="px-5 pb-2">
             <OfferSearchBox
               value={typed}
               onChangeText={setTyped}
               placeholder={t`Name, ingredient, barcode`}
             />
           </View>
-          <OfferResults supplierId={id} query={query} />
+          <OfferResults
+            supplierId={id}
+            query={query}
+            header={shop && shop.percent > 0 && !query && <TierBanner seller={shop} />}
+          />
         </>
       )}
     </Screen>

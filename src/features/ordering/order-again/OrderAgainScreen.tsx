@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
+import { Card } from '@/components/ui/Card';
 import { RowList } from '@/components/ui/RowList';
 import { useRead } from '@/hooks/useRead';
 import { dotted, formatDay } from '@/lib/format';
@@ -52,7 +53,9 @@ export function OrderAgainScreen() {
         header={
           seller && (
             <>
-              <SellerRow surface="card" seller={seller} detail={t`At today's prices`} />
+              <Card>
+                <SellerRow seller={seller} detail={t`At today's prices`} />
+              </Card>
               <TierChange from={order?.percent} to={seller.percent} />
             </>
           )

@@ -33,10 +33,10 @@ function weigh({ words, figures }: Terms, item: Candidate) {
   const name = termsOf(item.name).words;
   const ingredient = termsOf(item.ingredient).words;
   const maker = termsOf(item.maker);
+  const elsewhere = [...maker.words, ...ingredient, ...termsOf(item.packing).words];
   const inName = words.map((word) => fitOf(word, name));
   const found = words.map(
-    (word, place) =>
-      inName[place] || WEIGHT.elsewhere * Number(fitOf(word, [...maker.words, ...ingredient]) >= FIT.stem),
+    (word, place) => inName[place] || WEIGHT.elsewhere * Number(fitOf(word, elsewhere) >= FIT.stem),
   );
   // The 3 of "Trung ương 3" is not a strength, though it can't vouch for one either.
   const stray = figures.filter((figure) => !hasFigure(item, figure));

@@ -6,7 +6,7 @@ const item = (name, strength = '', more = {}) => ({
   strength,
   ingredient: '',
   maker: '',
-  packing: '',
+  packing: 'Hộp 100 viên',
   unit: 'hộp',
   pack_size: 100,
   base_unit: 'viên',
@@ -37,6 +37,8 @@ const match = async (text) => (await matchList(text, lookUp))[0];
 test.each([
   ['2h suigan 500', 'Sủigan 500mg', 2],
   ['suigan: 500', 'Sủigan 500mg', 1],
+  ['250 suigan', 'Sủigan 250mg', 1],
+  ['suigan 250 viên', 'Sủigan 250mg', 1],
   ['senadol: 30', 'Senadol 500mg', 30],
   ['senadol 5 hộp', 'Senadol 500mg', 5],
   ['extra senadol 250 viên', 'Senadol Extra 500mg; 65mg', 3],

@@ -29,7 +29,7 @@ export const choiceOf = (line: ListLine, offer: Offer) => ({
 
 /** `efferalgan: 500` gives a strength if some Efferalgan has it, and else a quantity. */
 function settled(line: ListLine, candidates: readonly Candidate[]): ListLine {
-  if (!line.bare || !line.qty || termsOf(line.name).figures.length > 0) return line;
+  if (!line.mayBeStrength || !line.qty || termsOf(line.name).figures.length > 0) return line;
   const name = `${line.name} ${line.qty}`;
   const isStrength = judge(name, candidates).options.some((item) => strayFigures(name, item).length === 0);
   return isStrength ? { text: line.text, name, doubtful: line.qty } : line;

@@ -25,6 +25,8 @@ test.each([
   ['panadol hộp 10 vỉ x 12 viên: 4', 'panadol', 4, undefined],
   ['para 500 hộp 100 viên x 3', 'para 500', 3, undefined],
   ['para 500 h/100v 2 hộp', 'para 500', 2, 'hộp'],
+  ['efferalgan 500 hộp x5', 'efferalgan 500 hop', 5, undefined],
+  ['5 bổ phế', 'bo phe', 5, undefined],
   ['nexium 24h 5 hộp', 'nexium 24h', 5, 'hộp'],
   ['siro ho 2 chai x 100 ml', 'siro ho 100 ml', 2, 'chai'],
 ])('%s', (text, name, qty, unit) => {
@@ -39,6 +41,8 @@ test.each([
   'coveram 5mg/10',
   'augmentin 500 125',
   'clotrimax 500',
+  'efferalgan 500 viên sủi',
+  `${'a'.repeat(197)} x100`,
   'vitamin 3b',
   'panadol hộp 120 viên',
   'para 500 hộp 100 viên',

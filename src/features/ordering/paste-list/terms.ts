@@ -25,8 +25,9 @@ const MEASURES: Record<string, [base: string, factor: number]> = {
 };
 
 export const MEASURE = Object.keys(MEASURES).join('|');
+export const NUMBER = '\\d+(?:\\.\\d+)*';
 
-const FIGURE = new RegExp(`(?<![\\w.])(\\d+(?:\\.\\d+)*)(?: ?(${MEASURE}))?(?![\\w.])`, 'g');
+const FIGURE = new RegExp(`(?<![\\w.])(${NUMBER})(?: ?(${MEASURE}))?(?![\\w.])`, 'g');
 
 /** Folded text that keeps percent signs as a word, and parts `para500` though not `b12`. */
 export const plainText = (text: string) =>
