@@ -23,7 +23,7 @@ create table public.authority_records (
   stage authority_stage not null default 'waiting',
   status text generated always as (private.authority_status(stage)) stored,
   error text,
-  -- What the latest attempt sent, with each item's name and unit beside it.
+  -- What the latest attempt sent, with each item's product, name and unit beside it.
   payload jsonb,
   attempt integer not null default 0,
   claimed_at timestamptz,

@@ -71,7 +71,7 @@ begin
   end if;
   return (
     select coalesce(jsonb_agg(jsonb_build_object(
-      'name', products.name, 'unit', unit, 'drug_id', reg_no, 'gtin', barcode,
+      'product_id', product_id, 'name', products.name, 'unit', unit, 'drug_id', reg_no, 'gtin', barcode,
       'unit_id', coalesce((select unit_id from private.authority_units
                            where pharmacy_id = entry.pharmacy_id and name = private.authority_unit_name(unit)), unit),
       'quantity', qty, 'batch_no', lot_no, 'expiry_date', expiry, 'price', round(value / qty, 2)

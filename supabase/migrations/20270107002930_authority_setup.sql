@@ -100,12 +100,16 @@ begin
              bool_or(lacks_unit) as lacks_unit, bool_or(lacks_lot) as lacks_lot
       from corrected join lacking using (id) join products on products.id = product_id
       group by products.id
+    ), units as (
+      select name, unit_id, listed from private.authority_units where pharmacy_id = me.pharmacy_id
+      union
+      select private.authority_unit_name(unit), null, false from gaps where lacks_unit
     )
     select jsonb_build_object(
       'total', (select count(*) from gaps),
       'products', array(select to_jsonb(gaps) from gaps order by name collate "vi-x-icu", id limit most_shown),
-      'units', array(select to_jsonb(known) - 'pharmacy_id' from private.authority_units as known
-                     where pharmacy_id = me.pharmacy_id order by name collate "vi-x-icu")));
+      'units', array(select to_jsonb(units) from units where listed order by name collate "vi-x-icu"),
+      'own_units', array(select to_jsonb(units) from units where not listed order by name collate "vi-x-icu")));
 end $$;
 
 grant execute on function public.authority_settings, public.set_authority_start, public.match_authority_unit,

@@ -6,9 +6,8 @@ import { bestSellers, postSale, saleDetail, salesHistory } from '@contracts/sale
 
 import { givenOwner, givenProduct, givenStaff, givenSupplier, inDays, onHand, sql } from '../support/given';
 import { directly, outcomeOf, times } from '../support/outcomes';
-import { lineOf, minutesAgo, saleOf, sell } from '../support/sales';
+import { lineOf, lotsOf, minutesAgo, saleOf, sell } from '../support/sales';
 
-const lotsOf = (line) => line.lots.map(({ lot_no, qty }) => `${qty} of ${lot_no}`);
 
 test('a sale skips the expired lot and takes the rest by expiry, undated stock last', async () => {
   const owner = await givenOwner();
@@ -23,10 +22,10 @@ test('a sale skips the expired lot and takes the rest by expiry, undated stock l
   const sale = await sell(owner, [lineOf(product, 3)]);
 
   expect(sale).toMatchObject({ outcome: 'posted', total: 3_000, status: 'done' });
-  expect(lotsOf(sale.lines[0])).toEqual(['2 of B', '1 of C']);
+  expect(lotsOf(sale)).toEqual(['2 of B', '1 of C']);
   expect(await onHand(product)).toEqual({ A: 5, B: 0, C: 8, D: 4 });
   expect(await sql`select cost from sale_lines where sale_id = ${sale.id}`).toEqual([{ cost: 1_700 }]);
-  expect(lotsOf((await sell(owner, [lineOf(product, 9)])).lines[0])).toEqual(['8 of C', '1 of D']);
+  expect(lotsOf(await sell(owner, [lineOf(product, 9)]))).toEqual(['8 of C', '1 of D']);
 });
 
 test('two lines of one product, or a pack and a unit, cannot exceed its stock together', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { authorityExport } from '@contracts/authority';
 import { deliveryDetail, postGoodsIn, postGoodsOut } from '@contracts/goods';
 import { onlineOrderTransition } from '@contracts/onlineOrders';
 import { placePurchaseOrder, purchaseOrderTransition } from '@contracts/orders';
@@ -8,6 +9,7 @@ import { postStockCheck } from '@contracts/stockChecks';
 
 import { untilAnswered } from './badNetwork';
 import { orderOnline } from '../../dev/onlineOrders';
+import { theseDays } from '../support/authority';
 import { orderOf } from '../support/given';
 import { lineOf, minutesAgo, saleOf } from '../support/sales';
 
@@ -109,6 +111,11 @@ async function buy({ send, roll, shop, sellers }) {
   });
 }
 
+async function report({ send, roll, shop }) {
+  if (roll.below(3) === 0) await shop.authority.tell({ mishaps: [roll.pick(['drop', 'crash'])] });
+  await send(authorityExport, { ...theseDays(), retry: true });
+}
+
 /** Repeated by how often each happens. */
 export const JOBS = [
   ...Array(9).fill(sell),
@@ -122,7 +129,8 @@ export const JOBS = [
   serveOnline,
   writeOff,
   count,
+  report,
 ];
 
 /** What a busy day brings about by itself. Any other refusal fails the soak. */
-export const FAIR_REFUSALS = ['short_stock', 'lot_short', 'online_order_blocked', 'order_moved_on'];
+export const FAIR_REFUSALS = ['short_stock', 'lot_short', 'online_order_blocked', 'order_moved_on', 'authority_busy', 'authority_unreachable'];

@@ -5,6 +5,7 @@ import { FAIR_REFUSALS, JOBS } from './jobs';
 import { database, startSupabase } from '../../dev/localSupabase';
 import { sampleBarcode, sampleMedicine } from '../../dev/samples/medicines';
 import { runSupabase } from '../../ops/localStatus';
+import { connectToAuthority, exportNow, recordsOf } from '../support/authority';
 import { givenOwner, givenProduct, givenSupplier, givenTier, inDays } from '../support/given';
 import { times } from '../support/outcomes';
 
@@ -33,7 +34,9 @@ async function givenShop(sellers) {
       });
     }),
   );
-  return { id: owner.pharmacy.id, owner, products };
+  const authority = await connectToAuthority(owner);
+  await exportNow(owner);
+  return { id: owner.pharmacy.id, owner, products, authority };
 }
 
 test('nothing is lost or doubled on a bad network, across a restart', async () => {
@@ -59,7 +62,7 @@ test('nothing is lost or doubled on a bad network, across a restart', async () =
         tally('restarts');
       }
       const result = await send(contract, input);
-      acknowledged.add(input.id);
+      if (input.id) acknowledged.add(input.id);
       tally(result.outcome === 'flagged' ? 'flagged' : contract.name);
       return result;
     };
@@ -97,7 +100,6 @@ test('nothing is lost or doubled on a bad network, across a restart', async () =
     }),
   );
 
-  console.log(JSON.stringify(counts));
   expect([...surprises]).toEqual([]);
   expect(acknowledged.size).toBeGreaterThan(commands / 4);
   const broken = await database().file(`${__dirname}/brokenPromises.sql`, [
@@ -105,4 +107,14 @@ test('nothing is lost or doubled on a bad network, across a restart', async () =
     [...acknowledged],
   ]);
   expect([...broken]).toEqual([]);
+
+  for (const { owner, authority } of shops) {
+    const held = (await authority.held()).map(({ reference_number }) => reference_number);
+    const sent = (await recordsOf(owner)).filter(({ status }) => status === 'sent');
+    expect(new Set(held).size).toBe(held.length);
+    expect(held).toEqual(expect.arrayContaining(sent.map(({ reference }) => reference)));
+    held.forEach(() => tally('held by the authority'));
+  }
+  expect(counts['held by the authority']).toBeGreaterThan(commands / 20);
+  console.log(counts);
 });

@@ -25,3 +25,6 @@ export const queuedSaleOf = (owner, at, lines, more = {}) =>
   saleOf(lines, { at, queued: true, pharmacy_id: owner.pharmacy.id, ...more });
 
 export const sell = (seller, lines, more) => seller.send(postSale, saleOf(lines, more));
+
+/** The lots that a sale's first line took. */
+export const lotsOf = (sale) => sale.lines[0].lots.map(({ lot_no, qty }) => `${qty} of ${lot_no}`);

@@ -1,36 +1,58 @@
 import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
 
+import { HeadlineRow } from '@/components/HeadlineRow';
 import { Screen } from '@/components/navigation/Screen';
-import { Empty } from '@/components/ui/Empty';
-import { Pill } from '@/components/ui/Pill';
-import { Row } from '@/components/ui/Row';
-import { RowList } from '@/components/ui/RowList';
-import { useExpiryWindow } from '@/hooks/useExpiryWindow';
-import { useProducts } from '@/hooks/useProducts';
-import { formatQty } from '@/lib/format';
-import { useSession } from '@/store/session';
-import { availableStock } from '@rules/lots';
+import { QueueBanner } from '@/components/queue/QueueBanner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Loaded } from '@/components/ui/Loaded';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Rows } from '@/components/ui/Rows';
+import { useClock } from '@/hooks/useClock';
+import { useRead } from '@/hooks/useRead';
+import { today } from '@/lib/clock';
+import { dotted, formatDay } from '@/lib/format';
+import { useIsOwner, useSession } from '@/store/session';
+import { homeSummary } from '@contracts/home';
+
+import { FirstSteps } from './components/FirstSteps';
+import { RevenueCard } from './components/RevenueCard';
+import { ThingsToDo } from './components/ThingsToDo';
 
 export function HomeScreen() {
   const name = useSession(({ pharmacy }) => pharmacy?.name);
-  const products = useProducts();
-  const { today } = useExpiryWindow();
+  const isOwner = useIsOwner();
+  const day = useClock(today);
+  const home = useRead(homeSummary, {}, { live: true });
   return (
-    <Screen kind="home" title={t`Hello!`} subtitle={name} scroll={false}>
-      <RowList
-        read={products}
-        rows={products.data}
-        keyOf={({ id }) => id}
-        renderRow={(product) => (
-          <Row
-            surface="card"
-            title={product.name}
-            detail={product.maker}
-            trailing={<Pill label={formatQty(availableStock(product.lots, today), product.unit)} />}
-          />
+    <Screen
+      kind="home"
+      title={t`Hello!`}
+      subtitle={dotted(name, formatDay(day))}
+      actions={<RoundButton icon="notifications-outline" label={t`Warnings`} count={home.data?.warnings} onPress={() => router.push('/warnings')} />}
+      offlineMessage={t`You're offline. You can still sell and count stock.`}
+      onRefresh={home.refetch}
+    >
+      <QueueBanner />
+      <Loaded read={home}>
+        {(summary) => (
+          <>
+            <RevenueCard week={summary.week} saleCount={summary.sale_count} />
+            {isOwner && !summary.has_products && <FirstSteps />}
+            <ThingsToDo summary={summary} />
+            {summary.news.length > 0 && (
+              <Card title={t`Latest news`} action={<Button look="link" label={t`See all`} onPress={() => router.push('/news')} className="-my-3" />}>
+                <Rows>
+                  {summary.news.map((headline) => (
+                    <HeadlineRow key={headline.id} headline={headline} />
+                  ))}
+                </Rows>
+              </Card>
+            )}
+          </>
         )}
-        empty={<Empty icon="cube-outline" title={t`Add your first product or receive goods.`} />}
-      />
+      </Loaded>
     </Screen>
   );
 }

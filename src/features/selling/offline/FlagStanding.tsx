@@ -28,7 +28,7 @@ function StockAdvice() {
           small
           look="secondary"
           className="flex-1"
-          label={t`Goods in`}
+          label={t`Goods In`}
           onPress={() => router.push('/goods-in/new')}
         />
       </View>

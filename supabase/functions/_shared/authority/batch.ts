@@ -39,13 +39,17 @@ export class ExportBatch {
 
   async run() {
     const wait_ms = await this.#workBetweenPauses();
-    const advanced = this.#submitted - this.#unknownInARow + this.#verdicts > 0;
     return {
       ...(await call(this.#reporter.database, progress, this.#scope)),
       submitted: this.#submitted,
-      more: wait_ms > 0 || (advanced && !this.#finished),
+      more: wait_ms > 0 || (this.#steps() > 0 && !this.#finished),
       wait_ms,
     };
+  }
+
+  /** How far this batch has moved records along. Unknown outcomes that it ends on are no progress. */
+  #steps() {
+    return this.#submitted - this.#unknownInARow + this.#verdicts;
   }
 
   #hasRoom(afterMs = 0) {
@@ -72,16 +76,13 @@ export class ExportBatch {
     this.#retryDue = false;
 
     // One round always runs, so that an authority whose first read used up the batch still gets somewhere.
-    let pollMs = FIRST_POLL_MS;
+    let pollMs = 0;
     do {
-      if (await this.#submitGroup(authority)) continue;
-      const verdictsBefore = this.#verdicts;
-      this.#finished = !(await this.#askAboutGroup(authority));
-      if (this.#finished || this.#verdicts > verdictsBefore) continue;
-      if (!this.#hasRoom(pollMs)) return;
       await sleep(pollMs);
-      pollMs *= 2;
-    } while (!this.#finished && this.#hasRoom());
+      const stepsBefore = this.#steps();
+      if (!(await this.#submitGroup(authority))) this.#finished = !(await this.#askAboutGroup(authority));
+      pollMs = this.#steps() > stepsBefore ? 0 : pollMs * 2 || FIRST_POLL_MS;
+    } while (!this.#finished && this.#hasRoom(pollMs));
   }
 
   /** Sends the next records one after another, which keeps them in time order. False when none can go. */

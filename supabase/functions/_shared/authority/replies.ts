@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { RecordStage } from '../contracts/authority.ts';
+import { type RecordStage, UNKNOWN_OUTCOME } from '../contracts/authority.ts';
 
 const ERROR_LENGTH = 2_000;
 const REQUEST_TIMEOUT = 408;
@@ -52,7 +52,7 @@ export function outcomeOfSubmission(reply: Reply): Outcome {
   const receipt = bodyOf(z.object({ transaction_id: identifier }), reply);
   if (receipt) return { stage: 'received', ...receipt };
   if (isClearNo(reply)) return { stage: 'refused', error: describeReply(reply) };
-  return { stage: 'unknown', error: `outcome unknown: ${describeReply(reply)}` };
+  return { stage: 'unknown', error: UNKNOWN_OUTCOME + describeReply(reply) };
 }
 
 /** A status call that fails says nothing about the record, which stays received. */

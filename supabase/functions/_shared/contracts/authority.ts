@@ -12,6 +12,9 @@ export type RecordKind = z.infer<typeof recordKind>;
 export const recordStage = z.enum(['waiting', 'claimed', 'received', 'sent', 'refused', 'unknown']);
 export type RecordStage = z.infer<typeof recordStage>;
 
+/** How the error of a record in the `unknown` stage begins. */
+export const UNKNOWN_OUTCOME = 'outcome unknown: ';
+
 const recordStatus = z.enum(['pending', 'sent', 'failed']);
 export type RecordStatus = z.infer<typeof recordStatus>;
 
@@ -55,7 +58,7 @@ const recordHead = z.object({
 });
 export type RecordHead = z.infer<typeof recordHead>;
 
-const recordItem = formItem.extend({ name: z.string(), unit: z.string() });
+const recordItem = formItem.extend({ product_id: id, name: z.string(), unit: z.string() });
 export type RecordItem = z.infer<typeof recordItem>;
 
 const fullRecord = recordHead.extend({ content: recordForm.extend({ items: z.array(recordItem) }) });
@@ -85,6 +88,7 @@ export const authorityOverview = rpc(
     unsent_since: day.nullable(),
   }),
 );
+export type AuthorityOverview = z.infer<typeof authorityOverview.output>;
 
 export const authorityRecordList = pagedRpc(
   'authority_record_list',
@@ -118,10 +122,12 @@ export const authorityGaps = rpc(
   z.object({
     total: z.number(),
     products: z.array(productGap),
-    /** The authority's units, and (not `listed`) the pharmacy's own words for them. */
-    units: z.array(z.object({ name: z.string(), unit_id: z.string(), listed: z.boolean() })),
+    units: z.array(z.object({ name: z.string(), unit_id: z.string() })),
+    /** The pharmacy's units that aren't among the authority's `units`, each with the one it was matched to. */
+    own_units: z.array(z.object({ name: z.string(), unit_id: z.string().nullable() })),
   }),
 );
+export type AuthorityGaps = z.infer<typeof authorityGaps.output>;
 
 export const matchAuthorityUnit = rpc(
   'match_authority_unit',

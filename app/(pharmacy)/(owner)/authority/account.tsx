@@ -1,0 +1,1 @@
+export { AuthorityAccountScreen as default } from '@/features/authority/account/AuthorityAccountScreen';

@@ -1,0 +1,1 @@
+export { GapsScreen as default } from '@/features/authority/gaps/GapsScreen';

@@ -1,0 +1,55 @@
+import { plural, t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Tile } from '@/components/ui/Tile';
+import { useTimeLeft } from '@/hooks/useTimeLeft';
+import type { HomeSummary } from '@contracts/home';
+
+export function ThingsToDo({ summary }: { summary: HomeSummary }) {
+  const { flagged, to_restock: toRestock, to_receive: toReceive, has_products } = summary;
+  const online = summary.online_orders.count;
+  const timeLeft = useTimeLeft(summary.online_orders.next_deadline);
+
+  const things = [
+    {
+      count: toRestock,
+      tile: <Tile icon="sparkles-outline" />,
+      title: plural(toRestock, { one: '# product to restock', other: '# products to restock' }),
+      detail: t`See who has the best price`,
+      address: '/restock',
+    },
+    {
+      count: toReceive,
+      tile: <Tile icon="car-outline" tone="transit" />,
+      title: plural(toReceive, { one: '# delivery to receive', other: '# deliveries to receive' }),
+      detail: t`Check the goods and enter their lots`,
+      address: '/orders?segment=orders',
+    },
+    {
+      count: online,
+      tile: <Tile icon="bag-handle-outline" tone="warning" />,
+      title: plural(online, { one: '# open online order', other: '# open online orders' }),
+      detail: timeLeft ? t`Answer within ${timeLeft}` : t`To prepare and hand over`,
+      address: '/orders?segment=online',
+    },
+    {
+      count: flagged,
+      tile: <Tile icon="flag-outline" tone="danger" />,
+      title: plural(flagged, { one: '# flagged sale or count', other: '# flagged sales or counts' }),
+      detail: t`Made offline, and waiting for your decision`,
+      address: '/flagged',
+    },
+  ].filter(({ count }) => count > 0);
+
+  if (!things.length && !has_products) return null;
+  return (
+    <Card title={t`Things to do`}>
+      {things.map(({ tile, title, detail, address }) => (
+        <Row key={address} surface="inset" leading={tile} title={title} detail={detail} onPress={() => router.navigate(address)} />
+      ))}
+      {!things.length && <Row surface="inset" leading={<Tile icon="checkmark-done-outline" tone="success" />} title={t`Nothing is waiting`} detail={t`No restocking, deliveries or open online orders`} />}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { button, expect, field, sheet } from './browser';
+import { sql } from './given';
+
+const inEnglish = (message) => message;
+
+/** The Sell tab's moves, in the language that `say` translates to. */
+export function counterOn(page, say = inEnglish) {
+  const receipt = page.getByRole('group', { name: say('Sale receipt') });
+  const payButton = button(page, new RegExp(`^${say('Pay')} `));
+  const add = async (name) => {
+    await field(page, say('Name, ingredient, barcode')).fill(name);
+    await button(page, name).first().click();
+  };
+  const complete = () => button(sheet(page), say('Complete sale')).click();
+  const pay = async () => {
+    await payButton.click();
+    await complete();
+  };
+  const sellOne = async (name) => {
+    await add(name);
+    await pay();
+    await expect(receipt).toBeVisible();
+  };
+  return { receipt, payButton, add, complete, pay, sellOne };
+}
+
+export const salesOf = (owner) => sql`select * from sales where pharmacy_id = ${owner.pharmacy.id} order by at`;
+
+/** Cuts the network but leaves the app's own files, which a phone has installed. */
+export async function goOffline(page) {
+  await page.context().route(`${process.env.TEST_SITE}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  await page.context().setOffline(true);
+}
+
+export const goOnline = (page) => page.context().setOffline(false);
