@@ -1,0 +1,1 @@
+export { IncomingOrdersScreen as default } from '@/features/supplier/orders/IncomingOrdersScreen';
