@@ -29,7 +29,7 @@ import { priceCart, type PricedLine } from './pricing';
 import { ProductFinder } from './ProductFinder';
 import { ProductToSell } from './ProductToSell';
 import { SoldCard } from './SoldCard';
-import { CardPart } from '../CardPart';
+import { CardPart } from '@/components/ui/CardPart';
 import { useShortcuts } from '../queries';
 
 type CounterRow = PricedLine | Product;

@@ -7,7 +7,7 @@ import type { ReadState } from '@/hooks/useRead';
 import type { Sale, SaleLine } from '@contracts/sales';
 
 import { SaleFacts, SaleTotals, SoldLine } from './SaleParts';
-import { CardPart } from '../CardPart';
+import { CardPart } from '@/components/ui/CardPart';
 
 interface Props {
   sale: Sale | undefined;

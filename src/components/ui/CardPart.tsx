@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/Rows';
+import { Divider } from './Rows';
 
 interface Props {
   first: boolean;
