@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '@playwright/test';
 
-import { goodsOutDetail, goodsOutHistory } from '@contracts/goods';
+import { goodsOutDetail, goodsOutHistory } from '@contracts/goodsOut';
 
 import { givenOwner, givenProduct, givenStaff, givenSupplier, inDays, onHand, sql } from '../support/given';
 import { takeOut } from '../support/goods';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { authorityExport } from '@contracts/authority';
-import { deliveryDetail, postGoodsIn, postGoodsOut } from '@contracts/goods';
+import { deliveryDetail, postGoodsIn } from '@contracts/goods';
+import { postGoodsOut } from '@contracts/goodsOut';
 import { onlineOrderTransition } from '@contracts/onlineOrders';
 import { placePurchaseOrder, purchaseOrderTransition } from '@contracts/orders';
 import { postSale, voidSale } from '@contracts/sales';

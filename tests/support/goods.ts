@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { postGoodsOut } from '@contracts/goods';
+import { postGoodsOut } from '@contracts/goodsOut';
 
 import { givenOrder, givenOwner, givenSupplier, givenTier, inDays } from './given';
 

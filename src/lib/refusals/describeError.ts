@@ -7,6 +7,7 @@ import { authorityWording } from './authority';
 import { catalogWording } from './catalog';
 import { commonWording } from './common';
 import { goodsWording } from './goods';
+import { goodsOutWording } from './goodsOut';
 import { importWording } from './imports';
 import { onlineOrderWording } from './onlineOrders';
 import { orderWording } from './orders';
@@ -23,6 +24,7 @@ const WORDINGS = [
   restockWording,
   productWording,
   goodsWording,
+  goodsOutWording,
   saleWording,
   onlineOrderWording,
   authorityWording,

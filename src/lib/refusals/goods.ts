@@ -12,5 +12,4 @@ export const goodsWording = wording(goodsRefusals, {
   already_received: () => t`This order has already been received.`,
   stock_has_left: () =>
     t`Some of this stock has been sold, reserved, taken out or counted short, so it can't be voided.`,
-  lot_short: () => t`A lot has less unreserved stock than you are taking out.`,
 });
