@@ -1,0 +1,56 @@
+-- Which catalog items are one of a pharmacy's products: those it linked, and their twins. A name never decides.
+
+-- The items that share this one's barcode or registration number. A code that isn't a GTIN is one supplier's own,
+-- "không có" is no number, and a number with a slash declares a whole range of devices or cosmetics.
+create function private.twins(item catalog_items) returns setof catalog_items
+language sql stable as $$
+  select * from catalog_items
+  where id <> item.id
+    and (barcode_key = case when item.barcode_key ~ '^[0-9]{14}$' then item.barcode_key end
+         or reg_no = case when item.reg_no ~ '^[^/]*[0-9]{3}[^/]*$' then item.reg_no::text end)
+$$;
+
+-- How many of her units a twin holds, given that `item` holds `units`. Null where the two packs can't be related.
+create function private.twin_units(twin catalog_items, item catalog_items, units integer) returns bigint
+language sql immutable as $$
+  select case
+    when lower(twin.base_unit) = lower(item.base_unit) and twin.pack_size::bigint * units % item.pack_size = 0
+      then twin.pack_size::bigint * units / item.pack_size
+    when twin.barcode_key = item.barcode_key and lower(twin.unit) = lower(item.unit)
+         and (twin.pack_size is null or item.pack_size is null) then units
+  end
+$$;
+
+create function private.items_of_product(pharmacy uuid, product uuid)
+returns table (catalog_item_id uuid, units bigint, linked boolean)
+language sql stable as $$
+  select catalog_item_id, units_per_pack::bigint, true from product_links where product_id = product
+  union all
+  select twin.id, min(private.twin_units(twin, item, link.units_per_pack)), false
+  from product_links as link join catalog_items as item on item.id = link.catalog_item_id, private.twins(item) as twin
+  where link.product_id = product
+    and not exists (select from product_links where pharmacy_id = pharmacy and catalog_item_id = twin.id)
+  group by twin.id
+$$;
+
+create function private.product_of_item(pharmacy uuid, item catalog_items) returns table (product_id uuid, units bigint)
+language sql stable as $$
+  select product_id, units_per_pack::bigint from product_links where pharmacy_id = pharmacy and catalog_item_id = item.id
+  union all
+  (select product_id, private.twin_units(item, twin, units_per_pack)
+   from private.twins(item) as twin join product_links on pharmacy_id = pharmacy and catalog_item_id = twin.id
+   where not exists (select from product_links where pharmacy_id = pharmacy and catalog_item_id = item.id)
+   order by 2, 1 limit 1)
+$$;
+
+-- In each product's own unit. An overdue order no longer counts.
+create function private.on_order(pharmacy uuid) returns table (product_id uuid, units bigint)
+language sql stable as $$
+  select mine.product_id, coalesce(sum(ordered.qty * mine.units), 0)::bigint
+  from (select catalog_item_id, sum(coalesce(confirmed_qty, qty)) as qty
+        from purchase_orders as po join purchase_order_lines on purchase_order_id = po.id
+        where po.pharmacy_id = pharmacy and private.is_open(po) and not private.is_overdue(po)
+        group by catalog_item_id) as ordered
+  join catalog_items as item on item.id = catalog_item_id, private.product_of_item(pharmacy, item) as mine
+  group by mine.product_id
+$$;
