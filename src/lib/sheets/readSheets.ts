@@ -1,0 +1,21 @@
+import { LIMITS } from '@contracts/limits';
+
+import { readCsv } from './readCsv';
+import { readXlsx } from './readXlsx';
+import { isFilled, type Sheet, SheetError } from './sheet';
+
+const ZIP = [0x50, 0x4b, 0x03, 0x04];
+/** An .xls file, and also any workbook locked with a password. */
+const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
+
+/** The sheets of an .xlsx or .csv file that hold anything. Throws a `SheetError`. */
+export async function readSheets(bytes: Uint8Array): Promise<[Sheet, ...Sheet[]]> {
+  const startsWith = (signature: number[]) => signature.every((byte, place) => bytes[place] === byte);
+  if (bytes.length > LIMITS.importBytes) throw new SheetError('too_large');
+  if (startsWith(OLD_EXCEL)) throw new SheetError('old_excel');
+
+  const sheets = startsWith(ZIP) ? await readXlsx(bytes) : [{ name: '', rows: readCsv(bytes) }];
+  const [first, ...others] = sheets.filter(({ rows }) => rows.some((row) => row.some(isFilled)));
+  if (!first) throw new SheetError('empty');
+  return [first, ...others];
+}
