@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { fold } from '@rules/text';
 
 import { dotted, formatQty } from './format';
@@ -22,4 +24,15 @@ const squeezed = (words: string) => fold(words).replaceAll(' ', '');
 export function describeItem(item: Packed & { name: string; strength: string; maker: string }): string {
   const named = squeezed(item.name).includes(squeezed(item.strength));
   return dotted(!named && item.strength, item.maker, describePack(item));
+}
+
+/** The registration number, and the ingredient where the name lacks it. */
+export function describeMedicine(item: { name: string; ingredient: string; reg_no: string | null }): string {
+  const { name, ingredient, reg_no: regNo } = item;
+  return dotted(regNo && t`Reg. no. ${regNo}`, !fold(name).includes(fold(ingredient)) && ingredient);
+}
+
+export function describeMinimum({ min_order_qty, unit }: { min_order_qty: number; unit: string }): string {
+  const minimum = formatQty(min_order_qty, unit);
+  return t`Minimum ${minimum}`;
 }

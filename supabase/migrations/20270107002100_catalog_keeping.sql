@@ -44,12 +44,12 @@ language sql stable as $$
   select to_jsonb(item) - array['barcode_key', 'folded_name', 'search_text']
 $$;
 
-create function private.own_item(me profiles, item_id uuid) returns catalog_items
-language plpgsql stable as $$
+create function private.lock_own_item(me profiles, item_id uuid) returns catalog_items
+language plpgsql as $$
 declare
   item catalog_items;
 begin
-  select * into item from catalog_items where id = item_id and supplier_id = me.supplier_id;
+  select * into item from catalog_items where id = item_id and supplier_id = me.supplier_id for update;
   if not found then
     perform private.refuse('not_found');
   end if;
@@ -60,7 +60,8 @@ end $$;
 create function private.check_code_free(me profiles, item catalog_items) returns void
 language sql as $$
   select private.refuse('code_taken', jsonb_build_object('name', other.name)) from catalog_items as other
-  where other.supplier_id = me.supplier_id and other.code = item.code and not other.archived and other.id <> item.id
+  where other.supplier_id = me.supplier_id and other.code = item.code and other.id <> item.id
+    and not other.archived and not item.archived
 $$;
 
 create function private.item_is(item catalog_items, filter text) returns boolean
@@ -115,49 +116,43 @@ create function public.catalog_item_detail(input jsonb) returns jsonb
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 declare
   me profiles := private.caller('supplier');
-  item catalog_items := private.own_item(me, (input ->> 'id')::uuid);
+  item catalog_items;
 begin
+  select * into item from catalog_items where id = (input ->> 'id')::uuid and supplier_id = me.supplier_id;
+  if not found then
+    perform private.refuse('not_found');
+  end if;
   return private.item_json(item)
     || jsonb_build_object('ordered', private.item_was_ordered(item.id), 'in_use', private.item_in_use(item.id));
 end $$;
 
--- Adds or replaces. The phone makes a new item's id, so sending it again adds nothing.
-create function public.save_catalog_item(input jsonb) returns jsonb
+-- Changes only the fields that are given.
+create function public.update_catalog_item(input jsonb) returns jsonb
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  me profiles := private.caller('supplier');
+  item catalog_items := jsonb_populate_record(private.lock_own_item(me, (input ->> 'id')::uuid), input);
+begin
+  perform private.check_code_free(me, item);
+  update catalog_items
+  set name = item.name, code = item.code, ingredient = item.ingredient, strength = item.strength,
+      reg_no = item.reg_no, rx = item.rx, maker = item.maker, packing = item.packing, barcode = item.barcode,
+      unit = item.unit, pack_size = item.pack_size, base_unit = item.base_unit, price = item.price,
+      in_stock = item.in_stock, min_order_qty = item.min_order_qty, archived = item.archived
+  where id = item.id returning * into item;
+  return private.item_json(item);
+end $$;
+
+-- The phone makes the id, so a retry adds nothing and keeps what was corrected in between.
+create function public.add_catalog_item(input jsonb) returns jsonb
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   me profiles := private.caller('supplier');
   item catalog_items := jsonb_populate_record(null::catalog_items, input);
 begin
-  perform private.check_code_free(me, item);
-  insert into catalog_items as saved (id, supplier_id, name, code, ingredient, strength, reg_no, rx, maker, packing,
-                                      barcode, unit, pack_size, base_unit, price, in_stock, min_order_qty)
-  values (item.id, me.supplier_id, item.name, item.code, item.ingredient, item.strength, item.reg_no, item.rx,
-          item.maker, item.packing, item.barcode, item.unit, item.pack_size, item.base_unit, item.price,
-          item.in_stock, item.min_order_qty)
-  on conflict (id) do update
-  set name = item.name, code = item.code, ingredient = item.ingredient, strength = item.strength,
-      reg_no = item.reg_no, rx = item.rx, maker = item.maker, packing = item.packing, barcode = item.barcode,
-      unit = item.unit, pack_size = item.pack_size, base_unit = item.base_unit, price = item.price,
-      in_stock = item.in_stock, min_order_qty = item.min_order_qty
-  where saved.supplier_id = me.supplier_id;
-  return private.item_json(private.own_item(me, item.id));
-end $$;
-
--- Changes only the fields that are given.
-create function public.set_item_terms(input jsonb) returns jsonb
-language plpgsql security definer set search_path = public, pg_temp as $$
-declare
-  me profiles := private.caller('supplier');
-  asked catalog_items := jsonb_populate_record(null::catalog_items, input);
-begin
-  if not asked.archived then
-    perform private.check_code_free(me, private.own_item(me, asked.id));
-  end if;
-  update catalog_items
-  set price = coalesce(asked.price, price), in_stock = coalesce(asked.in_stock, in_stock),
-      archived = coalesce(asked.archived, archived)
-  where id = asked.id and supplier_id = me.supplier_id;
-  return private.item_json(private.own_item(me, asked.id));
+  insert into catalog_items (id, supplier_id, name, price) values (item.id, me.supplier_id, item.name, item.price)
+  on conflict do nothing;
+  return public.update_catalog_item(input);
 end $$;
 
 -- Deletes an item, or archives it when an order names it. The reply's `archived` says which.
@@ -165,7 +160,7 @@ create function public.remove_catalog_item(input jsonb) returns jsonb
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   me profiles := private.caller('supplier');
-  item catalog_items := private.own_item(me, (input ->> 'id')::uuid);
+  item catalog_items := private.lock_own_item(me, (input ->> 'id')::uuid);
 begin
   delete from catalog_items where id = item.id;
   return jsonb_build_object('id', item.id, 'archived', false);
@@ -175,4 +170,4 @@ exception when foreign_key_violation then
 end $$;
 
 grant execute on function public.list_own_catalog, public.count_own_catalog, public.catalog_item_detail,
-  public.save_catalog_item, public.set_item_terms, public.remove_catalog_item to authenticated;
+  public.add_catalog_item, public.update_catalog_item, public.remove_catalog_item to authenticated;

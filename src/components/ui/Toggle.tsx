@@ -12,18 +12,22 @@ interface Props {
   disabled?: boolean;
 }
 
-/** An on/off setting. The whole row is the switch. */
-export function Toggle({ label, detail, value, onChange, disabled }: Props) {
-  const knob = (
+/** The picture of a switch, for the inside of whatever is the switch. */
+export function Knob({ on }: { on: boolean }) {
+  return (
     <View
-      className={`h-8 w-[52px] justify-center rounded-full px-1 ${value ? 'items-end bg-accent' : 'items-start bg-key'}`}
+      className={`h-8 w-[52px] justify-center rounded-full px-1 ${on ? 'items-end bg-accent' : 'items-start bg-key'}`}
     >
-      <View className={`h-6 w-6 rounded-full ${value ? 'bg-card' : 'bg-muted'}`} />
+      <View className={`h-6 w-6 rounded-full ${on ? 'bg-card' : 'bg-muted'}`} />
     </View>
   );
+}
+
+/** An on/off setting. The whole row is the switch. */
+export function Toggle({ label, detail, value, onChange, disabled }: Props) {
   return (
     <Touch role="switch" aria-checked={value} disabled={disabled} onPress={() => onChange(!value)}>
-      <Row title={label} detail={detail} trailing={knob} />
+      <Row title={label} detail={detail} trailing={<Knob on={value} />} />
     </Touch>
   );
 }

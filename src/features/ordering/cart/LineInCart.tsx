@@ -10,12 +10,11 @@ import { Stepper } from '@/components/ui/Stepper';
 import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { describeItem } from '@/lib/describePack';
+import { describeItem, describeMinimum } from '@/lib/describePack';
 import { formatMoney, formatNumber, formatPercent } from '@/lib/format';
 import { showToast } from '@/store/toast';
 
 import { type CartLine, problemOf } from './cart';
-import { describeMinimum } from './cartWords';
 import { PriceChange } from './ChangeNotices';
 import { removeFromCarts, setLineQty, useCartLine } from './store';
 

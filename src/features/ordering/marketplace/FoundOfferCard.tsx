@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Pill, Pills } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { dotted, formatQty } from '@/lib/format';
+import { describeMedicine } from '@/lib/describePack';
+import { formatQty } from '@/lib/format';
 import type { FoundOffer } from '@contracts/marketplace';
-import { fold } from '@rules/text';
 
 import { OfferTitle } from './OfferTitle';
 import { PriceLine } from './PriceLine';
@@ -35,11 +35,7 @@ interface Props {
 }
 
 export const FoundOfferCard = memo(function FoundOfferCard({ offer, withSupplier }: Props) {
-  const { ingredient, reg_no: regNo } = offer;
-  const identity = dotted(
-    regNo && t`Reg. no. ${regNo}`,
-    !fold(offer.name).includes(fold(ingredient)) && ingredient,
-  );
+  const identity = describeMedicine(offer);
   return (
     <View className="gap-2 rounded-card bg-card p-4">
       <Touch onPress={() => router.push(`/compare?item=${offer.id}`)} className="min-h-11 gap-0.5">

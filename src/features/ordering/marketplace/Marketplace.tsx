@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { BarcodeSearchBox } from '@/components/scanner/BarcodeSearchBox';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
 import { RowList } from '@/components/ui/RowList';
@@ -10,7 +11,7 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { type ReadState, usePagedRead } from '@/hooks/useRead';
 import { listShops, type Shop } from '@contracts/marketplace';
 
-import { OfferResults, OfferSearchBox } from './OfferSearch';
+import { OfferResults } from './OfferSearch';
 import { QuickWays } from './QuickWays';
 import { SellerRow } from './SellerRow';
 import { countItems } from '../cart/cartWords';
@@ -46,7 +47,7 @@ export function Marketplace({ shops }: { shops: ReadState<readonly Shop[]> }) {
   return (
     <>
       <View className={query ? 'px-5 pb-2' : 'px-5 pb-3'}>
-        <OfferSearchBox value={typed} onChangeText={setTyped} placeholder={t`Search all suppliers`} />
+        <BarcodeSearchBox value={typed} onChangeText={setTyped} placeholder={t`Search all suppliers`} />
       </View>
       {query ? (
         <SearchEverywhere query={query} />

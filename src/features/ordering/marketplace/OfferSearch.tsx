@@ -3,38 +3,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { readScan } from '@/components/scanner/readScan';
-import { ScanButton } from '@/components/scanner/ScanButton';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Empty } from '@/components/ui/Empty';
 import { RowList } from '@/components/ui/RowList';
-import { SearchBox } from '@/components/ui/SearchBox';
 import { useOnline } from '@/hooks/useOnline';
 import { usePagedRead } from '@/hooks/useRead';
 import { type CatalogFilter, type FoundOffer, searchOffers } from '@contracts/marketplace';
 
 import { FoundOfferCard } from './FoundOfferCard';
-
-interface BoxProps {
-  value: string;
-  onChangeText: (text: string) => void;
-  placeholder: string;
-  inset?: boolean;
-}
-
-/** A search box that a camera or keyboard scanner fills with the pack's barcode. */
-export function OfferSearchBox(box: BoxProps) {
-  return (
-    <SearchBox
-      {...box}
-      onSubmitEditing={() => box.onChangeText(readScan(box.value).code)}
-      trailing={
-        <ScanButton tone={box.inset ? 'muted' : undefined} onScan={({ code }) => box.onChangeText(code)} />
-      }
-    />
-  );
-}
 
 function NothingFound({
   query,

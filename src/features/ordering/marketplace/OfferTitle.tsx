@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { describeItem } from '@/lib/describePack';
+import { describeItem, describeMinimum } from '@/lib/describePack';
 import { dotted } from '@/lib/format';
 import type { Offer } from '@contracts/marketplace';
-
-import { describeMinimum } from '../cart/cartWords';
 
 interface Props {
   offer: Offer;

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/navigation/Screen';
+import { BarcodeSearchBox } from '@/components/scanner/BarcodeSearchBox';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -11,7 +12,7 @@ import { useRead } from '@/hooks/useRead';
 import { dotted, formatPercent } from '@/lib/format';
 import { type Seller, shopDetail } from '@contracts/marketplace';
 
-import { OfferResults, OfferSearchBox } from './OfferSearch';
+import { OfferResults } from './OfferSearch';
 import { CartBar, CartShortcut } from '../cart/CartShortcut';
 import { countItems, describeDelivery } from '../cart/cartWords';
 import { useCarts } from '../cart/store';
@@ -45,7 +46,7 @@ export function ShopScreen() {
       ) : (
         <>
           <View className="px-5 pb-2">
-            <OfferSearchBox
+            <BarcodeSearchBox
               value={typed}
               onChangeText={setTyped}
               placeholder={t`Name, ingredient, barcode`}

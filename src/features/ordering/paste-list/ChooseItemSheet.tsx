@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
+import { BarcodeSearchBox } from '@/components/scanner/BarcodeSearchBox';
 import { Loaded } from '@/components/ui/Loaded';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +11,6 @@ import { type Offer, searchOffers } from '@contracts/marketplace';
 
 import type { MatchedLine } from './matchList';
 import { OptionRow } from './OptionRow';
-import { OfferSearchBox } from '../marketplace/OfferSearch';
 
 interface Props {
   line: MatchedLine;
@@ -32,7 +32,7 @@ function Finder({ line, onChoose }: Props) {
 
   return (
     <>
-      <OfferSearchBox inset value={typed} onChangeText={setTyped} placeholder={t`Search all suppliers`} />
+      <BarcodeSearchBox inset value={typed} onChangeText={setTyped} placeholder={t`Search all suppliers`} />
       {query ? (
         <Loaded read={found}>{(offers) => list(offers, t`No medicines match`)}</Loaded>
       ) : (

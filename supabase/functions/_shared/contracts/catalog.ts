@@ -42,39 +42,34 @@ export type ItemWithUse = z.infer<typeof itemWithUse>;
 
 export const catalogItemDetail = rpc('catalog_item_detail', z.object({ id }), itemWithUse);
 
-export const saveCatalogItem = rpc(
-  'save_catalog_item',
-  z.object({
-    id,
-    name: label,
-    code: optionalLabel,
-    ingredient: prose,
-    strength: prose,
-    reg_no: optionalLabel,
-    rx: z.boolean(),
-    maker: prose,
-    packing: prose,
-    barcode: optionalLabel,
-    unit: label,
-    pack_size: positiveQuantity.nullable(),
-    base_unit: optionalLabel,
-    price: unitPrice,
-    in_stock: z.boolean(),
-    min_order_qty: positiveQuantity,
-  }),
+export const itemFields = z.object({
+  id,
+  name: label,
+  code: optionalLabel,
+  ingredient: prose,
+  strength: prose,
+  reg_no: optionalLabel,
+  rx: z.boolean(),
+  maker: prose,
+  packing: prose,
+  barcode: optionalLabel,
+  unit: label,
+  pack_size: positiveQuantity.nullable(),
+  base_unit: optionalLabel,
+  price: unitPrice,
+  in_stock: z.boolean(),
+  min_order_qty: positiveQuantity,
+});
+
+const itemChanges = itemFields.extend({ archived: z.boolean() }).partial().required({ id: true });
+
+export const addCatalogItem = rpc(
+  'add_catalog_item',
+  itemChanges.required({ name: true, price: true }),
   catalogItem,
 );
 
-export const setItemTerms = rpc(
-  'set_item_terms',
-  z.object({
-    id,
-    price: unitPrice.optional(),
-    in_stock: z.boolean().optional(),
-    archived: z.boolean().optional(),
-  }),
-  catalogItem,
-);
+export const updateCatalogItem = rpc('update_catalog_item', itemChanges, catalogItem);
 
 export const removeCatalogItem = rpc(
   'remove_catalog_item',
