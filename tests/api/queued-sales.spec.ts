@@ -26,7 +26,9 @@ async function givenOversold() {
   const owner = await givenOwner();
   const staff = await givenStaff(owner);
   const product = await givenProduct(owner, { lots: [{ qty: 5 }] });
-  const offline = queuedSaleOf(owner, minutesAgo(120), [lineOf(product, 4, { lots: [{ lot_id: product.lots[0].id, qty: 4 }] })]);
+  const offline = queuedSaleOf(owner, minutesAgo(120), [
+    lineOf(product, 4, { lots: [{ lot_id: product.lots[0].id, qty: 4 }] }),
+  ]);
   await sell(owner, [lineOf(product, 3)]);
   return { owner, staff, product, offline, answer: await staff.send(postSale, offline) };
 }
@@ -52,7 +54,11 @@ test('after a missed delivery is entered, the owner posts it under its seller, t
   await Promise.all(times(3, post));
 
   const sale = await owner.send(saleDetail, { id: offline.id });
-  expect(sale).toMatchObject({ seller_name: 'Hồ Gia Huy', total: 4_000, number: saleNumber(offline.id, offline.at) });
+  expect(sale).toMatchObject({
+    seller_name: 'Hồ Gia Huy',
+    total: 4_000,
+    number: saleNumber(offline.id, offline.at),
+  });
   expect(Date.parse(sale.at)).toBe(Date.parse(offline.at));
   expect(await onHand(product)).toEqual({ L01: 0, NEW: 18 });
   expect(await openFlags(owner)).toEqual([]);
@@ -75,19 +81,29 @@ test('only its own owner dismisses flagged work, with a reason, and it stays on 
   expect(await outcomeOf(staff.send(resolveFlagged, dismissal))).toBe('forbidden');
   expect(await outcomeOf(rival.send(resolveFlagged, dismissal))).toBe('not_found');
   expect(await outcomeOf(owner.send(resolveFlagged, { ...dismissal, reason: ' ' }))).toBe('reason_required');
-  expect((await staff.client.from('flagged_commands').delete().eq('id', offline.id)).error.code).toBe('42501');
+  expect((await staff.client.from('flagged_commands').delete().eq('id', offline.id)).error.code).toBe(
+    '42501',
+  );
   expect(await openFlags(staff)).toHaveLength(1);
   for (const other of [rival, colleague]) {
     expect(await openFlags(other)).toEqual([]);
     expect((await other.client.from('flagged_commands').select()).data).toEqual([]);
   }
 
-  expect(await owner.send(resolveFlagged, dismissal)).toMatchObject({ dismiss_reason: 'Bấm nhầm', input: offline });
-  expect(await outcomeOf(owner.send(resolveFlagged, { id: offline.id, to: 'posted' }))).toBe('already_resolved');
+  expect(await owner.send(resolveFlagged, dismissal)).toMatchObject({
+    dismiss_reason: 'Bấm nhầm',
+    input: offline,
+  });
+  expect(await outcomeOf(owner.send(resolveFlagged, { id: offline.id, to: 'posted' }))).toBe(
+    'already_resolved',
+  );
   expect(await onHand(product)).toEqual({ L01: 2 });
 });
 
-for (const [system, counted] of [[10, 8], [2, 0]]) {
+for (const [system, counted] of [
+  [10, 8],
+  [2, 0],
+]) {
   test(`2 sold offline before a count of ${counted} of ${system}: recorded, and stock stays ${counted}`, async () => {
     const owner = await givenOwner();
     const product = await givenProduct(owner, { lots: [{ qty: system }] });
@@ -128,23 +144,43 @@ test('a queued sale takes the lots it names, else picks as of its own time', asy
 
 test('a queued sale keeps any price of the week before it; another price, or a week of delay, is flagged', async () => {
   const owner = await givenOwner();
-  const product = await givenProduct(owner, { lots: [{ qty: 99 }], packs: [{ name: 'vỉ', size: 10, price: 9_000 }] });
-  for (const [price, daysAgo] of [[1_100, 10], [1_200, 8], [1_300, 1]]) {
+  const product = await givenProduct(owner, {
+    lots: [{ qty: 99 }],
+    packs: [{ name: 'vỉ', size: 10, price: 9_000 }],
+  });
+  for (const [price, daysAgo] of [
+    [1_100, 10],
+    [1_200, 8],
+    [1_300, 1],
+  ]) {
     await sql`update products set sell_price = ${price} where id = ${product.id}`;
     await sql`update private.past_prices set ended_at = ${minutesAgo(daysAgo * DAY)}
               where product_id = ${product.id} and price = ${price - 100}`;
   }
   await sql`update product_packs set price = 9500 where product_id = ${product.id}`;
-  const at = (daysAgo, price, pack_id) => verdictOf(sync(owner, daysAgo * DAY, [lineOf(product, 1, { price, pack_id })]));
+  const at = (daysAgo, price, pack_id) =>
+    verdictOf(sync(owner, daysAgo * DAY, [lineOf(product, 1, { price, pack_id })]));
 
-  expect([await at(2, 1_000), await at(2, 1_100), await at(2, 1_200), await at(2, 1_300)]).toEqual(['price_unknown', 'posted', 'posted', 'price_unknown']);
-  expect([await at(0, 1_100), await at(0, 1_200), await at(0, 1_300)]).toEqual(['price_unknown', 'posted', 'posted']);
+  expect([await at(2, 1_000), await at(2, 1_100), await at(2, 1_200), await at(2, 1_300)]).toEqual([
+    'price_unknown',
+    'posted',
+    'posted',
+    'price_unknown',
+  ]);
+  expect([await at(0, 1_100), await at(0, 1_200), await at(0, 1_300)]).toEqual([
+    'price_unknown',
+    'posted',
+    'posted',
+  ]);
   expect(await at(0, 9_000, product.packs[0].id)).toBe('posted');
   expect(await at(0, 1_300, product.packs[0].id)).toBe('price_unknown');
   expect([await at(6.99, 1_200), await at(7.01, 1_200)]).toEqual(['posted', 'sale_too_old']);
 
   const [{ id }] = await openFlags(owner);
-  expect(await owner.send(resolveFlagged, { id, to: 'posted' })).toMatchObject({ code: 'sale_too_old', status: 'posted' });
+  expect(await owner.send(resolveFlagged, { id, to: 'posted' })).toMatchObject({
+    code: 'sale_too_old',
+    status: 'posted',
+  });
 });
 
 test('a queued sale is never dated in the future', async () => {
@@ -161,7 +197,11 @@ test("a removed seller's queue is flagged and nothing else of hers is taken, and
   await owner.send(updateMember, { id: staff.profile.id, active: false });
 
   expect(await outcomeOf(sell(staff, [lineOf(product, 1)], { pharmacy_id }))).toBe('forbidden');
-  const count = await staff.send(postStockCheck, { ...countOf([[product.lots[0], 7, 30]]), queued: true, pharmacy_id });
+  const count = await staff.send(postStockCheck, {
+    ...countOf([[product.lots[0], 7, 30]]),
+    queued: true,
+    pharmacy_id,
+  });
   const sale = await sync(owner, 20, [lineOf(product, 1)], staff);
   expect([count.code, sale.code]).toEqual(['author_removed', 'author_removed']);
   expect(await outcomeOf(openFlags(staff))).toBe('forbidden');
@@ -181,7 +221,10 @@ test('a queued sale with a used id or malformed content is flagged, not refused'
   const reused = queuedSaleOf(owner, minutesAgo(1), [lineOf(product, 2)], { id });
   const malformed = queuedSaleOf(owner, minutesAgo(1), [lineOf(product, 'two')]);
 
-  expect(await Promise.all(times(2, () => verdictOf(owner.send(postSale, reused))))).toEqual(['id_reused', 'id_reused']);
+  expect(await Promise.all(times(2, () => verdictOf(owner.send(postSale, reused))))).toEqual([
+    'id_reused',
+    'id_reused',
+  ]);
   expect(await verdictOf(directly(owner, 'post_sale', malformed))).toBe('invalid_input');
   expect(await openFlags(owner)).toHaveLength(2);
   expect(await onHand(product)).toEqual({ L01: 8 });

@@ -14,7 +14,10 @@ const lot = fc.record({
   days: fc.constantFrom(-1, 0, 1, 40, 40, null),
 });
 const shelves = fc.tuple(fc.array(lot, { minLength: 2, maxLength: 6 }), fc.array(lot, { maxLength: 4 }));
-const lines = fc.array(fc.record({ of: fc.constantFrom(0, 0, 0, 1), qty: fc.integer({ min: 1, max: 6 }) }), { minLength: 1, maxLength: 4 });
+const lines = fc.array(fc.record({ of: fc.constantFrom(0, 0, 0, 1), qty: fc.integer({ min: 1, max: 6 }) }), {
+  minLength: 1,
+  maxLength: 4,
+});
 
 async function givenShelf(owner, lots) {
   const product = await givenProduct(owner, {
@@ -39,9 +42,13 @@ test('the phone and the database pick the same lots, and agree on what is short'
     seen.add(short);
 
     const wanted = asked.map(({ of, qty }) => ({ product_id: products[of].id, qty }));
-    const inDatabase = await sql`select line_no, lot_id, qty from private.pick_lots(${owner.pharmacy.id}, ${wanted})`
-      .values()
-      .then((rows) => [...rows].sort(), ({ message }) => message);
+    const inDatabase =
+      await sql`select line_no, lot_id, qty from private.pick_lots(${owner.pharmacy.id}, ${wanted})`
+        .values()
+        .then(
+          (rows) => [...rows].sort(),
+          ({ message }) => message,
+        );
     expect(inDatabase).toEqual(short ? 'short_stock' : picks.sort());
   };
   await fc.assert(fc.asyncProperty(shelves, lines, agree), { seed: 5, numRuns: 60 });
@@ -50,9 +57,15 @@ test('the phone and the database pick the same lots, and agree on what is short'
 
 test('the phone and the database give a sale the same number', async () => {
   const instant = fc.date({ min: new Date('2020-01-01'), max: new Date('2110-01-01'), noInvalidDate: true });
-  const aroundMidnight = fc.constantFrom(new Date('2027-12-31T16:59:59.999Z'), new Date('2027-12-31T17:00:00Z'));
+  const aroundMidnight = fc.constantFrom(
+    new Date('2027-12-31T16:59:59.999Z'),
+    new Date('2027-12-31T17:00:00Z'),
+  );
   const sales = fc.sample(
-    fc.record({ id: fc.mixedCase(fc.uuid()), at: fc.oneof(instant, aroundMidnight).map((at) => at.toISOString()) }),
+    fc.record({
+      id: fc.mixedCase(fc.uuid()),
+      at: fc.oneof(instant, aroundMidnight).map((at) => at.toISOString()),
+    }),
     { seed: 5, numRuns: 500 },
   );
   const numbers = await sql`

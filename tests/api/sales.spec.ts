@@ -8,7 +8,6 @@ import { givenOwner, givenProduct, givenStaff, givenSupplier, inDays, onHand, sq
 import { directly, outcomeOf, times } from '../support/outcomes';
 import { lineOf, lotsOf, minutesAgo, saleOf, sell } from '../support/sales';
 
-
 test('a sale skips the expired lot and takes the rest by expiry, undated stock last', async () => {
   const owner = await givenOwner();
   const product = await givenProduct(owner, {

@@ -12,7 +12,10 @@ import { lineOf, minutesAgo, sell } from '../support/sales';
 async function givenSale() {
   const owner = await givenOwner();
   const product = await givenProduct(owner, {
-    lots: [{ lot_no: 'A', qty: 2, expiry: inDays(60) }, { lot_no: 'B', qty: 9 }],
+    lots: [
+      { lot_no: 'A', qty: 2, expiry: inDays(60) },
+      { lot_no: 'B', qty: 9 },
+    ],
   });
   const { id } = await sell(owner, [lineOf(product, 3)]);
   const undo = (more, person = owner) => person.send(voidSale, { id, reason: 'Khách trả lại', ...more });
@@ -25,7 +28,9 @@ test('a void returns the goods to the same lots, once', async () => {
 
   expect(voided).toMatchObject({ status: 'voided', void_reason: 'Khách trả lại', actions: [] });
   expect(await onHand(product)).toEqual({ A: 2, B: 9 });
-  expect(await sql`select count(*), sum(value) from stock_movements where ref_id = ${id}`).toEqual([{ count: 4, sum: 0 }]);
+  expect(await sql`select count(*), sum(value) from stock_movements where ref_id = ${id}`).toEqual([
+    { count: 4, sum: 0 },
+  ]);
 });
 
 test('only its own owner voids a sale, with a reason, within 24 hours', async () => {
@@ -42,7 +47,10 @@ test('only its own owner voids a sale, with a reason, within 24 hours', async ()
   expect(await onHand(product)).toEqual({ A: 0, B: 8 });
 });
 
-for (const [in_count, counted] of [[true, 9], [false, 8]]) {
+for (const [in_count, counted] of [
+  [true, 9],
+  [false, 8],
+]) {
   test(`a void after a count asks about the goods, and adds them ${in_count ? 'only to uncounted lots' : 'all'}`, async () => {
     const { owner, product, undo } = await givenSale();
     const check = await owner.send(postStockCheck, countOf([[product.lots[1], counted, -1]]));

@@ -120,7 +120,9 @@ test('staff retry a refused record, and settle an unknown one by looking it up',
   await expect(page).toHaveURL(`/sales/${lost.id}`);
 });
 
-test('a long export shows progress, can be stopped part-way, and goes on in batches after a restart', async ({ open }) => {
+test('a long export shows progress, can be stopped part-way, and goes on in batches after a restart', async ({
+  open,
+}) => {
   const { owner, authority } = await givenReporter({ lots: [] });
   await fillShelves(owner.pharmacy.id, [], { products: 10, sales: 500, days: 1 });
   await startFrom(owner, `${inDays(0)}T00:00:00+07:00`);
@@ -172,7 +174,10 @@ test('an authority that wants an account makes the screen ask for one', async ({
 
 test('with no endpoint the screen says so, and both files work and mark nothing', async ({ open }) => {
   const owner = await givenOwner();
-  const product = await givenMedicine(owner, { name: '=1+1', lots: [{ qty: 2, lot_no: '007', expiry: inDays(9) }, { qty: 9 }] });
+  const product = await givenMedicine(owner, {
+    name: '=1+1',
+    lots: [{ qty: 2, lot_no: '007', expiry: inDays(9) }, { qty: 9 }],
+  });
   const sale = await sell(owner, [lineOf(product, 3)]);
   const page = await open(owner, '/authority');
   await deployOnPage(page, undefined);
@@ -192,6 +197,13 @@ test('with no endpoint the screen says so, and both files work and mark nothing'
   ]);
   const [opening, sold] = JSON.parse(await download('JSON'));
   expect([opening.reason, sold.reference_number]).toEqual(['opening-balance', sale.number]);
-  expect(sold.items[0]).toEqual({ drug_id: REG_NO, unit_id: 'viên', quantity: 2, batch_no: '007', expiry_date: inDays(9), price: 1_000 });
+  expect(sold.items[0]).toEqual({
+    drug_id: REG_NO,
+    unit_id: 'viên',
+    quantity: 2,
+    batch_no: '007',
+    expiry_date: inDays(9),
+    price: 1_000,
+  });
   expect(await recordOf(sale)).toMatchObject({ status: 'pending', attempt: 0 });
 });

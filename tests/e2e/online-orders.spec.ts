@@ -21,7 +21,10 @@ test('acceptance 8: online order reservation', async ({ open }) => {
 
 test('staff match an unknown item, deliver the order and see it in their revenue', async ({ open }) => {
   const owner = await givenOwner();
-  const product = await givenProduct(owner, { packs: [{ name: 'vỉ', size: 10, price: 9_000 }], lots: [{ qty: 50 }] });
+  const product = await givenProduct(owner, {
+    packs: [{ name: 'vỉ', size: 10, price: 9_000 }],
+    lots: [{ qty: 50 }],
+  });
   await orderOnline(owner.pharmacy.id, [{ barcode, name: 'Thuốc hạ sốt', qty: 2 }]);
 
   const page = await open(await givenStaff(owner), '/orders?segment=online');
@@ -41,7 +44,9 @@ test('staff match an unknown item, deliver the order and see it in their revenue
   expect(await onHand(product)).toEqual({ L01: 30 });
 });
 
-test('a new order appears by itself, and one that is short of stock can only be rejected', async ({ open }) => {
+test('a new order appears by itself, and one that is short of stock can only be rejected', async ({
+  open,
+}) => {
   const owner = await givenOwner();
   await givenProduct(owner, { barcode, lots: [{ qty: 1 }] });
   const page = await open(owner, '/orders?segment=online');

@@ -13,7 +13,8 @@ const NAME = 'Paracetamol 500mg';
 const POST_SALE = '**/functions/v1/post_sale';
 const WITHIN_30_S = { timeout: 30_000 };
 
-const flagsOf = (owner) => sql`select code, status from flagged_commands where pharmacy_id = ${owner.pharmacy.id}`;
+const flagsOf = (owner) =>
+  sql`select code, status from flagged_commands where pharmacy_id = ${owner.pharmacy.id}`;
 const stored = (page, folder) =>
   page.evaluate((name) => Object.keys(localStorage).filter((key) => key.includes(`/${name}`)), folder);
 
@@ -28,7 +29,11 @@ async function givenCounter(open, qty = 5) {
 
 test('acceptance 9: offline sale', async ({ open, camera }) => {
   const owner = await givenOwner();
-  const { barcode } = await givenProduct(owner, { barcode: '8935001200017', sell_price: 47_500, lots: [{ qty: 5 }] });
+  const { barcode } = await givenProduct(owner, {
+    barcode: '8935001200017',
+    sell_price: 47_500,
+    lots: [{ qty: 5 }],
+  });
   const page = await open(owner, '/sell', { on: await camera(barcode) });
   const counter = counterOn(page);
   await expect(counter.payButton).toBeVisible();
@@ -45,7 +50,9 @@ test('acceptance 9: offline sale', async ({ open, camera }) => {
   //REPORT
 });
 
-test('three sales queued, the first reply lost, the app restarted: the server ends with three, in order', async ({ open }) => {
+test('three sales queued, the first reply lost, the app restarted: the server ends with three, in order', async ({
+  open,
+}) => {
   const { owner, product, page, counter } = await givenCounter(open, 3);
   await goOffline(page);
   for (let sales = 0; sales < 3; sales++) await counter.sellOne(NAME);
@@ -70,11 +77,17 @@ test('three sales queued, the first reply lost, the app restarted: the server en
   expect([await flagsOf(owner), await stored(page, 'queue')]).toEqual([[], []]);
 });
 
-test('expired token, cold start offline, a sale, reconnect after 26 s: synced and not flagged', async ({ open }) => {
+test('expired token, cold start offline, a sale, reconnect after 26 s: synced and not flagged', async ({
+  open,
+}) => {
   const { owner, staff, page, counter } = await givenCounter(open);
   await goOffline(page);
   await page.evaluate((key) => {
-    localStorage[key] = JSON.stringify({ ...JSON.parse(localStorage[key]), access_token: 'expired', expires_at: 1 });
+    localStorage[key] = JSON.stringify({
+      ...JSON.parse(localStorage[key]),
+      access_token: 'expired',
+      expires_at: 1,
+    });
   }, 'senkho/v1/tokens');
   await page.reload();
   // The SDK gives up on a refresh after 25 s of real tries, so the outage has to last longer.
@@ -89,7 +102,9 @@ test('expired token, cold start offline, a sale, reconnect after 26 s: synced an
   expect(await flagsOf(owner)).toEqual([]);
 });
 
-test("4 of 5 sold offline and 3 elsewhere: stock stays 2, and the owner's phone shows the flagged sale", async ({ open }) => {
+test("4 of 5 sold offline and 3 elsewhere: stock stays 2, and the owner's phone shows the flagged sale", async ({
+  open,
+}) => {
   const { owner, staff, product, page, counter } = await givenCounter(open);
   await goOffline(page);
   await counter.add(NAME);
@@ -129,7 +144,9 @@ test('the owner dismisses a flagged sale with a reason', async ({ open }) => {
   expect(await salesOf(owner)).toEqual([]);
 });
 
-test('with no answer in 3 s the receipt is queued, and a refusal after that is flagged, not dropped', async ({ open }) => {
+test('with no answer in 3 s the receipt is queued, and a refusal after that is flagged, not dropped', async ({
+  open,
+}) => {
   const { owner, product, page, counter } = await givenCounter(open, 1);
   const held = new Promise((resolve) => page.route(POST_SALE, resolve, { times: 1 }));
   await counter.sellOne(NAME);
@@ -141,7 +158,9 @@ test('with no answer in 3 s the receipt is queued, and a refusal after that is f
   expect(await flagsOf(owner)).toEqual([{ code: 'short_stock', status: 'open' }]);
 });
 
-test('when the phone cannot save, nothing is sent, there is no receipt and the cart stays', async ({ open }) => {
+test('when the phone cannot save, nothing is sent, there is no receipt and the cart stays', async ({
+  open,
+}) => {
   const { owner, page, counter } = await givenCounter(open);
   await counter.add(NAME);
   await page.evaluate(() => {
@@ -163,7 +182,9 @@ test('when the phone cannot save, nothing is sent, there is no receipt and the c
   expect(await salesOf(owner)).toMatchObject([{ total: 1_000 }]);
 });
 
-test('the queue outlives sign-out, waits while another is signed in, and arrives though its seller was removed', async ({ open }) => {
+test('the queue outlives sign-out, waits while another is signed in, and arrives though its seller was removed', async ({
+  open,
+}) => {
   const { owner, staff, page, counter } = await givenCounter(open);
   const signIn = async ({ email, password }) => {
     await fillIn(page, { 'E-mail': email, Password: password });

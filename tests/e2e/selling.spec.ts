@@ -17,7 +17,10 @@ async function givenStock(fields) {
 
 test('acceptance 3: sell first-expiring lot', async ({ open, camera }) => {
   const { owner, product } = await givenStock({
-    lots: [{ lot_no: 'B', qty: 20, expiry: inDays(300) }, { lot_no: 'A', qty: 20, expiry: inDays(60) }],
+    lots: [
+      { lot_no: 'B', qty: 20, expiry: inDays(300) },
+      { lot_no: 'A', qty: 20, expiry: inDays(60) },
+    ],
   });
   const page = await open(owner, '/sell', { on: await camera(BARCODE) });
   const counter = counterOn(page);
@@ -62,7 +65,9 @@ test('a GS1 code of an expired lot is blocked although another lot is good', asy
 });
 
 test('packs, discounts, a restart, change due and the printed receipt', async ({ open }) => {
-  const { owner, product } = await givenStock({ packs: [{ name: 'vỉ', size: 10, price: 9_000, barcode: 'VI-01' }] });
+  const { owner, product } = await givenStock({
+    packs: [{ name: 'vỉ', size: 10, price: 9_000, barcode: 'VI-01' }],
+  });
   await givenProduct(owner, { name: 'Bông <b>y tế</b>', sell_price: 5_000, lots: [{ qty: 5 }] });
   const page = await open(owner, '/sell');
   const counter = counterOn(page);
@@ -140,7 +145,9 @@ test("a prescription item needs the seller's confirmation", async ({ open }) => 
   await fillIn(sheet(page), { 'Prescriber (optional)': 'BS. Lê An' });
   await counter.complete();
   await expect(counter.receipt).toContainText('Synced');
-  expect(await salesOf(owner)).toMatchObject([{ rx_seen: true, prescriber: 'BS. Lê An', pay_type: 'transfer' }]);
+  expect(await salesOf(owner)).toMatchObject([
+    { rx_seen: true, prescriber: 'BS. Lê An', pay_type: 'transfer' },
+  ]);
 });
 
 test('a refusal returns the seller to the cart, which shows what is left', async ({ open }) => {
@@ -164,7 +171,9 @@ test('a refusal returns the seller to the cart, which shows what is left', async
   expect(await sql`select id from flagged_commands where pharmacy_id = ${owner.pharmacy.id}`).toEqual([]);
 });
 
-test('staff see their own sales and cannot void; the owner voids and is asked about a later count', async ({ open }) => {
+test('staff see their own sales and cannot void; the owner voids and is asked about a later count', async ({
+  open,
+}) => {
   const { owner, product } = await givenStock();
   const staff = await givenStaff(owner);
   const [owners, own] = [await sell(owner, [lineOf(product, 1)]), await sell(staff, [lineOf(product, 2)])];

@@ -1,7 +1,7 @@
+import { capture, say, test } from './capture';
 import { signUp } from '../../dev/accounts';
 import { button, tab } from '../support/browser';
 import { givenOwner, givenSupplier, newLogin } from '../support/given';
-import { capture, say, test } from './capture';
 
 test('signing in and choosing a path', async ({ open }) => {
   const visitor = await open(null);
@@ -18,7 +18,10 @@ test('signing in and choosing a path', async ({ open }) => {
   }
   await button(page, say('Create pharmacy')).click();
   await capture(page, 'account-welcome-errors');
-  await capture(await open(await givenSupplier({ name: 'Dược An Lành', approved: false })), 'account-awaiting');
+  await capture(
+    await open(await givenSupplier({ name: 'Dược An Lành', approved: false })),
+    'account-awaiting',
+  );
 });
 
 test('more', async ({ open, demo }) => {

@@ -1,5 +1,13 @@
 import { capture, say, test } from './capture';
-import { deployOnPage, exportNow, givenMedicine, givenReporter, receive, recordOf, withStrictStandIn } from '../support/authority';
+import {
+  deployOnPage,
+  exportNow,
+  givenMedicine,
+  givenReporter,
+  receive,
+  recordOf,
+  withStrictStandIn,
+} from '../support/authority';
 import { button, sheet, tab, text } from '../support/browser';
 import { givenOwner, inDays } from '../support/given';
 
@@ -35,7 +43,9 @@ test('nothing to send, no endpoint, no answer and no network', async ({ open }) 
   await capture(page, 'authority-empty');
   await deployOnPage(page, undefined);
   await capture(page, 'authority-no-endpoint');
-  await page.route('**/rpc/authority_*', (route) => route.fulfill({ status: 500, json: { message: 'down' } }));
+  await page.route('**/rpc/authority_*', (route) =>
+    route.fulfill({ status: 500, json: { message: 'down' } }),
+  );
   await page.reload();
   await capture(page, 'authority-error');
   await page.context().setOffline(true);
@@ -62,8 +72,19 @@ test('connecting an account', async ({ open }) => {
 test('missing details, a long name and a large amount', async ({ open }) => {
   const { owner } = await givenReporter();
   await exportNow(owner);
-  const product = await givenMedicine(owner, { name: LONG_NAME, maker: 'Dược Cù Lao', reg_no: null, unit: 'gói 1,5g', lots: [] });
-  const receipt = await receive(owner, product, { qty: 11, amount: 9_876_543_210 }, { tax_code: '0312345678' });
+  const product = await givenMedicine(owner, {
+    name: LONG_NAME,
+    maker: 'Dược Cù Lao',
+    reg_no: null,
+    unit: 'gói 1,5g',
+    lots: [],
+  });
+  const receipt = await receive(
+    owner,
+    product,
+    { qty: 11, amount: 9_876_543_210 },
+    { tax_code: '0312345678' },
+  );
   await receive(owner, await givenMedicine(owner, { name: 'Berberin 50mg', reg_no: null, lots: [] }));
 
   const page = await open(owner, `/authority/records/${(await recordOf(receipt)).id}`);

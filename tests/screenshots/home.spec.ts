@@ -1,6 +1,6 @@
+import { capture, say, test } from './capture';
 import { button } from '../support/browser';
 import { givenOwner } from '../support/given';
-import { capture, say, test } from './capture';
 
 test('home', async ({ open, demo }) => {
   const page = await open(demo.owner);

@@ -22,7 +22,12 @@ const setQty = (page, name, qty) => field(page, say('Quantity: {name}', { name }
 
 test('a sale, from scan to receipt', async ({ open, camera }) => {
   const owner = await givenOwner({ address: '12 Lê Lợi', phone: '0234 000 0012' });
-  await givenProduct(owner, { sell_price: 700, maker: 'Dược Núi Xanh', packs: PACKS, lots: [{ lot_no: '120325', qty: 480, expiry: '2038-03-31' }] });
+  await givenProduct(owner, {
+    sell_price: 700,
+    maker: 'Dược Núi Xanh',
+    packs: PACKS,
+    lots: [{ lot_no: '120325', qty: 480, expiry: '2038-03-31' }],
+  });
   await givenProduct(owner, { name: 'Amoxicillin 500mg', rx: true, sell_price: 1_500, lots: [{ qty: 386 }] });
   const page = await open(owner, '/sell', { on: await camera('VI-PARA', 'code128') });
   const counter = counterOn(page, say);
@@ -53,7 +58,9 @@ test('the counter and past sales of a busy pharmacy', async ({ open, demo }) => 
   await capture(page, 'sell-search');
   await button(page, say('Sales history')).click();
   await capture(page, 'sales-history');
-  await button(page, new RegExp(`HD-.*${say('Voided')}`)).first().click();
+  await button(page, new RegExp(`HD-.*${say('Voided')}`))
+    .first()
+    .click();
   await capture(page, 'sales-voided');
   await page.goto('/flagged');
   await capture(page, 'flagged-list');
@@ -65,7 +72,13 @@ test('the counter and past sales of a busy pharmacy', async ({ open, demo }) => 
 
 test('long names and large totals, offline', async ({ open }) => {
   const owner = await givenOwner();
-  await givenProduct(owner, { name: LONG_NAME, rx: true, sell_price: 9_876_500, packs: PACKS, lots: [{ qty: 90 }, { qty: 60, expiry: inDays(500) }] });
+  await givenProduct(owner, {
+    name: LONG_NAME,
+    rx: true,
+    sell_price: 9_876_500,
+    packs: PACKS,
+    lots: [{ qty: 90 }, { qty: 60, expiry: inDays(500) }],
+  });
   await givenProduct(owner, { lots: [{ qty: 9 }] });
   const page = await open(owner, '/sell');
   const counter = counterOn(page, say);
@@ -93,7 +106,10 @@ test('long names and large totals, offline', async ({ open }) => {
 
 test('voiding after a count, and other flagged work', async ({ open }) => {
   const owner = await givenOwner();
-  const [staff, product] = await Promise.all([givenStaff(owner), givenProduct(owner, { lots: [{ qty: 50 }] })]);
+  const [staff, product] = await Promise.all([
+    givenStaff(owner),
+    givenProduct(owner, { lots: [{ qty: 50 }] }),
+  ]);
   const sale = await sell(staff, [lineOf(product, 20, { discount: 1_000 })], { discount: 500 });
   await owner.send(postStockCheck, countOf([[product.lots[0], 50, -1]]));
   const page = await open(owner, `/sales/${sale.id}`);
@@ -114,7 +130,11 @@ test('voiding after a count, and other flagged work', async ({ open }) => {
 test('with nothing to show, and when the server fails', async ({ open }) => {
   const page = await open(await givenOwner(), '/sell');
   await capture(page, 'sell-empty');
-  for (const [path, name] of [['/sales', 'sales-history'], ['/queue', 'queue'], ['/flagged', 'flagged-list']]) {
+  for (const [path, name] of [
+    ['/sales', 'sales-history'],
+    ['/queue', 'queue'],
+    ['/flagged', 'flagged-list'],
+  ]) {
     await page.goto(path);
     await capture(page, `${name}-empty`);
   }

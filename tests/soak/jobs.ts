@@ -134,4 +134,11 @@ export const JOBS = [
 ];
 
 /** What a busy day brings about by itself. Any other refusal fails the soak. */
-export const FAIR_REFUSALS = ['short_stock', 'lot_short', 'online_order_blocked', 'order_moved_on', 'authority_busy', 'authority_unreachable'];
+export const FAIR_REFUSALS = [
+  'short_stock',
+  'lot_short',
+  'online_order_blocked',
+  'order_moved_on',
+  'authority_busy',
+  'authority_unreachable',
+];

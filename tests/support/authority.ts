@@ -111,8 +111,14 @@ export async function deployOnPage(page, settings) {
   const functions = functionsWith(settings);
   await page.route('**/functions/v1/authority_*', async (route) => {
     const sent = route.request();
-    const reply = await functions(new Request(sent.url(), { method: 'POST', headers: sent.headers(), body: sent.postData() }));
-    await route.fulfill({ status: reply.status, headers: Object.fromEntries(reply.headers), body: await reply.text() });
+    const reply = await functions(
+      new Request(sent.url(), { method: 'POST', headers: sent.headers(), body: sent.postData() }),
+    );
+    await route.fulfill({
+      status: reply.status,
+      headers: Object.fromEntries(reply.headers),
+      body: await reply.text(),
+    });
   });
   await page.reload();
 }

@@ -24,11 +24,14 @@ export function counterOn(page, say = inEnglish) {
   return { receipt, payButton, add, complete, pay, sellOne };
 }
 
-export const salesOf = (owner) => sql`select * from sales where pharmacy_id = ${owner.pharmacy.id} order by at`;
+export const salesOf = (owner) =>
+  sql`select * from sales where pharmacy_id = ${owner.pharmacy.id} order by at`;
 
 /** Cuts the network but leaves the app's own files, which a phone has installed. */
 export async function goOffline(page) {
-  await page.context().route(`${process.env.TEST_SITE}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  await page
+    .context()
+    .route(`${process.env.TEST_SITE}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
   await page.context().setOffline(true);
 }
 

@@ -11,7 +11,9 @@ const OFFLINE_FOR_MS = 40 * 60_000;
 /** The shelves come with plain past sales. These add a prescription, discounts, a void and a flagged sale. */
 export default async function addSales({ owner, staff }: Demo) {
   const pharmacy_id = owner.pharmacy.id;
-  const stocked = (rx: boolean, count: number) => database()<{ product_id: string; price: number; stock: number }[]>`
+  const stocked = (rx: boolean, count: number) => database()<
+    { product_id: string; price: number; stock: number }[]
+  >`
     select product_id, sell_price as price, stock
     from products join (select product_id, sum(private.lot_available(lots, private.vietnam_day())) as stock
                         from lots where pharmacy_id = ${pharmacy_id} group by 1) as held on product_id = id
@@ -24,7 +26,11 @@ export default async function addSales({ owner, staff }: Demo) {
   const { id } = await sell({ lines: overTheCounter.map((line) => ({ ...line, qty: 10 })) });
   await owner.send(voidSale, { id, reason: 'Khách đổi sang loại khác' });
   await sell({
-    lines: [...prescribed, ...overTheCounter].map((line, place) => ({ ...line, qty: 14, discount: place ? 0 : line.price })),
+    lines: [...prescribed, ...overTheCounter].map((line, place) => ({
+      ...line,
+      qty: 14,
+      discount: place ? 0 : line.price,
+    })),
     discount: 2_000,
     pay_type: 'transfer',
     rx_seen: true,

@@ -11,11 +11,17 @@ export default async function addAuthorityRecords({ owner }: Demo) {
   const yesterday = addDays(today(), -1);
   await requireStandIn(owner);
   await owner.send(authorityConnect, { login: STAND_IN_LOGIN });
-  await owner.send(setAuthorityStart, { starts_at: `${yesterday}T00:00:00+07:00`, opening_already_sent: false });
+  await owner.send(setAuthorityStart, {
+    starts_at: `${yesterday}T00:00:00+07:00`,
+    opening_already_sent: false,
+  });
   await exportToStandIn(owner, { from: yesterday, to: yesterday });
 
   // Written here because the lenient stand-in refuses nothing.
-  const failures = { refused: 'Số lượng xuất vượt quá tồn kho của lô', unknown: 'outcome unknown: HTTP 502 Bad Gateway' };
+  const failures = {
+    refused: 'Số lượng xuất vượt quá tồn kho của lô',
+    unknown: 'outcome unknown: HTTP 502 Bad Gateway',
+  };
   for (const [stage, error] of Object.entries(failures)) {
     await database()`
       update authority_records as entry

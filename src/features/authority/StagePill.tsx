@@ -13,4 +13,6 @@ const TONES: Record<RecordStage, Tone> = {
   unknown: STATUS_TONES.failed,
 };
 
-export const StagePill = ({ stage }: { stage: RecordStage }) => <Pill label={stageName(stage)} tone={TONES[stage]} />;
+export const StagePill = ({ stage }: { stage: RecordStage }) => (
+  <Pill label={stageName(stage)} tone={TONES[stage]} />
+);

@@ -6,4 +6,5 @@ export const openRecord = (id: string) => router.push(`/authority/records/${id}`
 
 export const openAuthorityAccount = () => router.push('/authority/account');
 
-export const openGaps = ({ from, to }: DateRange) => router.push(`/authority/missing-details?from=${from}&to=${to}`);
+export const openGaps = ({ from, to }: DateRange) =>
+  router.push(`/authority/missing-details?from=${from}&to=${to}`);

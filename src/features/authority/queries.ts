@@ -8,7 +8,13 @@ import { queryClient } from '@/lib/queryClient';
 import { send } from '@/lib/send';
 import { useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
-import { authorityConnect, authorityExport, authorityGaps, authorityOverview, type Tally } from '@contracts/authority';
+import {
+  authorityConnect,
+  authorityExport,
+  authorityGaps,
+  authorityOverview,
+  type Tally,
+} from '@contracts/authority';
 import type { InputOf, OutputOf } from '@contracts/contract';
 
 // The authority itself may take half a minute over one answer.
@@ -69,7 +75,8 @@ async function runBatches({ request, total }: Job): Promise<Batch> {
 function describeResult({ failed, pending, submitted }: Batch, { total }: Job) {
   if (submitted + total === 0) return t`Nothing new to send`;
   if (failed > 0) return plural(failed, { one: '# record failed', other: '# records failed' });
-  if (pending > 0) return plural(pending, { one: '# record is still pending', other: '# records are still pending' });
+  if (pending > 0)
+    return plural(pending, { one: '# record is still pending', other: '# records are still pending' });
   return t`Sent to the authority`;
 }
 

@@ -30,7 +30,14 @@ export function HomeScreen() {
       kind="home"
       title={t`Hello!`}
       subtitle={dotted(name, formatDay(day))}
-      actions={<RoundButton icon="notifications-outline" label={t`Warnings`} count={home.data?.warnings} onPress={() => router.push('/warnings')} />}
+      actions={
+        <RoundButton
+          icon="notifications-outline"
+          label={t`Warnings`}
+          count={home.data?.warnings}
+          onPress={() => router.push('/warnings')}
+        />
+      }
       offlineMessage={t`You're offline. You can still sell and count stock.`}
       onRefresh={home.refetch}
     >
@@ -42,7 +49,17 @@ export function HomeScreen() {
             {isOwner && !summary.has_products && <FirstSteps />}
             <ThingsToDo summary={summary} />
             {summary.news.length > 0 && (
-              <Card title={t`Latest news`} action={<Button look="link" label={t`See all`} onPress={() => router.push('/news')} className="-my-3" />}>
+              <Card
+                title={t`Latest news`}
+                action={
+                  <Button
+                    look="link"
+                    label={t`See all`}
+                    onPress={() => router.push('/news')}
+                    className="-my-3"
+                  />
+                }
+              >
                 <Rows>
                   {summary.news.map((headline) => (
                     <HeadlineRow key={headline.id} headline={headline} />

@@ -22,11 +22,18 @@ function Settings({ settings }: { settings: ReportingSettings }) {
       <LoginCard settings={settings} onConnected={() => setEditingStart(!start_fixed)} />
       <Card
         title={t`Start of reporting`}
-        action={!opening_fixed && <Button look="link" label={t`Change`} onPress={() => setEditingStart(true)} />}
+        action={
+          !opening_fixed && <Button look="link" label={t`Change`} onPress={() => setEditingStart(true)} />
+        }
       >
         <Fact label={t`Report from`} value={formatInstant(starts_at)} />
-        <Fact label={t`Opening balance`} value={opening_already_sent ? t`From your old software` : t`From Senkho`} />
-        {opening_fixed && <Text variant="detail">{t`Records have already gone to the authority, so this can't change.`}</Text>}
+        <Fact
+          label={t`Opening balance`}
+          value={opening_already_sent ? t`From your old software` : t`From Senkho`}
+        />
+        {opening_fixed && (
+          <Text variant="detail">{t`Records have already gone to the authority, so this can't change.`}</Text>
+        )}
       </Card>
       {editingStart && <StartSheet settings={settings} onClose={() => setEditingStart(false)} />}
     </>

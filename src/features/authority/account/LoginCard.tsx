@@ -33,9 +33,18 @@ function LoginForm({ settings: { username, password_refused }, onConnected }: Pr
       <Text variant="detail">
         {t`Enter the account that the authority gave your pharmacy. The password is stored encrypted, and nobody can read it back in the app.`}
       </Text>
-      <TextField control={control} name="username" label={t`Username`} icon="person-outline" autoCapitalize="none" autoCorrect={false} />
+      <TextField
+        control={control}
+        name="username"
+        label={t`Username`}
+        icon="person-outline"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <SecretField control={control} name="password" label={t`Password`} />
-      <ErrorNotice error={connect.isIdle && password_refused ? new Refusal('authority_password_refused') : connect.error} />
+      <ErrorNotice
+        error={connect.isIdle && password_refused ? new Refusal('authority_password_refused') : connect.error}
+      />
       <Button label={t`Test and save`} busy={connect.isPending} onPress={submit} />
     </Fields>
   );
@@ -60,9 +69,19 @@ export function LoginCard({ settings, onConnected }: Props) {
         <LoginForm settings={settings} onConnected={finish} />
       ) : (
         <>
-          <Row leading={<Tile icon="shield-checkmark-outline" />} title={settings.username} detail={t`Password stored encrypted`} />
+          <Row
+            leading={<Tile icon="shield-checkmark-outline" />}
+            title={settings.username}
+            detail={t`Password stored encrypted`}
+          />
           <ErrorNotice error={test.error} />
-          <Button small look="tinted" label={t`Test connection`} busy={test.isPending} onPress={() => test.mutate({})} />
+          <Button
+            small
+            look="tinted"
+            label={t`Test connection`}
+            busy={test.isPending}
+            onPress={() => test.mutate({})}
+          />
           <Button small look="secondary" label={t`Replace account`} onPress={() => setReplacing(true)} />
         </>
       )}

@@ -31,7 +31,8 @@ function StartForm({ settings, onClose }: Props) {
   });
   const save = useCommand(setAuthorityStart, { onSuccess: onClose });
   const submit = handleSubmit(({ firstDay, opening_already_sent }) => {
-    const starts_at = firstDay === storedDay ? settings.starts_at : inVietnam(firstDay).startOf('day').toISOString();
+    const starts_at =
+      firstDay === storedDay ? settings.starts_at : inVietnam(firstDay).startOf('day').toISOString();
     save.mutate({ starts_at, opening_already_sent });
   });
 
@@ -41,7 +42,13 @@ function StartForm({ settings, onClose }: Props) {
         {t`Sales and goods in are reported from the start. The stock you held then is the opening balance, which the authority needs once.`}
       </Text>
       {!settings.start_fixed && (
-        <TypedField control={control} name="firstDay" kind={DAY} label={t`Report from`} hint={t`Fixed once the first record has gone`} />
+        <TypedField
+          control={control}
+          name="firstDay"
+          kind={DAY}
+          label={t`Report from`}
+          hint={t`Fixed once the first record has gone`}
+        />
       )}
       <ToggleField
         control={control}

@@ -12,7 +12,12 @@ import { usePagedRead, useRead } from '@/hooks/useRead';
 import { type RangeChoice, rangeOf } from '@/lib/dateRange';
 import { formatRange } from '@/lib/format';
 import { useIsOwner } from '@/store/session';
-import { authorityEndpoint, authorityOverview, authorityRecordList, type RecordStatus } from '@contracts/authority';
+import {
+  authorityEndpoint,
+  authorityOverview,
+  authorityRecordList,
+  type RecordStatus,
+} from '@contracts/authority';
 
 import { hasRecords } from './countOf';
 import { ExportActions } from './ExportActions';
@@ -37,7 +42,11 @@ export function ExportScreen() {
       title={t`Authority export`}
       subtitle={formatRange(range)}
       offlineMessage={t`You're offline. Sending and sharing records need a connection.`}
-      actions={isOwner && <RoundButton icon="settings-outline" label={t`Authority account`} onPress={openAuthorityAccount} />}
+      actions={
+        isOwner && (
+          <RoundButton icon="settings-outline" label={t`Authority account`} onPress={openAuthorityAccount} />
+        )
+      }
       pinned={<DateRangeChips value={choice} onChange={setChoice} />}
       footer={overview && <ExportActions range={range} overview={overview} lacksEndpoint={lacksEndpoint} />}
       scroll={false}
@@ -59,13 +68,19 @@ export function ExportScreen() {
                 lacksEndpoint={lacksEndpoint}
                 onStartFrom={(from) => setChoice({ from, to: range.to })}
               />
-{hasRecords(overview) && (<>
-<TallyCard overview={overview} />
-              <Segments
-                value={status}
-                onChange={setStatus}
-                choices={[{ value: null, label: t`All` }, ...STATUSES.map((value) => ({ value, label: statusName(value) }))]}
-/></>)}
+              {hasRecords(overview) && (
+                <>
+                  <TallyCard overview={overview} />
+                  <Segments
+                    value={status}
+                    onChange={setStatus}
+                    choices={[
+                      { value: null, label: t`All` },
+                      ...STATUSES.map((value) => ({ value, label: statusName(value) })),
+                    ]}
+                  />
+                </>
+              )}
             </>
           )
         }

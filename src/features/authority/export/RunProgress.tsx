@@ -19,7 +19,11 @@ export function RunProgress({ run: { total, pending, received, stopping } }: { r
         trailing={<Button small look="secondary" label={t`Stop`} busy={stopping} onPress={stopRun} />}
       />
       {/* A record that awaits its result is half done. */}
-      <Progress label={t`Sending to the authority`} total={total} done={Math.max(0, total - pending + received / 2)} />
+      <Progress
+        label={t`Sending to the authority`}
+        total={total}
+        done={Math.max(0, total - pending + received / 2)}
+      />
     </View>
   );
 }

@@ -21,7 +21,11 @@ function Counts({ title, icon, tally }: { title: string; icon: IconName; tally: 
         {STATUSES.map((status) => {
           const tone = tally[status] > 0 ? STATUS_TONES[status] : 'muted';
           return (
-            <View key={status} className="flex-1 items-center rounded-inset px-1 py-2" style={{ backgroundColor: tint(tone) }}>
+            <View
+              key={status}
+              className="flex-1 items-center rounded-inset px-1 py-2"
+              style={{ backgroundColor: tint(tone) }}
+            >
               <Text variant="title" tone={tone} figures numberOfLines={1} adjustsFontSizeToFit>
                 {formatNumber(tally[status])}
               </Text>
@@ -39,7 +43,11 @@ function Counts({ title, icon, tally }: { title: string; icon: IconName; tally: 
 export function TallyCard({ overview }: { overview: AuthorityOverview }) {
   return (
     <Card>
-      <Counts title={t({ message: 'Sales', context: 'authority record' })} icon="receipt-outline" tally={overview.sale} />
+      <Counts
+        title={t({ message: 'Sales', context: 'authority record' })}
+        icon="receipt-outline"
+        tally={overview.sale}
+      />
       <Counts title={t`Goods In`} icon="download-outline" tally={overview.in} />
     </Card>
   );

@@ -11,7 +11,10 @@ import { formatRange } from '@/lib/format';
 import { type FileFormat, shareRecords } from './shareRecords';
 
 export function ShareRecordsSheet({ range, onClose }: { range: DateRange; onClose: () => void }) {
-  const share = useMutation({ mutationFn: (format: FileFormat) => shareRecords(range, format), onSuccess: onClose });
+  const share = useMutation({
+    mutationFn: (format: FileFormat) => shareRecords(range, format),
+    onSuccess: onClose,
+  });
   const formats = [
     { format: 'xlsx', icon: 'grid-outline', label: t`Excel, a row per lot` },
     { format: 'json', icon: 'code-slash-outline', label: t`JSON, the authority's form` },

@@ -12,7 +12,10 @@ import { reasonName, stageName } from '../recordWords';
 
 export type FileFormat = 'xlsx' | 'json';
 
-type Column = [heading: string, cell: (record: FullRecord, item: RecordItem) => string | number | null | undefined];
+type Column = [
+  heading: string,
+  cell: (record: FullRecord, item: RecordItem) => string | number | null | undefined,
+];
 
 const columns = (): Column[] => [
   [t`Reference`, ({ reference }) => reference],
@@ -49,5 +52,7 @@ export async function shareRecords(range: DateRange, format: FileFormat) {
   const rows = records.flatMap((record) =>
     record.content.items.map((item) => layout.map(([, cell]) => cell(record, item) ?? null)),
   );
-  return shareWorkbook(name, [{ name: t`Authority export`, rows: [layout.map(([heading]) => heading), ...rows] }]);
+  return shareWorkbook(name, [
+    { name: t`Authority export`, rows: [layout.map(([heading]) => heading), ...rows] },
+  ]);
 }

@@ -26,7 +26,11 @@ export function GapsScreen() {
   return (
     <Screen
       title={t`Missing details`}
-      subtitle={total > 0 ? plural(total, { one: '# medicine lacks details', other: '# medicines lack details' }) : undefined}
+      subtitle={
+        total > 0
+          ? plural(total, { one: '# medicine lacks details', other: '# medicines lack details' })
+          : undefined
+      }
       footer={
         products.some((gap) => gap.lacks_reg_no) && (
           <Button label={t`Enter registration numbers`} onPress={() => numberFrom(0)} />

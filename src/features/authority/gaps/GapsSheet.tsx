@@ -29,9 +29,13 @@ export function GapsSheet({ gaps: { total, products }, range, onSendAnyway, onCl
     openGaps(range);
   };
   return (
-    <Sheet title={plural(total, { one: '# medicine lacks details', other: '# medicines lack details' })} onClose={onClose}>
+    <Sheet
+      title={plural(total, { one: '# medicine lacks details', other: '# medicines lack details' })}
+      onClose={onClose}
+    >
       <Text tone="muted">
-        {t`The authority is likely to refuse the records they are in.`} {isOwner ? '' : t`An owner can fill them in.`}
+        {t`The authority is likely to refuse the records they are in.`}{' '}
+        {isOwner ? '' : t`An owner can fill them in.`}
       </Text>
       <Rows>
         {products.slice(0, NAMED).map((gap) => (
@@ -40,7 +44,9 @@ export function GapsSheet({ gaps: { total, products }, range, onSendAnyway, onCl
           </Row>
         ))}
         {unnamed > 0 && (
-          <Text variant="detail">{plural(unnamed, { one: 'and # more medicine', other: 'and # more medicines' })}</Text>
+          <Text variant="detail">
+            {plural(unnamed, { one: 'and # more medicine', other: 'and # more medicines' })}
+          </Text>
         )}
       </Rows>
       {isOwner && <Button label={t`Fill in missing details`} onPress={fillIn} />}

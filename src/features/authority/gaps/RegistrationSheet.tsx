@@ -59,7 +59,9 @@ function OneAfterAnother({ products, onClose }: Props) {
         surface="inset"
         title={name}
         detail={dotted(product.ingredient, product.maker)}
-        trailing={<Pill tone="accent" label={`${formatNumber(place + 1)} / ${formatNumber(products.length)}`} />}
+        trailing={
+          <Pill tone="accent" label={`${formatNumber(place + 1)} / ${formatNumber(products.length)}`} />
+        }
       />
       <TextField
         control={control}

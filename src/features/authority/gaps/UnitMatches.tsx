@@ -31,7 +31,13 @@ export function UnitMatches({ gaps: { units, own_units } }: { gaps: AuthorityGap
             <Row
               surface="inset"
               title={unit}
-              trailing={<Pill icon="chevron-down" tone={chosen ? 'accent' : 'warning'} label={chosen?.label ?? t`Choose…`} />}
+              trailing={
+                <Pill
+                  icon="chevron-down"
+                  tone={chosen ? 'accent' : 'warning'}
+                  label={chosen?.label ?? t`Choose…`}
+                />
+              }
             />
           </PickerTrigger>
         );

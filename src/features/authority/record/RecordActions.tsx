@@ -30,10 +30,21 @@ function LookUpSheet({ record: { reference, at }, onAnswer, onClose }: LookUpPro
         surface="inset"
         title={reference}
         detail={formatInstant(at)}
-        trailing={<RoundButton icon="copy-outline" tone="accent" label={t`Copy`} onPress={() => copyText(reference)} />}
+        trailing={
+          <RoundButton
+            icon="copy-outline"
+            tone="accent"
+            label={t`Copy`}
+            onPress={() => copyText(reference)}
+          />
+        }
       />
       <Button label={t`It is there`} onPress={() => onAnswer(true)} />
-      <Button look="secondary" label={t({ message: 'Send again', context: 'authority record' })} onPress={() => onAnswer(false)} />
+      <Button
+        look="secondary"
+        label={t({ message: 'Send again', context: 'authority record' })}
+        onPress={() => onAnswer(false)}
+      />
     </Sheet>
   );
 }

@@ -12,16 +12,28 @@ type SourcedRecord = OutputOf<typeof authorityRecord>;
 
 function sourceOf({ sale_id, goods_in_id, reason }: SourcedRecord) {
   if (sale_id) {
-    return { icon: 'receipt-outline', title: t`Open the sale`, onPress: () => router.push(`/sales/${sale_id}`) } as const;
+    return {
+      icon: 'receipt-outline',
+      title: t`Open the sale`,
+      onPress: () => router.push(`/sales/${sale_id}`),
+    } as const;
   }
   if (goods_in_id) {
     const onPress = () => router.push(`/goods-in/${goods_in_id}`);
     return { icon: 'download-outline', title: t`Open the Goods In`, onPress } as const;
   }
   if (reason === 'opening-balance') {
-    return { icon: 'cube-outline', title: t`Stock when reporting started`, detail: t`With any opening Goods In` } as const;
+    return {
+      icon: 'cube-outline',
+      title: t`Stock when reporting started`,
+      detail: t`With any opening Goods In`,
+    } as const;
   }
-  return { icon: 'lock-closed-outline', title: t`A colleague's sale`, detail: t`Only its seller and owners can open it` } as const;
+  return {
+    icon: 'lock-closed-outline',
+    title: t`A colleague's sale`,
+    detail: t`Only its seller and owners can open it`,
+  } as const;
 }
 
 export function SourceCard({ record }: { record: SourcedRecord }) {

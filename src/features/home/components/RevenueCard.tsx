@@ -14,15 +14,28 @@ export function RevenueCard({ week, saleCount }: { week: number[]; saleCount: nu
   const isOwner = useIsOwner();
   const best = Math.max(1, ...week);
   return (
-    <Touch onPress={() => router.navigate('/reports')} className="flex-row flex-wrap items-end justify-between gap-2 rounded-card bg-accent p-5">
+    <Touch
+      onPress={() => router.navigate('/reports')}
+      className="flex-row flex-wrap items-end justify-between gap-2 rounded-card bg-accent p-5"
+    >
       <View className="max-w-full">
-        <Text variant="detail" tone="accent-tint">{isOwner ? t`Today's revenue` : t`Your revenue today`}</Text>
-        <Text variant="hero" tone="white">{formatMoney(week.at(-1) ?? 0)}</Text>
-        <Text variant="detail" tone="accent-tint">{plural(saleCount, { one: '# sale', other: '# sales' })}</Text>
+        <Text variant="detail" tone="accent-tint">
+          {isOwner ? t`Today's revenue` : t`Your revenue today`}
+        </Text>
+        <Text variant="hero" tone="white">
+          {formatMoney(week.at(-1) ?? 0)}
+        </Text>
+        <Text variant="detail" tone="accent-tint">
+          {plural(saleCount, { one: '# sale', other: '# sales' })}
+        </Text>
       </View>
       <View className="flex-row items-end gap-[5px]">
         {week.map((revenue, index) => (
-          <View key={index} className={`w-2 rounded-full bg-white ${index === week.length - 1 ? 'opacity-100' : 'opacity-30'}`} style={{ height: Math.max(SHORTEST_BAR, (TALLEST_BAR * revenue) / best) }} />
+          <View
+            key={index}
+            className={`w-2 rounded-full bg-white ${index === week.length - 1 ? 'opacity-100' : 'opacity-30'}`}
+            style={{ height: Math.max(SHORTEST_BAR, (TALLEST_BAR * revenue) / best) }}
+          />
         ))}
       </View>
     </Touch>

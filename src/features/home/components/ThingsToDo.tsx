@@ -47,9 +47,23 @@ export function ThingsToDo({ summary }: { summary: HomeSummary }) {
   return (
     <Card title={t`Things to do`}>
       {things.map(({ tile, title, detail, address }) => (
-        <Row key={address} surface="inset" leading={tile} title={title} detail={detail} onPress={() => router.navigate(address)} />
+        <Row
+          key={address}
+          surface="inset"
+          leading={tile}
+          title={title}
+          detail={detail}
+          onPress={() => router.navigate(address)}
+        />
       ))}
-      {!things.length && <Row surface="inset" leading={<Tile icon="checkmark-done-outline" tone="success" />} title={t`Nothing is waiting`} detail={t`No restocking, deliveries or open online orders`} />}
+      {!things.length && (
+        <Row
+          surface="inset"
+          leading={<Tile icon="checkmark-done-outline" tone="success" />}
+          title={t`Nothing is waiting`}
+          detail={t`No restocking, deliveries or open online orders`}
+        />
+      )}
     </Card>
   );
 }

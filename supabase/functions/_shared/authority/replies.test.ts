@@ -18,7 +18,11 @@ test.each([
 test.each([
   [200, { status: 'COMPLETED', messages: null }, { stage: 'sent' }],
   [200, { status: 'Accepted' }, { stage: 'received' }],
-  [200, { status: 'Rejected', messages: ['a', { field: 'b' }] }, { stage: 'refused', error: 'a\n{"field":"b"}' }],
+  [
+    200,
+    { status: 'Rejected', messages: ['a', { field: 'b' }] },
+    { stage: 'refused', error: 'a\n{"field":"b"}' },
+  ],
   [200, { status: 'error', messages: [] }, { stage: 'refused', error: 'error' }],
   [500, { status: 'error' }, { stage: 'received' }],
   [404, '', { stage: 'received' }],
