@@ -7,7 +7,7 @@ export type FieldTable<Field extends string> = Record<Field, { headings: string[
 
 export interface Layout<Field extends string> {
   sheet: Sheet;
-  /** An index into the sheet's rows. */
+  /** An index into the sheet's rows, or -1 where there is no header. */
   headerIndex: number;
   columns: Partial<Record<Field, number>>;
   /** Fields that several columns claim equally. They have no column until someone chooses. */
@@ -20,8 +20,10 @@ const LONGEST_HEADING = 100;
 export const fieldsOf = <Field extends string>(table: Partial<Record<Field, unknown>>) =>
   Object.keys(table) as Field[];
 
+const blankHeader = ({ rows }: Sheet): Cell[] => rows.find((row) => row.length > 1)?.map(() => null) ?? [];
+
 export const headerOf = ({ sheet, headerIndex }: Pick<Layout<string>, 'sheet' | 'headerIndex'>) =>
-  sheet.rows[headerIndex]?.slice(0, MOST_COLUMNS) ?? [];
+  (sheet.rows[headerIndex] ?? blankHeader(sheet)).slice(0, MOST_COLUMNS);
 
 const keyOf = (heading: string) => fold(heading).replaceAll(' ', '');
 
@@ -31,7 +33,7 @@ function keysOf(cell: Cell) {
   return [keyOf(heading), keyOf(heading.replace(/[([].*|vn[dđ]\W*$/i, ''))];
 }
 
-function layoutAt<Field extends string>(sheet: Sheet, headerIndex: number, table: FieldTable<Field>) {
+export function layoutAt<Field extends string>(sheet: Sheet, headerIndex: number, table: FieldTable<Field>) {
   const header = headerOf({ sheet, headerIndex }).map(keysOf);
   const layout: Layout<Field> = { sheet, headerIndex, columns: {}, contested: [] };
   const freeColumnsNamed = (key: string, form: number) =>

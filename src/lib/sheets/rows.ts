@@ -2,8 +2,8 @@ import { LIMITS } from '@contracts/limits';
 import { fold } from '@rules/text';
 
 import type { CellProblem, CellReader } from './cells';
-import type { Layout } from './layout';
-import { type Cell, isFilled, SheetError } from './sheet';
+import { headerOf, type Layout } from './layout';
+import { type Cell, isFilled } from './sheet';
 
 export type RowProblem = CellProblem | 'missing' | 'extra_cells';
 
@@ -64,7 +64,7 @@ export function rowsOf<Field extends string, Code extends string = never>(
   { sheet, headerIndex, columns }: Layout<Field>,
   fewestCells = 2,
 ) {
-  const header = sheet.rows[headerIndex] ?? [];
+  const header = headerOf({ sheet, headerIndex });
   const rows: SheetRow<Field, Code>[] = [];
   const skipped: SkippedRow[] = [];
 
@@ -83,6 +83,5 @@ export function rowsOf<Field extends string, Code extends string = never>(
     rows.push(row);
   });
 
-  if (rows.length > LIMITS.importRows) throw new SheetError('too_many_rows');
   return { rows, skipped };
 }

@@ -1,0 +1,88 @@
+import { t } from '@lingui/core/macro';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+
+import { haptics } from '@/lib/haptics';
+import { type FieldTable, findLayout, type Layout, layoutProblems } from '@/lib/sheets/layout';
+import type { Sheet } from '@/lib/sheets/sheet';
+
+import { ColumnsScreen } from './ColumnsScreen';
+import type { OpenFile } from './openFile';
+import { pickSheets } from './pickSheets';
+import { describeFileError } from './words';
+import { Screen } from '../navigation/Screen';
+import { Button } from '../ui/Button';
+import { Empty } from '../ui/Empty';
+import { Notice } from '../ui/Notice';
+
+interface Props<Field extends string> {
+  title: string;
+  intro: { title: string; message: string };
+  fields: FieldTable<Field>;
+  labels: Record<Field, string>;
+  /** Shown until a file is chosen: a template, an export. */
+  extras?: ReactNode;
+  /** Drawn once the columns are settled. It ends in an `ImportPreview`. */
+  children: (file: OpenFile<Field>) => ReactNode;
+}
+
+/** Choosing a file and settling its columns. */
+export function ImportFlow<Field extends string>({
+  title,
+  intro,
+  fields,
+  labels,
+  extras,
+  children,
+}: Props<Field>) {
+  const [picked, setPicked] = useState<{ name: string; sheets: Sheet[]; layout: Layout<Field> }>();
+  const [editingColumns, setEditingColumns] = useState(false);
+  const pick = useMutation({
+    mutationFn: pickSheets,
+    gcTime: 0,
+    onSuccess: (file) => {
+      if (!file) return;
+      const layout = findLayout(file.sheets, fields);
+      setPicked({ ...file, layout });
+      setEditingColumns(layoutProblems(layout, fields).length > 0 || file.sheets.length > 1);
+    },
+    onError: () => haptics.warning(),
+  });
+
+  if (!picked) {
+    const footer = (
+      <>
+        {pick.error && <Notice tone="danger" message={describeFileError(pick.error)} />}
+        <Button
+          icon="folder-open-outline"
+          label={t`Choose a file`}
+          busy={pick.isPending}
+          onPress={pick.mutate}
+        />
+      </>
+    );
+    return (
+      <Screen title={title} footer={footer} offlineMessage={t`You're offline. Importing needs a connection.`}>
+        <Empty icon="document-text-outline" {...intro} />
+        {extras}
+      </Screen>
+    );
+  }
+
+  const file: OpenFile<Field> = {
+    ...picked,
+    title,
+    labels,
+    editColumns: () => setEditingColumns(true),
+    close: () => setPicked(undefined),
+  };
+  if (!editingColumns) return children(file);
+  return (
+    <ColumnsScreen
+      file={file}
+      fields={fields}
+      onChange={(layout) => setPicked({ ...picked, layout })}
+      onDone={() => setEditingColumns(false)}
+    />
+  );
+}

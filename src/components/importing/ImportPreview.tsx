@@ -1,0 +1,107 @@
+import { t } from '@lingui/core/macro';
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { useOnline } from '@/hooks/useOnline';
+import type { ReadState } from '@/hooks/useRead';
+import { dotted } from '@/lib/format';
+import { fieldsOf } from '@/lib/sheets/layout';
+
+import { FileScreen } from './FileScreen';
+import { KindTiles } from './KindTiles';
+import { type LineKind, linesOfKind, type PreviewLine } from './lines';
+import type { OpenFile } from './openFile';
+import { ProgressScreen, ResultScreen } from './RunScreens';
+import { type Batch, useBatches } from './useBatches';
+import { Button } from '../ui/Button';
+import { CardPart } from '../ui/CardPart';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { RowList } from '../ui/RowList';
+import { Text } from '../ui/Text';
+
+const SHOWN_FIRST: LineKind[] = ['problem', 'check', 'changed', 'new', 'unchanged'];
+
+interface Props<Field extends string> {
+  file: OpenFile<Field>;
+  /** Undefined until `read` has what the file is compared with. */
+  lines: PreviewLine[] | undefined;
+  read?: ReadState<unknown> & { isFetching?: boolean };
+  /** The main button, or null when the file would change nothing. `facts` go on the result's card. */
+  apply: { label: string; batches: () => Batch[]; facts?: ReactNode } | null;
+  /** The buttons under the result. */
+  next: ReactNode;
+  /** The import's own options, above the rows. */
+  children?: ReactNode;
+}
+
+function Line({ row, title, body }: PreviewLine) {
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row items-start gap-3">
+        <Text variant="row" numberOfLines={6} className="flex-1">
+          {title}
+        </Text>
+        <Pill label={t`Row ${row}`} />
+      </View>
+      {body?.()}
+    </View>
+  );
+}
+
+/** The preview, then the progress and the result. */
+export function ImportPreview<Field extends string>({
+  file,
+  lines,
+  read,
+  apply,
+  next,
+  children,
+}: Props<Field>) {
+  const online = useOnline();
+  const { run, start } = useBatches();
+  const [chosenKind, setChosenKind] = useState<LineKind>();
+  const kind = chosenKind ?? SHOWN_FIRST.find((first) => lines?.some((line) => line.kind === first)) ?? 'new';
+  const shown = useMemo(() => lines && linesOfKind(lines, kind), [lines, kind]);
+
+  const header = { title: file.title, subtitle: file.name };
+  if (run?.status === 'success') return <ResultScreen header={header} run={run} next={next} />;
+  if (run) return <ProgressScreen header={header} run={run} />;
+
+  const footer = lines && (
+    <Button
+      label={apply?.label ?? t`Nothing to import`}
+      disabled={!apply || !online || Boolean(read?.error)}
+      busy={read?.isFetching}
+      onPress={() => apply && start({ lines, batches: apply.batches(), facts: apply.facts })}
+    />
+  );
+  const summary = lines && (
+    <>
+      <Row
+        surface="card"
+        title={t`Columns read`}
+        detail={dotted(...fieldsOf(file.layout.columns).map((field) => file.labels[field]))}
+        onPress={file.editColumns}
+      />
+      {children}
+      <KindTiles lines={lines} value={kind} onChange={setChosenKind} />
+    </>
+  );
+  return (
+    <FileScreen file={file} scroll={false} footer={footer}>
+      <RowList
+        rows={shown}
+        read={read}
+        header={summary}
+        keyOf={(line) => `${line.kind} ${line.row}`}
+        renderRow={(line, index) => (
+          <CardPart first={index === 0} last={line === shown?.at(-1)}>
+            <Line {...line} />
+          </CardPart>
+        )}
+        empty={<Text tone="muted" className="py-6 text-center">{t`The file has no rows of this kind.`}</Text>}
+      />
+    </FileScreen>
+  );
+}
