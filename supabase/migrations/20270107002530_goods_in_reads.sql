@@ -36,7 +36,8 @@ begin
   return private.goods_in_summary(receipt) || jsonb_build_object(
     'order_number', (select number from purchase_orders where id = receipt.purchase_order_id),
     'actions', array(
-      select 'void' where me.role = 'owner' and receipt.voided_at is null and private.is_still_shelved(receipt)),
+      select 'void' where me.role = 'owner' and receipt.voided_at is null and private.is_still_shelved(receipt)
+                      and not private.has_gone_to_authority(receipt)),
     'lines', (
       select jsonb_agg(shown order by line_no)
       from (select line_no, line.product_id, name, unit, lot_no, expiry, qty, free_qty, amount

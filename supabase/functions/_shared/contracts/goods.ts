@@ -48,7 +48,7 @@ const goodsIn = stockDocument.extend({
 });
 
 /** Lines with equal content make one product. From staff, the price and the pack are dropped. */
-const newProduct = z.object({
+export const newProduct = z.object({
   name: label,
   unit: label,
   ingredient: prose.nullish(),
@@ -109,6 +109,7 @@ export const goodsInDetail = rpc(
     lines: z.array(documentLine.extend({ qty: z.number(), free_qty: z.number(), amount: z.number() })),
   }),
 );
+export type GoodsIn = z.infer<typeof goodsInDetail.output>;
 
 const deliveryHead = z.object({ id, number: z.string(), supplier_name: z.string() });
 
@@ -118,7 +119,7 @@ export const deliveriesToReceive = rpc(
   z.object({ orders: z.array(deliveryHead.extend({ total: z.number() })) }),
 );
 
-const deliveredItem = z.object({
+export const deliveredItem = z.object({
   catalog_item_id: id,
   name: z.string(),
   maker: z.string(),

@@ -1,0 +1,1 @@
+export { GoodsInScreen as default } from '@/features/stock/goods-in/history/GoodsInScreen';

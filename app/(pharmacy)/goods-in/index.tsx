@@ -1,0 +1,1 @@
+export { GoodsInHistoryScreen as default } from '@/features/stock/goods-in/history/GoodsInHistoryScreen';
