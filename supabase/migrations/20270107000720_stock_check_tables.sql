@@ -22,6 +22,8 @@ create table public.stock_check_lines (
   system_qty bigint not null,
   -- Only a posted line binds the ledger. A later count supersedes it; one that can't be true needs a recount.
   result text not null check (result in ('posted', 'superseded', 'recount')),
+  -- The online orders in the way, when a line needs a recount for being below what is reserved.
+  reserved_for text[] not null default '{}',
   primary key (stock_check_id, lot_id),
   unique (stock_check_id, line_no),
   foreign key (pharmacy_id, stock_check_id) references stock_checks (pharmacy_id, id),

@@ -18,16 +18,11 @@ language plpgsql as $$
 begin
   with written as (
     insert into stock_check_lines (stock_check_id, lot_id, pharmacy_id, line_no, name, unit, counted, counted_at,
-                                   system_qty, result)
+                                   system_qty, result, reserved_for)
     select stock_check.id, lot.id, stock_check.pharmacy_id, asked.ordinality, product.name, product.unit,
            asked.counted, moment.at, lot.qty_on_hand - since.change,
-           case
-             when exists (select from stock_check_lines
-                          where lot_id = lot.id and result = 'posted' and counted_at >= moment.at) then 'superseded'
-             -- More has left since than was counted, or what remains wouldn't cover what is promised.
-             when asked.counted + since.lowest < 0 or asked.counted + since.change < lot.qty_reserved then 'recount'
-             else 'posted'
-           end
+           case when obstacle is null then 'posted' when obstacle = 'later_count' then 'superseded' else 'recount' end,
+           case obstacle when 'reserved' then private.orders_reserving(lot.id) else '{}' end
     from rows from (jsonb_to_recordset(lines) as (lot_id uuid, counted quantity, counted_at timestamptz))
       with ordinality as asked
     join lots as lot on lot.id = asked.lot_id
@@ -36,7 +31,13 @@ begin
     lateral (select greatest(least(asked.counted_at, now()), lot.created_at) as at) as moment,
     lateral (select coalesce(sum(qty), 0) as change, min(running) as lowest
              from (select qty, sum(qty) over (order by at) as running from stock_movements
-                   where lot_id = lot.id and at > moment.at) as later) as since
+                   where lot_id = lot.id and at > moment.at) as later) as since,
+    lateral (select case
+               when exists (select from stock_check_lines
+                            where lot_id = lot.id and result = 'posted' and counted_at >= moment.at) then 'later_count'
+               when asked.counted + since.lowest < 0 then 'more_has_left'
+               when asked.counted + since.change < lot.qty_reserved then 'reserved'
+             end as obstacle) as verdict
     returning *
   )
   insert into stock_movements (pharmacy_id, lot_id, type, qty, source, ref_id, line_no, user_id, at)

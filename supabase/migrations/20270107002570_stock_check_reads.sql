@@ -42,7 +42,7 @@ begin
     select jsonb_build_object(
       'rows', coalesce(jsonb_agg(page order by line_no), '[]'),
       'next', case count(*) when page_size then jsonb_build_object('line_no', max(line_no)) end)
-    from (select line_no, product_id, name, unit, lot_no, expiry, system_qty, counted, result,
+    from (select line_no, product_id, name, unit, lot_no, expiry, system_qty, counted, result, reserved_for,
                  (select coalesce(sum(value), 0) from stock_movements
                   where (lot_id, at, source) = (line.lot_id, line.counted_at, 'stock_check')
                     and line.result = 'posted') as value
@@ -52,17 +52,20 @@ begin
           order by line_no limit page_size) as page);
 end $$;
 
--- Lots whose count couldn't be posted, until someone counts them again.
+-- Lots whose count couldn't be posted, until someone counts them again. Phones don't list one that is empty and expired.
 create function public.lots_to_recount(input jsonb default '{}') returns jsonb
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 declare
   me profiles := private.caller('owner', 'staff');
 begin
-  return jsonb_build_object('lot_ids', array(
-    select distinct lot_id from stock_check_lines as refused
+  return jsonb_build_object('lots', array(
+    select distinct on (lot_id) jsonb_build_object('lot_id', lot_id, 'counted', counted, 'reserved_for', reserved_for)
+    from stock_check_lines as refused
     where pharmacy_id = me.pharmacy_id and result = 'recount'
+      and not exists (select from lots where id = refused.lot_id and qty_on_hand = 0 and expiry < private.vietnam_day())
       and not exists (select from stock_check_lines
-                      where lot_id = refused.lot_id and result = 'posted' and counted_at >= refused.counted_at)));
+                      where lot_id = refused.lot_id and result = 'posted' and counted_at >= refused.counted_at)
+    order by lot_id, counted_at desc));
 end $$;
 
 grant execute on function public.stock_check_history, public.stock_check_detail, public.counted_lots,

@@ -81,7 +81,7 @@ test("lines that can't be true come back for a recount, and the rest post", asyn
       [refilled, 34],
     ]),
   );
-  expect((await owner.send(lotsToRecount, {})).lot_ids).toEqual([reserved.id]);
+  expect((await owner.send(lotsToRecount, {})).lots).toMatchObject([{ lot_id: reserved.id, counted: 4 }]);
 });
 
 test("a wrong clock can't date a count in the future or before its lot", async () => {

@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { now } from '@/lib/clock';
 import { isOnline } from '@/lib/network';
 import { queryClient } from '@/lib/queryClient';
-import type { Contract } from '@contracts/contract';
+import type { InputOf } from '@contracts/contract';
 import { parseOrRefuse, Refusal } from '@contracts/refusal';
 import { postSale, type Sale } from '@contracts/sales';
+import { postStockCheck } from '@contracts/stockChecks';
 
 import { refreshSessionQuietly, useSession } from '../session';
 import { listItems, type QueueItem, saveItem, useQueue } from './items';
@@ -55,18 +56,11 @@ export async function submitSale(receipt: Sale, onSaved: () => void) {
   );
 }
 
-interface Counts {
-  id: string;
-  lines: { lot_id: string; counted: number }[];
-}
-
-export async function submitStockCheck<Input, Output>(
-  contract: Contract<z.ZodType<Counts, Input>, z.ZodType<Output>>,
-  counts: NoInfer<Input>,
-) {
-  const input = { ...parseOrRefuse(contract.input, counts), ...author() };
+export async function submitStockCheck(counts: InputOf<typeof postStockCheck>, onSaved: () => void) {
+  const input = { ...parseOrRefuse(postStockCheck.input, counts), ...author() };
   return submit(
     { command: 'post_stock_check', id: input.id, made_at: now().toISOString(), input },
-    contract.output,
+    postStockCheck.output,
+    onSaved,
   );
 }

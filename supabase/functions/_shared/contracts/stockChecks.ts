@@ -28,9 +28,13 @@ export const stockCheckHistory = pagedRpc('stock_check_history', {}, stockCheck)
 
 export const stockCheckDetail = rpc('stock_check_detail', z.object({ id }), stockCheck);
 
+/** A count comes back when it is below what `reserved_for` holds, or else below what has left the lot since. */
+const judgedCount = z.object({ counted: z.number(), reserved_for: z.array(z.string()) });
+export type JudgedCount = z.infer<typeof judgedCount>;
+
 const countedLot = documentLine.extend({
+  ...judgedCount.shape,
   system_qty: z.number(),
-  counted: z.number(),
   result: z.enum(['posted', 'superseded', 'recount']),
   value: z.number(),
 });
@@ -38,4 +42,8 @@ export type CountedLot = z.infer<typeof countedLot>;
 
 export const countedLots = pagedRpc('counted_lots', { id, only_gaps: z.boolean().optional() }, countedLot);
 
-export const lotsToRecount = rpc('lots_to_recount', z.object({}), z.object({ lot_ids: z.array(id) }));
+export const lotsToRecount = rpc(
+  'lots_to_recount',
+  z.object({}),
+  z.object({ lots: z.array(judgedCount.extend({ lot_id: id })) }),
+);

@@ -1,0 +1,1 @@
+export { PostedCheckScreen as default } from '@/features/stock/checks/history/PostedCheckScreen';

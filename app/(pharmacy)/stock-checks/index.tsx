@@ -1,0 +1,1 @@
+export { StockChecksScreen as default } from '@/features/stock/checks/history/StockChecksScreen';
