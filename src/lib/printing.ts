@@ -8,16 +8,23 @@ export interface Printable {
   /** Without an ending. */
   name: string;
   page: Html;
-  paperMm: { width: number; height: number };
+  /** iOS takes the margin from here, and the others from the page's own `@page` rule. */
+  paperMm: { width: number; height: number; margin?: number };
 }
 
 const POINTS_PER_MM = 72 / 25.4;
 
-const optionsFor = ({ page, paperMm }: Printable) => ({
-  html: page.markup,
-  width: Math.round(paperMm.width * POINTS_PER_MM),
-  height: Math.round(paperMm.height * POINTS_PER_MM),
-});
+const points = (mm: number) => Math.round(mm * POINTS_PER_MM);
+
+function optionsFor({ page, paperMm: { width, height, margin = 0 } }: Printable) {
+  const edge = points(margin);
+  return {
+    html: page.markup,
+    width: points(width),
+    height: points(height),
+    margins: { top: edge, right: edge, bottom: edge, left: edge },
+  };
+}
 
 export async function printPage(printable: Printable) {
   // iOS also rejects when the user just closes its dialog, which itself shows a printer's faults.

@@ -1,10 +1,11 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { dotted, formatMoney, formatRecent } from '@/lib/format';
 import type { ListedOrder } from '@contracts/orders';
 
 import { OrderStatusPill } from './OrderStatusPill';
+import { countItems } from './orderWords';
 import { Card } from '../ui/Card';
 import { Pill, Pills } from '../ui/Pill';
 import { Row } from '../ui/Row';
@@ -12,7 +13,6 @@ import { Text } from '../ui/Text';
 import { Monogram } from '../ui/Tile';
 
 export function ListedOrderCard({ order, onPress }: { order: ListedOrder; onPress: () => void }) {
-  const count = order.line_count;
   return (
     <Card onPress={onPress}>
       <Row
@@ -27,7 +27,7 @@ export function ListedOrderCard({ order, onPress }: { order: ListedOrder; onPres
         )}
         {order.overdue && <Pill tone="danger" icon="time-outline" label={t`Overdue`} />}
         <View className="ml-auto max-w-full flex-row flex-wrap items-baseline justify-end gap-x-2">
-          <Text variant="detail">{plural(count, { one: '# item', other: '# items' })}</Text>
+          <Text variant="detail">{countItems(order.line_count)}</Text>
           <Text variant="heading" figures>
             {formatMoney(order.total)}
           </Text>

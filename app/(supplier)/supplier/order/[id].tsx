@@ -1,0 +1,1 @@
+export { IncomingOrderScreen as default } from '@/features/supplier/orders/IncomingOrderScreen';
