@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from '@lingui/core/macro';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -31,6 +31,7 @@ export function useZodForm<Typed extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Typed>,
   initial: DefaultValues<Typed>,
   draft?: string,
+  draftOf: (values: Typed) => object = (values) => values,
 ) {
   const [restored] = useState(() => (draft ? readDraft(draft, z.looseObject({})) : undefined));
   const form = useForm<Typed, unknown, Parsed>({
@@ -40,11 +41,12 @@ export function useZodForm<Typed extends FieldValues, Parsed>(
 
   const stopSaving = useRef<() => void>(undefined);
   const { subscribe } = form;
+  const toDraft = useEffectEvent(draftOf);
   useEffect(() => {
     if (!draft) return;
     stopSaving.current = subscribe({
       formState: { values: true },
-      callback: ({ values }) => saveDraft(draft, values),
+      callback: ({ values }) => saveDraft(draft, toDraft(values)),
     });
     return stopSaving.current;
   }, [draft, subscribe]);

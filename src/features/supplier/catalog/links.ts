@@ -7,3 +7,5 @@ export const openItemEditor = (params: EditorParams = {}) =>
   router.push({ pathname: '/supplier/item', params });
 
 export const openPriceList = () => router.push('/supplier/import');
+
+export const returnToCatalog = () => router.dismissTo('/supplier/catalog');

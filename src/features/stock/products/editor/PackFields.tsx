@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { TypedField } from '@/components/forms/TypedField';
 import { MONEY, WHOLE } from '@/components/forms/typedFields';
 import { UnitField } from '@/components/products/UnitField';
+import { BarcodeField } from '@/components/scanner/BarcodeField';
 import { Card } from '@/components/ui/Card';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Row';
@@ -13,7 +14,6 @@ import { Tile } from '@/components/ui/Tile';
 import { showToast } from '@/store/toast';
 import { MOST_PACKS } from '@contracts/products';
 
-import { BarcodeField } from './BarcodeField';
 import type { ProductControl } from './productForm';
 
 export function PackFields({ control }: { control: ProductControl }) {

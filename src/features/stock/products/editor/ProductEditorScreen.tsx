@@ -2,13 +2,14 @@ import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useReducer, useState } from 'react';
 
+import { changesTo } from '@/components/forms/useRecordForm';
 import { goBack } from '@/components/navigation/goBack';
 import { useCommand } from '@/hooks/useCommand';
 import { UNTIL_IN_COPY, useProduct } from '@/hooks/useProducts';
 import { createProduct, updateProduct } from '@contracts/products';
 import type { Product } from '@contracts/stockCopy';
 
-import { asTyped, blankProduct, changesTo } from './productForm';
+import { asTyped, blankProduct } from './productForm';
 import { ProductFormScreen } from './ProductFormScreen';
 import { ArchiveButton, DeleteButton } from './RemoveProduct';
 import { MissingProductScreen } from '../MissingProductScreen';

@@ -6,12 +6,12 @@ import { ToggleField } from '@/components/forms/ToggleField';
 import { TypedField } from '@/components/forms/TypedField';
 import { MONEY, WHOLE } from '@/components/forms/typedFields';
 import { UnitField } from '@/components/products/UnitField';
+import { BarcodeField } from '@/components/scanner/BarcodeField';
 import { Card } from '@/components/ui/Card';
 import { Rows } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 
-import { BarcodeField } from './BarcodeField';
 import { PackFields } from './PackFields';
 import type { ProductControl } from './productForm';
 

@@ -1,11 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 
-import { Fields } from '@/components/forms/Fields';
-import { useZodForm } from '@/components/forms/useZodForm';
-import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { EditorScreen } from '@/components/forms/EditorScreen';
+import { useRecordForm } from '@/components/forms/useRecordForm';
 import { describeError } from '@/lib/refusals/describeError';
 import { showToast } from '@/store/toast';
 import { productRefusals } from '@contracts/products';
@@ -29,7 +26,7 @@ interface Props {
 const takenBarcode = (error: unknown) => refusedAs(error, productRefusals, 'barcode_taken')?.barcode;
 
 export function ProductFormScreen({ initial, draftName, command, save, children, ...props }: Props) {
-  const form = useZodForm(productForm, initial, draftName);
+  const form = useRecordForm(productForm, initial, draftName);
 
   const submit = form.handleSubmit(async (values) => {
     const finish = (message: string) => {
@@ -47,33 +44,19 @@ export function ProductFormScreen({ initial, draftName, command, save, children,
       if (refusedAs(error, commonRefusals, 'id_reused')) finish(message);
     }
   });
-  const discard = () => {
-    form.discardDraft();
-    props.onDiscarded();
-  };
 
   return (
-    <Screen
+    <EditorScreen
       title={props.title}
-      footer={
-        <>
-          {!takenBarcode(command.error) && <ErrorNotice error={command.error} />}
-          <Button label={t`Save product`} busy={command.isPending} onPress={submit} />
-        </>
-      }
+      form={form}
+      saveLabel={t`Save product`}
+      saving={command.isPending}
+      error={takenBarcode(command.error) ? null : command.error}
+      onSave={submit}
+      onDiscarded={props.onDiscarded}
     >
-      {form.wasRestored && (
-        <Notice
-          tone="info"
-          icon="document-text-outline"
-          message={t`These changes aren't saved yet.`}
-          action={{ label: t`Discard`, onPress: discard }}
-        />
-      )}
-      <Fields>
-        <ProductFields control={form.control} unitFixed={props.unitFixed} />
-      </Fields>
+      <ProductFields control={form.control} unitFixed={props.unitFixed} />
       {children}
-    </Screen>
+    </EditorScreen>
   );
 }

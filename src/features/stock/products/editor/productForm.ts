@@ -3,26 +3,20 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { MONEY, typed, WHOLE } from '@/components/forms/typedFields';
-import { readScan } from '@/components/scanner/readScan';
-import { id, optionalLabel } from '@contracts/fields';
+import { typedBarcode } from '@/components/scanner/BarcodeField';
+import { id } from '@contracts/fields';
 import { packFields, productFields } from '@contracts/products';
 import type { Product } from '@contracts/stockCopy';
-
-// A keyboard-style scanner types a GS1 code whole, and only its GTIN names the product.
-const barcode = z
-  .string()
-  .transform((text): unknown => readScan(text).code)
-  .pipe(optionalLabel);
 
 const pack = packFields.extend({
   size: typed(WHOLE, packFields.shape.size),
   price: typed(MONEY, packFields.shape.price),
-  barcode,
+  barcode: typedBarcode,
 });
 
 export const productForm = productFields.extend({
   id,
-  barcode,
+  barcode: typedBarcode,
   sell_price: typed(MONEY, productFields.shape.sell_price),
   min_stock: typed(WHOLE, productFields.shape.min_stock.nullable()).transform((least) => least ?? 0),
   packs: z.array(pack),
@@ -31,7 +25,7 @@ export const productForm = productFields.extend({
 export type TypedProduct = z.input<typeof productForm>;
 export type ParsedProduct = z.output<typeof productForm>;
 export type ProductControl = Control<TypedProduct, unknown, ParsedProduct>;
-export type BarcodePath = 'barcode' | `packs.${number}.barcode`;
+type BarcodePath = 'barcode' | `packs.${number}.barcode`;
 
 export const blankProduct = (code = ''): TypedProduct => ({
   id: randomUUID(),
@@ -61,14 +55,6 @@ export const asTyped = ({ lots: _lots, archived: _archived, ...product }: Produc
     barcode: each.barcode ?? '',
   })),
 });
-
-/** Only what she changed is sent, so that a colleague's edit of another field stands. */
-export function changesTo(before: Product, values: ParsedProduct): Partial<ParsedProduct> {
-  const was: Record<string, unknown> = before;
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(was[name])),
-  );
-}
 
 /** The field that holds a code. Of two that do, the later, which is the one the server refuses. */
 export function fieldWithBarcode({ packs }: ParsedProduct, code: string): BarcodePath {

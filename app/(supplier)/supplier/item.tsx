@@ -1,0 +1,1 @@
+export { ItemEditorScreen as default } from '@/features/supplier/catalog/editor/ItemEditorScreen';
