@@ -1,13 +1,22 @@
 -- Which catalog items are one of a pharmacy's products: those it linked, and their twins. A name never decides.
 
--- The items that share this one's barcode or registration number. A code that isn't a GTIN is one supplier's own,
--- "không có" is no number, and a number with a slash declares a whole range of devices or cosmetics.
+-- A code that isn't a GTIN is one supplier's own.
+create function private.telling_barcode(barcode_key text) returns text
+language sql immutable as $$
+  select case when barcode_key ~ '^[0-9]{14}$' then barcode_key end
+$$;
+
+-- "Không có" is no number, and one with a slash declares a whole range of devices or cosmetics.
+create function private.telling_reg_no(reg_no text) returns text
+language sql immutable as $$
+  select case when reg_no ~ '[1-9].*[0-9]{2}' and reg_no not like '%/%' then reg_no end
+$$;
+
 create function private.twins(item catalog_items) returns setof catalog_items
 language sql stable as $$
   select * from catalog_items
   where id <> item.id
-    and (barcode_key = case when item.barcode_key ~ '^[0-9]{14}$' then item.barcode_key end
-         or reg_no = case when item.reg_no ~ '^[^/]*[0-9]{3}[^/]*$' then item.reg_no::text end)
+    and (barcode_key = private.telling_barcode(item.barcode_key) or reg_no = private.telling_reg_no(item.reg_no))
 $$;
 
 -- How many of her units a twin holds, given that `item` holds `units`. Null where the two packs can't be related.

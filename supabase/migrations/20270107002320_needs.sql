@@ -2,14 +2,14 @@
 
 -- The daily use is `used` ÷ `days`, kept as a fraction so that no rounding adds a pack.
 create type private.outlook as (
-  product_id uuid, min_stock integer, used numeric, days integer, estimated boolean,
+  product_id uuid, archived boolean, min_stock integer, used numeric, days integer, estimated boolean,
   available bigint, expiring bigint, on_order bigint
 );
 
 create function private.outlooks(pharmacy uuid) returns setof private.outlook
 language sql stable as $$
-  select product.id, min_stock::integer, pace.used, pace.days, estimated, (stock.total - stock.expiring)::bigint,
-         stock.expiring::bigint, coalesce(ordered.units, 0)
+  select product.id, archived, min_stock::integer, pace.used, pace.days, estimated,
+         (stock.total - stock.expiring)::bigint, stock.expiring::bigint, coalesce(ordered.units, 0)
   from products as product
   left join (select product_id, -sum(qty) as sold from stock_movements
              where pharmacy_id = pharmacy and type in ('sale', 'online')
@@ -28,7 +28,7 @@ language sql stable as $$
            from (select expiry, sum(qty_on_hand - qty_reserved) over (order by expiry) as running
                  from lots where product_id = product.id and private.lot_available(lots, private.vietnam_day()) > 0
            ) as shelf) as stock
-  where product.pharmacy_id = pharmacy and not archived
+  where product.pharmacy_id = pharmacy
 $$;
 
 -- Base units to buy so that stock lasts `horizon` days and reaches the minimum.

@@ -1,35 +1,44 @@
 -- What to buy, and from whom.
 
+-- Unrounded, for ranking. An order rounds once, on its total.
+create function private.net_price(price bigint, percent numeric) returns numeric
+language sql immutable as $$
+  select price * (100 - percent) * 0.01
+$$;
+
 -- The lowest price per base unit wins, unless it means buying over twice the need while another offer costs less
--- in all. Each offer has its own need, since that grows with its delivery days.
-create function private.best_buy(pharmacy uuid, outlook private.outlook, cover integer)
-returns table (catalog_item_id uuid, units bigint, need bigint, qty integer)
+-- in all. Each offer has its own need, since that grows with its delivery days. The winner's need says whether
+-- anything is `needed`, also where she has `chosen` to buy another item.
+create function private.best_buy(pharmacy uuid, outlook private.outlook, cover integer, chosen uuid[])
+returns table (catalog_item_id uuid, need bigint, qty integer, needed boolean, item_ids uuid[])
 language sql stable as $$
-  select id, units, need, qty from (
-    select item.id, units, need, qty, linked, delivery_days, net_price / units as unit_cost, qty * net_price as cost,
-           min(qty * net_price) over () as least_cost
+  select id, need, qty, first_value(need) over ranking > 0, item_ids from (
+    select item.id, units, need, qty, linked, delivery_days, net_price / units as unit_cost, cost,
+           min(cost) over () as least_cost, array_agg(item.id) over () as item_ids
     from private.items_of_product(pharmacy, outlook.product_id)
     join catalog_items as item on item.id = catalog_item_id
     join private.sellers(pharmacy) as seller using (supplier_id),
-    lateral (select private.need(outlook, delivery_days + cover) as need, price * (100 - percent) as net_price) as terms,
-    lateral (select case need when 0 then 0 else private.packs_for(need, units, min_order_qty) end as qty) as buy
+    lateral (select private.need(outlook, delivery_days + cover) as need, private.net_price(price, percent)) as terms,
+    lateral (select private.packs_for(need, units, min_order_qty) as qty) as packs,
+    lateral (select case need when 0 then 0 else qty * net_price end as cost) as bill
     where in_stock and not archived and units is not null
   ) as offers
-  where qty * units <= 2 * need or cost = least_cost
-  order by unit_cost, cost, delivery_days, linked desc, id limit 1
+  window ranking as (order by qty * units > 2 * need and cost > least_cost, unit_cost, cost, delivery_days, not linked, id)
+  order by id <> all (chosen), row_number() over ranking limit 1
 $$;
 
 -- A product that nobody offers is needed all the same, with no delivery days to allow for.
-create function private.suggestions(pharmacy uuid, cover integer)
-returns table (outlook private.outlook, need bigint, catalog_item_id uuid, units bigint, qty integer)
+create function private.suggestions(pharmacy uuid, cover integer, chosen uuid[] default '{}')
+returns table (outlook private.outlook, need bigint, catalog_item_id uuid, qty integer, item_ids uuid[])
 language sql stable as $$
   with short as materialized (
     select outlook from private.outlooks(pharmacy) as outlook
-    where private.need(outlook, cover + (select coalesce(max(delivery_days), 0) from suppliers where approved)) > 0
+    where not archived
+      and private.need(outlook, cover + (select coalesce(max(delivery_days), 0) from suppliers where approved)) > 0
   )
-  select outlook, coalesce(buy.need, private.need(outlook, cover)), catalog_item_id, units, qty
-  from short left join private.best_buy(pharmacy, outlook, cover) as buy on true
-  where coalesce(buy.need, private.need(outlook, cover)) > 0
+  select outlook, coalesce(buy.need, private.need(outlook, cover)), catalog_item_id, qty, item_ids
+  from short left join private.best_buy(pharmacy, outlook, cover, chosen) as buy on true
+  where coalesce(needed, private.need(outlook, cover) > 0)
 $$;
 
 create function private.restock_count(pharmacy uuid) returns integer
@@ -61,7 +70,9 @@ language plpgsql stable security definer set search_path = public, pg_temp set j
 declare
   me profiles := private.caller('owner');
   cover integer := private.cover_days(input);
+  chosen uuid[] := array(select jsonb_array_elements_text(input -> 'chosen')::uuid);
 begin
+  perform private.within(cardinality(chosen), 0, 500, 'lines');
   return (
     with urgent as (
       -- Without a rate, the share of the minimum that is left stands for the share of the cover.
@@ -69,7 +80,7 @@ begin
         coalesce((outlook).available * (outlook).days / nullif((outlook).used, 0),
                  (outlook).available * cover::numeric / (outlook).min_stock),
         (outlook).used / (outlook).days desc, (outlook).product_id) as place
-      from private.suggestions(me.pharmacy_id, cover)
+      from private.suggestions(me.pharmacy_id, cover, chosen)
       order by place limit 500
     )
     select jsonb_build_object(
@@ -79,13 +90,13 @@ begin
           'product', private.outlook_json(outlook, product), 'need', need,
           'linked', exists (select from product_links where product_id = product.id),
           'buy', case when item.id is not null then
-            jsonb_build_object('offer', private.offer_json(item, seller), 'units', units, 'qty', qty) end)
+            jsonb_build_object('offer', private.offer_json(item, seller), 'qty', qty, 'item_ids', item_ids) end)
         from urgent join products as product on product.id = (outlook).product_id
         left join catalog_items as item on item.id = catalog_item_id
         left join private.sellers(me.pharmacy_id) as seller using (supplier_id)
         order by place),
       'overdue', array(
-        select jsonb_build_object('id', po.id, 'number', number, 'supplier_name', suppliers.name, 'created_at', po.created_at)
+        select jsonb_build_object('id', po.id, 'number', number, 'supplier_name', suppliers.name)
         from purchase_orders as po join suppliers on suppliers.id = supplier_id
         where pharmacy_id = me.pharmacy_id and private.is_overdue(po)
         order by po.created_at desc limit 20)));
