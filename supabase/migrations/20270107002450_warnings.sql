@@ -1,10 +1,11 @@
 -- The phone lists stock warnings from its own copy, so they show offline. Home only needs how many.
 
-create function private.owner_warnings(me profiles, out flagged integer)
+create function private.owner_warnings(me profiles, out flagged integer, out rx_review boolean)
 language plpgsql stable as $$
 begin
   flagged := (select count(*) from flagged_commands
               where pharmacy_id = me.pharmacy_id and status = 'open' and me.role = 'owner');
+  rx_review := me.role = 'owner' and exists (select from private.awaiting_rx_review(me.pharmacy_id));
 end $$;
 
 create function public.owner_warnings(input jsonb default '{}') returns jsonb
@@ -12,7 +13,7 @@ language plpgsql stable security definer set search_path = public, pg_temp as $$
 declare
   me profiles := private.caller('owner', 'staff');
 begin
-  return jsonb_build_object('flagged', private.owner_warnings(me));
+  return to_jsonb(private.owner_warnings(me));
 end $$;
 
 -- Twin of features/stock/warnings: lots expired or expiring, products low or without a price, and the above.
@@ -28,7 +29,7 @@ begin
        where pharmacy_id = me.pharmacy_id and not archived and min_stock > 0
          and min_stock > (select coalesce(sum(private.lot_available(lots, today)), 0) from lots
                           where product_id = products.id))
-    + private.owner_warnings(me);
+    + (select flagged + rx_review::integer from private.owner_warnings(me));
 end $$;
 
 grant execute on function public.owner_warnings to authenticated;

@@ -92,7 +92,11 @@ export const productMovements = pagedRpc(
 );
 
 /** The warnings that the phone can't work out from its copy of the stock. Staff have none. */
-export const ownerWarnings = rpc('owner_warnings', z.object({}), z.object({ flagged: z.number() }));
+export const ownerWarnings = rpc(
+  'owner_warnings',
+  z.object({}),
+  z.object({ flagged: z.number(), rx_review: z.boolean() }),
+);
 
 export const productRefusals = {
   barcode_taken: z.object({ barcode: z.string(), name: z.string() }),
