@@ -68,6 +68,11 @@ begin
   return jsonb_build_object('pharmacy_id', pharmacy, 'supplier_id', me.supplier_id, 'tier_id', tier);
 end $$;
 
+create function private.tier_given(supplier uuid, pharmacy uuid) returns uuid
+language sql stable as $$
+  select tier_id from tier_assignments where supplier_id = supplier and pharmacy_id = pharmacy
+$$;
+
 -- Pharmacies that have ordered or hold a tier. Any other is found only by its whole licence number,
 -- so that a supplier can't browse the network.
 create function public.list_customers(input jsonb default '{}') returns jsonb
@@ -77,6 +82,7 @@ declare
   me profiles := private.caller('supplier');
   page_size constant integer := 50;
   patterns text[] := private.word_patterns(input ->> 'query');
+  wanted text := input ->> 'tier';
   page pharmacies[];
 begin
   page := array(
@@ -92,6 +98,7 @@ begin
                  select id from pharmacies
                  where private.license_key(license_no) = private.license_key(input ->> 'query'))
       and not closed
+      and (wanted is null or wanted = coalesce(private.tier_given(me.supplier_id, id)::text, 'none'))
       and (input #>> '{after,id}' is null
            or (name collate "vi-x-icu", id) > (input #>> '{after,name}', (input #>> '{after,id}')::uuid))
     order by name collate "vi-x-icu", id limit page_size + 1);
@@ -99,8 +106,7 @@ begin
     'rows', array(
       select jsonb_build_object(
         'id', id, 'name', name, 'license_no', license_no, 'district', district, 'province', province,
-        'tier_id', (select tier_id from tier_assignments
-                    where pharmacy_id = pharmacy.id and supplier_id = me.supplier_id),
+        'tier_id', private.tier_given(me.supplier_id, id),
         'order_count', (select count(*) from purchase_orders
                         where pharmacy_id = pharmacy.id and supplier_id = me.supplier_id))
       from unnest(page[:page_size]) as pharmacy),

@@ -2,8 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { useCommand } from '@/hooks/useCommand';
 import { usePagedRead } from '@/hooks/useRead';
-import { describeError } from '@/lib/refusals/describeError';
-import { showToast } from '@/store/toast';
+import { showToast, toastError } from '@/store/toast';
 import { productMovements, updateProduct } from '@contracts/products';
 import type { Product } from '@contracts/stockCopy';
 
@@ -22,7 +21,7 @@ export function useArchiving({ id }: Product, onArchived?: () => void) {
       showToast(t`Product archived`, restore);
       onArchived?.();
     },
-    onError: (error) => showToast(describeError(error)),
+    onError: toastError,
   });
   function restore() {
     mutate({ id, archived: false });

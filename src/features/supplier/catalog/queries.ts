@@ -4,8 +4,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { useCommand } from '@/hooks/useCommand';
 import { formatMoney } from '@/lib/format';
 import { queryClient } from '@/lib/queryClient';
-import { describeError } from '@/lib/refusals/describeError';
-import { showToast } from '@/store/toast';
+import { showToast, toastError } from '@/store/toast';
 import { listOwnCatalog, type OwnItem, updateCatalogItem } from '@contracts/catalog';
 import type { OutputOf } from '@contracts/contract';
 
@@ -32,8 +31,6 @@ const OUTCOMES = {
   in_stock: ({ name, in_stock }: OwnItem) => (in_stock ? t`${name} is in stock` : t`${name} is out of stock`),
   archived: ({ archived }: OwnItem) => (archived ? t`Item archived` : t`Item restored`),
 };
-
-export const toastError = (error: unknown) => showToast(describeError(error));
 
 /** Changes one field of an item at once, and offers Undo in a toast, which outlives the row and the screen. */
 export function useQuickChange<Field extends keyof typeof OUTCOMES>(

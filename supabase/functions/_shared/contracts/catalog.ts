@@ -96,7 +96,11 @@ const customer = pharmacy
   .extend({ tier_id: id.nullable(), order_count: z.number() });
 export type Customer = z.infer<typeof customer>;
 
-export const listCustomers = pagedRpc('list_customers', { query: prose.optional() }, customer);
+export const listCustomers = pagedRpc(
+  'list_customers',
+  { query: prose.optional(), tier: id.or(z.literal('none')).optional() },
+  customer,
+);
 
 const namedItem = z.object({ name: z.string() });
 

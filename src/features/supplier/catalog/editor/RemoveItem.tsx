@@ -6,11 +6,11 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useCommand } from '@/hooks/useCommand';
-import { showToast } from '@/store/toast';
+import { showToast, toastError } from '@/store/toast';
 import { type OwnItem, removeCatalogItem } from '@contracts/catalog';
 
 import { returnToCatalog } from '../links';
-import { toastError, useQuickChange } from '../queries';
+import { useQuickChange } from '../queries';
 
 export function ArchivedNotice({ item }: { item: OwnItem }) {
   const { changeTo } = useQuickChange(item, 'archived', { onError: toastError });

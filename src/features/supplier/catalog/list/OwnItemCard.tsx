@@ -10,10 +10,11 @@ import { Knob } from '@/components/ui/Toggle';
 import { Touch } from '@/components/ui/Touch';
 import { describeItem, describeMedicine, describeMinimum } from '@/lib/describePack';
 import { dotted, formatMoney } from '@/lib/format';
+import { toastError } from '@/store/toast';
 import type { OwnItem } from '@contracts/catalog';
 
 import { openItemEditor } from '../links';
-import { toastError, useQuickChange } from '../queries';
+import { useQuickChange } from '../queries';
 
 function StockSwitch({ item }: { item: OwnItem }) {
   const { changeTo, asked } = useQuickChange(item, 'in_stock', { onError: toastError });
