@@ -1,10 +1,8 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 
 import { formatMoney, formatQty } from '@/lib/format';
 import type { Tone } from '@/theme/tokens';
 import type { JudgedCount } from '@contracts/stockChecks';
-
-export const countLots = (count: number) => plural(count, { one: '# lot', other: '# lots' });
 
 export function gapTone(gap: number): Tone {
   if (gap === 0) return 'success';

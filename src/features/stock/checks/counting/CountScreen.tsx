@@ -21,8 +21,8 @@ import { filterChoices, groupLots, type LotFilter } from './filters';
 import { LotToCount } from './LotToCount';
 import { NoLots } from './NoLots';
 import { useCountSheet } from './useCountSheet';
+import { countLots } from '../../lots/countLots';
 import { evidentLot, type ShelvedLot, shelvedLots } from '../../lots/shelvedLots';
-import { countLots } from '../checkWords';
 import { lotsCounted, restoreCounts, startNewCheck, useCheck } from '../draft';
 import { useRecounts } from '../queries';
 

@@ -11,7 +11,7 @@ import { stockCheckHistory } from '@contracts/stockChecks';
 import { RecountNotice } from './RecountNotice';
 import { DocumentHistory } from '../../documents/DocumentHistory';
 import { DocumentRow } from '../../documents/DocumentRow';
-import { countLots } from '../checkWords';
+import { countLots } from '../../lots/countLots';
 import { lotsCounted, useCheck } from '../draft';
 import { useRecounts } from '../queries';
 

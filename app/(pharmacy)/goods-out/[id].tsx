@@ -1,0 +1,1 @@
+export { PostedGoodsOutScreen as default } from '@/features/stock/goods-out/history/PostedGoodsOutScreen';

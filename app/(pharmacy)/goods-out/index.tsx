@@ -1,0 +1,1 @@
+export { GoodsOutHistoryScreen as default } from '@/features/stock/goods-out/history/GoodsOutHistoryScreen';

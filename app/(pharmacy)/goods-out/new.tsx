@@ -1,0 +1,1 @@
+export { GoodsOutFormScreen as default } from '@/features/stock/goods-out/form/GoodsOutFormScreen';
