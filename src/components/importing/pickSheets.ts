@@ -1,15 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { readPickedFile } from '@/lib/files';
-import { SheetError } from '@/lib/sheets/sheet';
-import { LIMITS } from '@contracts/limits';
+import { checkFileSize } from '@/lib/sheets/sheet';
 
 /** Null when the user picks nothing. */
 export async function pickSheets() {
   // Any type may be picked: chat apps and Android's providers label spreadsheets in many ways.
-  const [file] = (await getDocumentAsync({ base64: false })).assets ?? [];
+  const [file] = (await getDocumentAsync()).assets ?? [];
   if (!file) return null;
-  if ((file.size ?? 0) > LIMITS.importBytes) throw new SheetError('too_large');
+  checkFileSize(file.size ?? 0);
 
   const { readSheets } = await import('@/lib/sheets/readSheets');
   return { name: file.name, sheets: await readSheets(await readPickedFile(file)) };

@@ -2,7 +2,7 @@ import { LIMITS } from '@contracts/limits';
 
 import { readCsv } from './readCsv';
 import { readXlsx } from './readXlsx';
-import { isFilled, type Sheet, SheetError } from './sheet';
+import { checkFileSize, isFilled, type Sheet, SheetError } from './sheet';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** An .xls file, and also any workbook locked with a password. */
@@ -15,7 +15,7 @@ const filledRows = ({ rows }: Sheet) => rows.filter((row) => row.some(isFilled))
 /** The sheets of an .xlsx or .csv file that hold anything. Throws a `SheetError`. */
 export async function readSheets(bytes: Uint8Array): Promise<[Sheet, ...Sheet[]]> {
   const startsWith = (signature: number[]) => signature.every((byte, place) => bytes[place] === byte);
-  if (bytes.length > LIMITS.importBytes) throw new SheetError('too_large');
+  checkFileSize(bytes.length);
   if (startsWith(OLD_EXCEL)) throw new SheetError('old_excel');
 
   const sheets = startsWith(ZIP) ? await readXlsx(bytes) : [{ name: '', rows: readCsv(bytes) }];

@@ -17,6 +17,12 @@ export type FileProblem =
   | 'not_unicode'
   | 'open_quote';
 
+const FILE_LIMITS: Partial<Record<FileProblem, number>> = {
+  too_large: LIMITS.importBytes,
+  too_large_unpacked: LIMITS.importUnpackedBytes,
+  too_many_rows: LIMITS.importRows,
+};
+
 /** The whole file can't be read. */
 export class SheetError extends Error {
   constructor(
@@ -25,6 +31,14 @@ export class SheetError extends Error {
   ) {
     super(code);
   }
+
+  get limit() {
+    return FILE_LIMITS[this.code];
+  }
+}
+
+export function checkFileSize(bytes: number) {
+  if (bytes > LIMITS.importBytes) throw new SheetError('too_large');
 }
 
 /** How far down the header may be, under titles and notes. */

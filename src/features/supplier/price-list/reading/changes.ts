@@ -1,0 +1,44 @@
+import { fieldsOf } from '@/lib/sheets/layout';
+import { tidyText } from '@/lib/sheets/sheet';
+
+import { BLANK_ITEM, type ItemFields } from './fields';
+import { readPacking, shorthandIn } from './packing';
+
+type Given = Partial<ItemFields>;
+
+const packText = ({ packing, name }: ItemFields) => tidyText(packing || shorthandIn(name));
+
+function comparable(item: ItemFields, field: keyof ItemFields) {
+  const value = item[field];
+  if (typeof value !== 'string') return value;
+  return field === 'unit' || field === 'base_unit' ? tidyText(value).toLowerCase() : tidyText(value);
+}
+
+const differs = (before: ItemFields, after: ItemFields, field: keyof ItemFields) =>
+  before[field] !== after[field] && comparable(before, field) !== comparable(after, field);
+
+/** The size is read again only when its text or unit changes, so that one set by hand survives. */
+export function withRow(item: ItemFields, given: Given): ItemFields {
+  const after = { ...item, ...given, archived: false };
+  const text = packText(after);
+  if (!differs(item, after, 'unit') && (!text || text === packText(item))) return after;
+
+  const { unit = after.unit, size } = readPacking(text, item === BLANK_ITEM ? given.unit : after.unit);
+  const holds =
+    (given.pack_size ?? size?.pack_size) === size?.pack_size &&
+    (given.base_unit ?? size?.base_unit) === size?.base_unit;
+  return { ...after, unit, pack_size: null, base_unit: null, ...(holds && size), ...given };
+}
+
+export function changesTo(item: ItemFields, given: Given): Given {
+  const after = withRow(item, given);
+  const changed = fieldsOf(BLANK_ITEM).filter((field) => differs(item, after, field));
+  return Object.fromEntries(changed.map((field) => [field, after[field]]));
+}
+
+/** Filling in what was unknown is no new pack. The server has the last word, in `private.pack_differs`. */
+export const changesPack = (item: ItemFields, changes: Given) =>
+  (['unit', 'pack_size', 'base_unit'] as const).some((field) => field in changes && item[field] !== null);
+
+export const proposalFor = (item: ItemFields) =>
+  item.pack_size === null ? readPacking(packText(item), item.unit).proposal : undefined;
