@@ -23,7 +23,7 @@ import { CartOutcome, NothingInCart } from './CartOutcome';
 import { countItems, countSuppliers } from './cartWords';
 import { CheckoutSheet } from './CheckoutSheet';
 import { LineInCart } from './LineInCart';
-import { useCartRefresh } from './queries';
+import { useCartRefresh, useSavings } from './queries';
 import { dismissSent, removeFromCarts, useCartOutline, useCarts } from './store';
 
 /** A row of the list: `part` is `top`, a line's item id, or `bottom`. */
@@ -59,6 +59,7 @@ export function CartScreen() {
 
   const sent = useCarts((state) => state.sent);
   const refresh = useCartRefresh();
+  const savings = useSavings(allItemIds);
   const firstOrder = Object.values(useOrderCounts() ?? {}).every((count) => count === 0);
   const list = useRef<FlashListRef<Piece>>(null);
   const [refusal, setRefusal] = useState<Refusal>();
@@ -93,7 +94,7 @@ export function CartScreen() {
     if (part === 'top') return <CartTop supplierId={supplierId} />;
     if (part === 'bottom')
       return <CartBottom supplierId={supplierId} onPlace={outline.length > 1 ? askToPlace : undefined} />;
-    return <LineInCart itemId={part} cheaper={undefined} />;
+    return <LineInCart itemId={part} cheaper={savings.get(part)} />;
   };
 
   return (

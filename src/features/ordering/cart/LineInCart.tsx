@@ -13,19 +13,15 @@ import { Touch } from '@/components/ui/Touch';
 import { describeItem, describeMinimum } from '@/lib/describePack';
 import { formatMoney, formatNumber, formatPercent } from '@/lib/format';
 import { showToast } from '@/store/toast';
+import type { Saving } from '@contracts/restock';
 
 import { type CartLine, problemOf } from './cart';
 import { PriceChange } from './ChangeNotices';
 import { removeFromCarts, setLineQty, useCartLine } from './store';
 
-interface Cheaper {
-  supplier_name: string;
-  saving_percent: number;
-}
-
 interface Props {
   itemId: string;
-  cheaper: Cheaper | undefined;
+  cheaper: Saving | undefined;
 }
 
 function remove({ id, name }: CartLine) {
@@ -51,7 +47,7 @@ function Problem({ line }: { line: CartLine }) {
   );
 }
 
-function describeSaving({ supplier_name: supplier, saving_percent }: Cheaper) {
+function describeSaving({ supplier_name: supplier, saving_percent }: Saving) {
   const saving = formatPercent(saving_percent);
   return t`${saving} cheaper at ${supplier}`;
 }

@@ -12,7 +12,7 @@ import { formatMoney, formatQty } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
 import type { Offer } from '@contracts/marketplace';
 
-import { combined, totalOf, type Wanted, withQuantities } from './cart';
+import { combined, costOf, type Wanted } from './cart';
 import { countItems } from './cartWords';
 import { setCartQuantities, useCartQty } from './store';
 import { OfferTitle } from '../marketplace/OfferTitle';
@@ -60,8 +60,15 @@ export function RaisedToMinimum({ offer, wanted }: { offer: Offer; wanted: numbe
   ) : null;
 }
 
+interface AddProps {
+  proposed: readonly Wanted[];
+  label?: string;
+  busy?: boolean;
+  onAdded?: () => void;
+}
+
 /** The main button: puts the lines that are in stock and above zero in the carts, and opens them. */
-export function AddProposed({ proposed, onAdded }: { proposed: readonly Wanted[]; onAdded?: () => void }) {
+export function AddProposed({ proposed, label, busy, onAdded }: AddProps) {
   const wanted = combined(proposed.filter(({ offer, qty }) => offer.in_stock && qty > 0));
   const items = countItems(wanted.length);
   const add = () => {
@@ -73,8 +80,9 @@ export function AddProposed({ proposed, onAdded }: { proposed: readonly Wanted[]
   return (
     <Button
       icon="cart-outline"
-      label={t`Add ${items}`}
-      value={formatMoney(totalOf(withQuantities([], wanted, () => '')))}
+      label={label ?? t`Add ${items}`}
+      busy={busy}
+      value={formatMoney(costOf(wanted))}
       disabled={wanted.length === 0}
       onPress={add}
     />

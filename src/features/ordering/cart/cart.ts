@@ -118,6 +118,9 @@ export function problemOf({ withdrawn, in_stock, qty, min_order_qty }: CartLine)
 export const totalOf = (carts: readonly Cart[]) =>
   sum(carts.map(({ lines, percent }) => orderTotals(lines, percent).total));
 
+/** What these would come to in carts of their own. */
+export const costOf = (wanted: readonly Wanted[]) => totalOf(withQuantities([], wanted, () => ''));
+
 export const lineCountOf = (carts: readonly Cart[]) => sum(carts.map(({ lines }) => lines.length));
 
 /** The total on the terms she chose on, when a price or the tier has changed since. */

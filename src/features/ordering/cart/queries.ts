@@ -2,12 +2,15 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useCommand } from '@/hooks/useCommand';
+import { useRead } from '@/hooks/useRead';
 import { send } from '@/lib/send';
 import { refreshSessionQuietly } from '@/store/session';
 import type { InputOf } from '@contracts/contract';
+import { LIMITS } from '@contracts/limits';
 import { checkCarts } from '@contracts/marketplace';
 import { placePurchaseOrder } from '@contracts/orders';
 import { Refusal } from '@contracts/refusal';
+import { cheaperOffers } from '@contracts/restock';
 import { updatePharmacy } from '@contracts/settings';
 
 import { repriced } from './cart';
@@ -33,6 +36,16 @@ async function refreshCarts() {
 
 export const useCartRefresh = () =>
   useQuery({ queryKey: ['carts'], queryFn: refreshCarts, initialData: null, subscribed: useIsFocused() });
+
+/** By item, where it is cheaper. Only as many items as one order holds are looked up. */
+export function useSavings(itemIds: readonly string[]) {
+  const { data } = useRead(
+    cheaperOffers,
+    { item_ids: itemIds.slice(0, LIMITS.documentLines) },
+    { enabled: itemIds.length > 0, keepPrevious: true },
+  );
+  return new Map(data?.map((saving) => [saving.item_id, saving]));
+}
 
 /** Refusals that mean the cart is out of date. */
 const STALE_CART = ['offer_changed', 'supplier_unavailable', 'id_reused'];

@@ -10,9 +10,9 @@ import { Text } from '@/components/ui/Text';
 
 import { strayFigures } from './judge';
 import { choiceOf, type MatchedLine } from './matchList';
-import { OptionRow } from './OptionRow';
 import { ReadingNotes } from './ReadingNotes';
 import { ProposedLine } from '../cart/ProposedLine';
+import { OptionRow } from '../marketplace/OptionRow';
 
 const OPTIONS_SHOWN = 3;
 

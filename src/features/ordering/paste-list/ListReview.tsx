@@ -8,10 +8,10 @@ import { Empty } from '@/components/ui/Empty';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
 
-import { ChooseItemSheet } from './ChooseItemSheet';
 import { ListLineCard } from './ListLineCard';
 import { choiceOf, type MatchedLine } from './matchList';
 import { AddProposed } from '../cart/ProposedLine';
+import { ChooseItemSheet } from '../marketplace/ChooseItemSheet';
 
 interface Props {
   matched: readonly MatchedLine[];
@@ -65,7 +65,8 @@ export function ListReview({ matched, onEdit, onAdded }: Props) {
       />
       {searching && (
         <ChooseItemSheet
-          line={searching}
+          wanted={searching.text}
+          options={searching.options}
           onClose={() => setSearching(undefined)}
           onChoose={(offer) => {
             change({ ...searching, chosen: choiceOf(searching, offer) });

@@ -6,9 +6,10 @@ import { offer } from './marketplace.ts';
 
 /** Days that stock should last once it has arrived. */
 export const COVERS = [7, 14, 30] as const;
-export const DEFAULT_COVER = 14;
+
 export const cover = z.literal(COVERS);
 export type Cover = z.infer<typeof cover>;
+export const DEFAULT_COVER: Cover = 14;
 
 /** A product with how fast it goes and how much there is, all in its `unit`. */
 const outlook = z.object({

@@ -5,8 +5,8 @@ import { Pill } from '@/components/ui/Pill';
 import { Touch } from '@/components/ui/Touch';
 import type { Offer } from '@contracts/marketplace';
 
-import { OfferPrice } from '../marketplace/OfferPrice';
-import { OfferTitle } from '../marketplace/OfferTitle';
+import { OfferPrice } from './OfferPrice';
+import { OfferTitle } from './OfferTitle';
 
 export function OptionRow({ offer, onPress }: { offer: Offer & { bought?: boolean }; onPress: () => void }) {
   return (

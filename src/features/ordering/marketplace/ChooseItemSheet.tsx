@@ -9,15 +9,14 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { usePagedRead } from '@/hooks/useRead';
 import { type Offer, searchOffers } from '@contracts/marketplace';
 
-import type { MatchedLine } from './matchList';
 import { OptionRow } from './OptionRow';
 
 interface Props {
-  line: MatchedLine;
+  options: readonly Offer[];
   onChoose: (offer: Offer) => void;
 }
 
-function Finder({ line, onChoose }: Props) {
+function Finder({ options, onChoose }: Props) {
   const [typed, setTyped] = useState('');
   const query = useDebounced(typed.trim());
   const found = usePagedRead(searchOffers, { query }, { enabled: query !== '', keepPrevious: true });
@@ -36,16 +35,20 @@ function Finder({ line, onChoose }: Props) {
       {query ? (
         <Loaded read={found}>{(offers) => list(offers, t`No medicines match`)}</Loaded>
       ) : (
-        list(line.options, t`Try fewer words, the active ingredient or the registration number.`)
+        list(options, t`Try fewer words, the active ingredient or the registration number.`)
       )}
     </>
   );
 }
 
-/** All of a line's options, and a search for any other item. */
-export function ChooseItemSheet({ onClose, ...finder }: Props & { onClose: () => void }) {
+/** The likely items for what is `wanted`, and a search for any other item. */
+export function ChooseItemSheet({
+  wanted,
+  onClose,
+  ...finder
+}: Props & { wanted: string; onClose: () => void }) {
   return (
-    <Sheet title={t`Choose the item`} subtitle={finder.line.text} onClose={onClose}>
+    <Sheet title={t`Choose the item`} subtitle={wanted} onClose={onClose}>
       <Finder {...finder} />
     </Sheet>
   );

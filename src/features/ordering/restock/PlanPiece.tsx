@@ -1,0 +1,82 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { dotted, formatMoney } from '@/lib/format';
+import type { Seller } from '@contracts/marketplace';
+import type { Suggestion } from '@contracts/restock';
+
+import type { PlannedLine, PlanRow } from './plan';
+import { Reason, UrgencyPill } from './Reason';
+import { SuggestedLine } from './SuggestedLine';
+import { costOf } from '../cart/cart';
+import { describeDelivery } from '../cart/cartWords';
+import { LikelyItems } from '../compare/LikelyItems';
+import { SellerRow } from '../marketplace/SellerRow';
+
+function SupplierTop({ seller, lines }: { seller: Seller; lines: PlannedLine[] }) {
+  return (
+    <View className="-mb-3 rounded-t-card bg-card px-4 pb-3 pt-4">
+      <SellerRow
+        seller={seller}
+        detail={dotted(formatMoney(costOf(lines)), describeDelivery(seller.delivery_days))}
+      />
+    </View>
+  );
+}
+
+function UnofferedHeading({ linked }: { linked: boolean }) {
+  return (
+    <View className="gap-0.5 px-1 pt-2">
+      <Text variant="heading" role="heading" aria-level={2}>
+        {linked ? t`Not in stock at any supplier` : t`Not linked to a supplier yet`}
+      </Text>
+      <Text variant="detail">
+        {linked
+          ? t`They return to the list as soon as a supplier has them.`
+          : t`Link each to the right item once, and its best offer is suggested from then on.`}
+      </Text>
+    </View>
+  );
+}
+
+const UnofferedCard = memo(function UnofferedCard({ product, need, linked }: Suggestion) {
+  return (
+    <Card role="group" aria-label={product.name}>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="row" className="shrink">
+          {product.name}
+        </Text>
+        <UrgencyPill product={product} />
+      </View>
+      <Reason product={product} need={need} />
+      {linked ? (
+        <Button
+          small
+          look="secondary"
+          label={t`Compare`}
+          onPress={() => router.push(`/compare?product=${product.id}`)}
+        />
+      ) : (
+        <LikelyItems product={product} most={2} />
+      )}
+    </Card>
+  );
+});
+
+export function PlanPiece({ row }: { row: PlanRow }) {
+  switch (row.kind) {
+    case 'supplier':
+      return <SupplierTop seller={row.seller} lines={row.lines} />;
+    case 'line':
+      return <SuggestedLine {...row.line} last={row.last} />;
+    case 'heading':
+      return <UnofferedHeading linked={row.linked} />;
+    case 'unoffered':
+      return <UnofferedCard {...row.suggestion} />;
+  }
+}

@@ -1,0 +1,115 @@
+import { plural, t } from '@lingui/core/macro';
+import { router, useFocusEffect } from 'expo-router';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { Empty } from '@/components/ui/Empty';
+import { Notice } from '@/components/ui/Notice';
+import { RowList } from '@/components/ui/RowList';
+import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
+import { useRead } from '@/hooks/useRead';
+import { formatNumber } from '@/lib/format';
+import { type Cover, COVERS, type OverdueOrder, restockSuggestions } from '@contracts/restock';
+
+import { displacedItems, plannedLines, planRows } from './plan';
+import { PlanPiece } from './PlanPiece';
+import { forgetEarlierDays, setCover, useRestock } from './store';
+import { CartShortcut } from '../cart/CartShortcut';
+import { AddProposed } from '../cart/ProposedLine';
+import { removeFromCarts } from '../cart/store';
+
+function CoverPicker({ cover }: { cover: Cover }) {
+  const choices = COVERS.map((days) => ({
+    value: days,
+    label: plural(days, { one: '# day', other: '# days' }),
+  }));
+  return (
+    <View className="flex-row items-center gap-3">
+      <Text variant="label" tone="muted">{t`Buy for`}</Text>
+      <View className="flex-1">
+        <Segments choices={choices} value={cover} onChange={(days) => days !== cover && setCover(days)} />
+      </View>
+    </View>
+  );
+}
+
+function OverdueNotice({ id, number, supplier_name: supplier }: OverdueOrder) {
+  return (
+    <Notice
+      icon="time-outline"
+      message={t`${number} from ${supplier} is overdue, and no longer counts as on order.`}
+      action={{ label: t`View`, onPress: () => router.push(`/purchase-orders/${id}`) }}
+    />
+  );
+}
+
+function NothingNeeded() {
+  return (
+    <Empty
+      icon="checkmark-done-outline"
+      title={t`Nothing to restock`}
+      message={t`Products show here when sales will use them up, or when they fall below their minimum.`}
+    >
+      <Button
+        small
+        label={t`Browse suppliers`}
+        onPress={() => router.dismissTo('/orders?segment=suppliers')}
+      />
+    </Empty>
+  );
+}
+
+export function RestockScreen() {
+  useFocusEffect(forgetEarlierDays);
+  const { cover, chosen, edits } = useRestock();
+  const read = useRead(restockSuggestions, { cover, chosen: Object.values(chosen) }, { keepPrevious: true });
+  // The last list may stand in while the next loads, but not for as long as the phone is offline.
+  const shown = read.isPlaceholderData && read.isPaused ? undefined : read.data;
+  const { lines = [], overdue = [], total: toRestock = 0 } = shown ?? {};
+  const planned = plannedLines(lines, edits);
+  const listed = formatNumber(lines.length);
+
+  return (
+    <Screen
+      title={t`Restock suggestions`}
+      subtitle={
+        toRestock
+          ? plural(toRestock, { one: '# product to restock', other: '# products to restock' })
+          : undefined
+      }
+      offlineMessage={t`You're offline. Prices may be out of date, and the cart is kept.`}
+      actions={<CartShortcut />}
+      pinned={<CoverPicker cover={cover} />}
+      scroll={false}
+      footer={
+        planned.length > 0 && (
+          <AddProposed
+            label={t`Add all`}
+            proposed={planned}
+            busy={read.isPlaceholderData}
+            onAdded={() => removeFromCarts(displacedItems(planned))}
+          />
+        )
+      }
+    >
+      <RowList
+        rows={shown && planRows(lines, planned)}
+        read={read}
+        keyOf={({ key }) => key}
+        renderRow={(row) => <PlanPiece row={row} />}
+        header={overdue.length > 0 && overdue.map((order) => <OverdueNotice key={order.id} {...order} />)}
+        footer={
+          toRestock > lines.length && (
+            <Notice
+              tone="info"
+              message={t`These are the ${listed} most urgent. Order or link them to see the rest.`}
+            />
+          )
+        }
+        empty={<NothingNeeded />}
+      />
+    </Screen>
+  );
+}
