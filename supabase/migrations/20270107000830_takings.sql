@@ -99,18 +99,3 @@ end $$;
 
 create trigger recount_sales after update on sales referencing old table as earlier new table as later
   for each statement execute function private.recount_sales();
-
--- Rows that add up to what was sold from one day through another. Sum them by product.
-create function private.product_takings_between(pharmacy uuid, from_day date, to_day date)
-returns setof private.product_takings
-language sql stable as $$
-  select takings.*
-  from (select private.period_start('month', (from_day - 1 + interval '1 month')::date),
-               private.period_start('month', to_day + 1)) as whole_months (opening, closing),
-  lateral (values ('day'::private.span, from_day, least(opening, to_day + 1)),
-                  ('month', opening, closing),
-                  ('day', greatest(opening, closing), to_day + 1)) as part (span, opening, closing),
-  lateral (select * from private.product_takings
-           where pharmacy_id = pharmacy and span = part.span
-             and first_day >= part.opening and first_day < part.closing offset 0) as takings
-$$;

@@ -25,6 +25,8 @@ export function describeLimit(bounds: z.infer<typeof commonRefusals.out_of_bound
     case 'name':
     case 'text':
       return t`Use at most ${max} characters.`;
+    case 'report_days':
+      return t`A report covers at most ${max} days.`;
     case 'request':
       return t`That is too much to send at once. The limit is ${megabytes} MB.`;
     default:

@@ -12,4 +12,6 @@ export const LIMITS = {
   importBytes: 10 * 1024 * 1024,
   importUnpackedBytes: 100 * 1024 * 1024,
   importRows: 50_000,
+  reportDays: 366,
+  reportProducts: 1_000,
 } as const;
