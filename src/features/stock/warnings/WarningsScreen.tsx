@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
@@ -6,7 +7,9 @@ import { OpenFlags } from '@/components/queue/OpenFlags';
 import { Chips } from '@/components/ui/Chips';
 import type { Choice } from '@/components/ui/choice';
 import { Empty } from '@/components/ui/Empty';
+import { Row } from '@/components/ui/Row';
 import { RowList } from '@/components/ui/RowList';
+import { Tile } from '@/components/ui/Tile';
 import { useSession } from '@/store/session';
 
 import { useWarnings } from './queries';
@@ -29,11 +32,25 @@ function kindsAmong(warnings: readonly StockWarning[]) {
 
 export function WarningsScreen() {
   const days = useSession(({ pharmacy }) => pharmacy?.expiry_window_days ?? 0);
-  const { count, ...read } = useWarnings();
+  const { count, flagged, rx_review, ...read } = useWarnings();
   const [chosen, setChosen] = useState<Filter>('all');
 
   const kinds = kindsAmong(read.data ?? []);
   const filter = kinds.some(({ value }) => value === chosen) ? chosen : 'all';
+  const forOwners = (rx_review || flagged > 0) && (
+    <>
+      {rx_review && (
+        <Row
+          surface="card"
+          leading={<Tile icon="medkit-outline" tone="warning" />}
+          title={t`Tick the prescription medicines`}
+          detail={t`Until then, imported medicines sell without asking for a prescription.`}
+          onPress={() => router.push('/prescription-review')}
+        />
+      )}
+      {flagged > 0 && <OpenFlags />}
+    </>
+  );
 
   return (
     <Screen
@@ -54,7 +71,7 @@ export function WarningsScreen() {
         read={read}
         keyOf={({ kind, product, lot }) => `${kind} ${(lot ?? product).id}`}
         renderRow={(warning) => <WarningCard warning={warning} />}
-        header={filter === 'all' && count > (read.data?.length ?? 0) && <OpenFlags />}
+        header={filter === 'all' && forOwners}
         empty={
           <Empty
             icon="shield-checkmark-outline"

@@ -12,12 +12,14 @@ import { stockWarnings } from './stockWarnings';
 export function useWarnings() {
   const window = useExpiryWindow();
   const { data: products, ...read } = useProducts();
-  const { flagged = 0 } = useRead(ownerWarnings, {}, { enabled: useIsOwner() }).data ?? {};
+  const { flagged = 0, rx_review = false } = useRead(ownerWarnings, {}, { enabled: useIsOwner() }).data ?? {};
   const data = useMemo(() => products && stockWarnings(products, window), [products, window]);
   return {
     ...read,
     data,
-    count: (data?.length ?? 0) + flagged,
+    flagged,
+    rx_review,
+    count: (data?.length ?? 0) + flagged + Number(rx_review),
     refetch: () => queryClient.invalidateQueries(),
   };
 }

@@ -1,0 +1,1 @@
+export { PrescriptionReviewScreen as default } from '@/features/stock/import/prescriptions/PrescriptionReviewScreen';
