@@ -46,13 +46,13 @@ language sql as $$
 $$;
 
 -- A command appends this to its result; the Edge handler takes it off and tells the Notifier.
-create function private.notices(tenant uuid, kind text, payload jsonb) returns jsonb
+create function private.notices(tenant uuid, kind text, payload jsonb, staff_too boolean default true) returns jsonb
 language plpgsql stable as $$
 begin
   return jsonb_build_object('notices', (
     select coalesce(jsonb_agg(jsonb_build_object('user_id', id, 'kind', kind, 'payload', payload)), '[]')
     from profiles
-    where active and (pharmacy_id = tenant or supplier_id = tenant)));
+    where active and (pharmacy_id = tenant or supplier_id = tenant) and (staff_too or role <> 'staff')));
 end $$;
 
 -- Does nothing: a health check, and the floor that the benchmark measures every call against.

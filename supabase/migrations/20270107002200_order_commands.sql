@@ -1,4 +1,4 @@
--- Placing a purchase order and moving it between states.
+-- A purchase order's states, and placing one.
 
 create table private.purchase_order_moves (
   from_status purchase_order_status,
@@ -113,86 +113,12 @@ begin
   values (po.id, po.pharmacy_id, po.supplier_id, po.status, actor.id, why);
 end $$;
 
--- Tells the side that did not act.
+-- Tells the side that did not act. Staff hear only of deliveries, as they can read nothing else.
 create function private.order_notices(po purchase_orders, actor profiles) returns jsonb
 language sql stable as $$
   select private.notices(case actor.role when 'supplier' then po.pharmacy_id else po.supplier_id end,
-                         'order_' || po.status, jsonb_build_object('id', po.id, 'number', po.number))
+                         'order_' || po.status, jsonb_build_object('id', po.id, 'number', po.number),
+                         staff_too => private.awaits_receipt(po))
 $$;
 
--- Writes what the supplier can deliver (a line left out is confirmed in full) and returns the new subtotal.
-create function private.confirm_order_lines(po purchase_orders, lines jsonb) returns bigint
-language plpgsql as $$
-begin
-  perform private.within(jsonb_array_length(lines), 0, 500, 'lines');
-  if exists (
-    select from jsonb_to_recordset(lines) as offered (catalog_item_id uuid, qty quantity)
-    left join purchase_order_lines as line
-      on line.purchase_order_id = po.id and line.catalog_item_id = offered.catalog_item_id
-    group by offered.catalog_item_id
-    having count(*) > 1 or bool_and(offered.qty <= line.qty) is not true
-  ) then
-    perform private.refuse('more_than_ordered');
-  end if;
-
-  update purchase_order_lines as line set confirmed_qty = coalesce(offered.qty, line.qty)
-  from purchase_order_lines as ordered
-  left join jsonb_to_recordset(lines) as offered (catalog_item_id uuid, qty integer) using (catalog_item_id)
-  where ordered.purchase_order_id = po.id
-    and (line.purchase_order_id, line.catalog_item_id) = (po.id, ordered.catalog_item_id);
-  return (select sum(confirmed_qty * price) from purchase_order_lines where purchase_order_id = po.id);
-end $$;
-
-create function public.purchase_order_transition(input jsonb) returns jsonb
-language plpgsql security definer set search_path = public, pg_temp as $$
-declare
-  me profiles := private.caller('owner', 'supplier');
-  target purchase_order_status := input ->> 'to';
-  why prose := nullif(btrim(input ->> 'reason'), '');
-  po purchase_orders;
-begin
-  select * into po from purchase_orders
-  where id = (input ->> 'id')::uuid and (pharmacy_id = me.pharmacy_id or supplier_id = me.supplier_id)
-  for no key update;
-  if not found then
-    perform private.refuse('not_found');
-  end if;
-  if not exists (select from private.purchase_order_moves where to_status = target and role = me.role) then
-    perform private.refuse('forbidden');
-  end if;
-
-  -- The second case repeats a confirmation of nothing, which became a rejection.
-  if po.status = target or (target = 'confirmed' and po.status = 'rejected' and exists (
-    select from purchase_order_lines where purchase_order_id = po.id and confirmed_qty = 0)) then
-    return private.order_json(po, me.role);
-  end if;
-  if not exists (select from private.purchase_order_moves
-                 where (from_status, to_status, role) = (po.status, target, me.role)) then
-    perform private.refuse('order_moved_on', jsonb_build_object('status', po.status));
-  end if;
-  if target = 'rejected' and why is null then
-    perform private.refuse('reason_required');
-  end if;
-
-  if target = 'confirmed' then
-    declare
-      confirmed_total bigint := private.confirm_order_lines(po, coalesce(nullif(input -> 'lines', 'null'), '[]'));
-    begin
-      if exists (select from purchase_order_lines where purchase_order_id = po.id and confirmed_qty > 0) then
-        po.subtotal := confirmed_total;
-        po.discount := private.percent_of(confirmed_total, po.percent);
-      else
-        target := 'rejected';
-      end if;
-    end;
-  end if;
-
-  update purchase_orders
-  set status = target, subtotal = po.subtotal, discount = po.discount, total = po.subtotal - po.discount,
-      updated_at = now()
-  where id = po.id returning * into po;
-  perform private.log_order_event(po, me, why);
-  return private.order_json(po, me.role) || private.order_notices(po, me);
-end $$;
-
-grant execute on function public.place_purchase_order, public.purchase_order_transition to authenticated;
+grant execute on function public.place_purchase_order to authenticated;
