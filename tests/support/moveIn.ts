@@ -2,8 +2,8 @@ import { importProducts } from '@contracts/productImport';
 import { stockChanges } from '@contracts/stockCopy';
 
 /** Imports products that are Paracetamol in viên unless they say otherwise. */
-export const bringIn = (owner, products) =>
-  owner.send(importProducts, {
+export const bringIn = (owner, products, contract = importProducts) =>
+  owner.send(contract, {
     products: products.map((fields, index) => ({
       row: index + 2,
       name: 'Paracetamol 500mg',

@@ -5,8 +5,6 @@ import { amount, day, id, label, linesOf, optionalLabel, positiveQuantity } from
 import { LIMITS } from './limits.ts';
 import { productFields } from './products.ts';
 
-export const MOST_LOTS_IN_BATCH = 2_000;
-
 /** In base units. `amount` is the whole lot's cost. */
 const openingLot = z.object({ lot_no: optionalLabel, expiry: day.nullish(), qty: positiveQuantity, amount });
 
@@ -31,11 +29,22 @@ const clash = z.object({
 });
 export type Clash = z.infer<typeof clash>;
 
-export const importProducts = rpc(
-  'import_products',
-  z.object({ products: linesOf(importedProduct) }),
-  z.object({ added: z.number(), known: z.number(), lots: z.number(), clashes: z.array(clash) }),
-);
+const batch = z.object({ products: linesOf(importedProduct) });
+const rows = z.array(z.number());
+
+/** The batch's rows by their effect (one in no list is left out), and the opening stock that it brings. */
+const plan = z.object({
+  new: rows,
+  changed: rows,
+  unchanged: rows,
+  lots: z.number(),
+  value: z.number(),
+  clashes: z.array(clash),
+});
+export type ImportPlan = z.infer<typeof plan>;
+
+export const previewProductImport = rpc('preview_product_import', batch, plan);
+export const importProducts = rpc('import_products', batch, plan);
 
 const awaitingReview = z.object({ product_ids: z.array(z.string()) });
 
