@@ -12,6 +12,7 @@ const UNTRANSPILED = [
   'd3-',
   'internmap',
   'marked',
+  '@exodus',
 ];
 
 const aliases = {

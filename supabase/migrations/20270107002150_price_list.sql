@@ -9,13 +9,15 @@ declare
   last_id uuid := input #>> '{after,id}';
   page catalog_items[] := array(
     select item from catalog_items as item
-    where supplier_id = me.supplier_id and (last_id is null or id > last_id)
-    order by id limit page_size + 1);
+    where supplier_id = me.supplier_id
+      and (last_id is null or (folded_name, id) > (input #>> '{after,name}', last_id))
+    order by folded_name, id limit page_size + 1);
 begin
   return jsonb_build_object(
     'rows', array(select private.item_json(item) || jsonb_build_object('in_use', private.item_in_use(item.id))
                   from unnest(page[:page_size]) as item),
-    'next', case when cardinality(page) > page_size then jsonb_build_object('id', page[page_size].id) end);
+    'next', case when cardinality(page) > page_size
+                 then jsonb_build_object('name', page[page_size].folded_name, 'id', page[page_size].id) end);
 end $$;
 
 -- Two phones importing at once take turns, so each batch sees what the other has saved.

@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 
 import { type Cell, MOST_ROWS, SheetError, tidyText } from './sheet';
@@ -6,13 +7,8 @@ import { type Cell, MOST_ROWS, SheetError, tidyText } from './sheet';
 const SEPARATORS = ['\t', ';', '|', ','];
 const SAMPLE_LENGTH = 20_000;
 
-function decode(bytes: Uint8Array) {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new SheetError('not_unicode');
-  }
-}
+/** What decoding makes of an old code page, or of a file that isn't text. */
+const GARBLED = /[\0\ufffd]/;
 
 // Papa's own guess wants rows of equal width, which a title or a group heading defeats.
 function separatorOf(text: string) {
@@ -27,8 +23,8 @@ function separatorOf(text: string) {
 const toCell = (text: string): Cell => tidyText(text.replace(/^="(.*)"$/, '$1')) || null;
 
 export function readCsv(bytes: Uint8Array): Cell[][] {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) throw new SheetError('not_unicode');
+  const text = legacyHookDecode(bytes).replace(/\r\n?/g, '\n');
+  if (GARBLED.test(text)) throw new SheetError('not_unicode');
 
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter: separatorOf(text),

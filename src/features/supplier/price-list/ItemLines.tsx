@@ -1,0 +1,62 @@
+import { t } from '@lingui/core/macro';
+
+import { Pill, Pills } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Fact } from '@/components/ui/Totals';
+import { describeItem } from '@/lib/describePack';
+import { dotted, formatChange, formatMoney, formatNumber, formatQty } from '@/lib/format';
+import { fieldsOf } from '@/lib/sheets/layout';
+
+import type { Field, ItemFields } from './reading/fields';
+import type { MatchedRow } from './reading/plan';
+import { cellOf, fieldLabels } from './words';
+
+const About = ({ item }: { item: ItemFields }) => (
+  <Text variant="detail">{dotted(item.code, describeItem(item))}</Text>
+);
+
+export function ItemSummary({ item }: { item: ItemFields }) {
+  const minimum = formatQty(item.min_order_qty, item.unit);
+  return (
+    <>
+      <About item={item} />
+      <Pills>
+        <Text variant="row" figures className="mr-1">{`${formatMoney(item.price)}/${item.unit}`}</Text>
+        {item.min_order_qty > 1 && <Pill label={t`Minimum ${minimum}`} />}
+        {item.pack_size === null && <Pill label={t`No pack size`} />}
+        {!item.in_stock && <Pill tone="warning" label={t`Out of stock`} />}
+      </Pills>
+    </>
+  );
+}
+
+function shown(item: ItemFields, field: Field) {
+  const cell = cellOf(item, field);
+  if (typeof cell !== 'number') return cell || '–';
+  return field === 'price' ? formatMoney(cell) : formatNumber(cell);
+}
+
+export function ItemChanges({ before, item }: MatchedRow) {
+  const labels = fieldLabels();
+  const rise = before.price && Math.round((100 * (item.price - before.price)) / before.price);
+  return (
+    <>
+      <About item={item} />
+      {fieldsOf(labels)
+        .filter((field) => cellOf(before, field) !== cellOf(item, field))
+        .map((field) => (
+          <Fact
+            key={field}
+            label={dotted(labels[field], field === 'price' && rise !== 0 && `${formatChange(rise)}%`)}
+            value={`${shown(before, field)} → ${shown(item, field)}`}
+            tone="info"
+          />
+        ))}
+      {before.archived && (
+        <Pills>
+          <Pill tone="info" icon="archive-outline" label={t`Back from the archive`} />
+        </Pills>
+      )}
+    </>
+  );
+}
