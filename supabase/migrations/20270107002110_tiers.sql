@@ -15,7 +15,8 @@ declare
 begin
   return jsonb_build_object('tiers', array(
     select to_jsonb(tier) || jsonb_build_object('pharmacy_count', (
-      select count(*) from tier_assignments where supplier_id = me.supplier_id and tier_id = tier.id))
+      select count(*) from tier_assignments join pharmacies on pharmacies.id = pharmacy_id
+      where supplier_id = me.supplier_id and tier_id = tier.id and not closed))
     from discount_tiers as tier where supplier_id = me.supplier_id order by percent desc, name, id));
 end $$;
 
