@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { postGoodsOut } from '@contracts/goodsOut';
 
-import { givenOrder, givenOwner, givenSupplier, givenTier, inDays } from './given';
+import { givenOrder, givenOwner, givenSupplier, givenTier, inDays, sql } from './given';
 
 export const BOX_OF_100 = {
   unit: 'hộp',
@@ -27,6 +27,13 @@ export const receiptOf = (lines, head = {}) => ({
   lines: lines.map((line) => ({ lot_no: 'L01', expiry: inDays(365), qty: 20, amount: 20_000, ...line })),
   ...head,
 });
+
+/** Every lot in a pharmacy, by its product's name. */
+export const lotsOf = async ({ pharmacy }) => [
+  ...(await sql`
+    select name, lot_no, expiry::text, qty_on_hand as qty, cost::float from lots join products on products.id = product_id
+    where lots.pharmacy_id = ${pharmacy.id} order by name, lot_no, expiry`),
+];
 
 export const takeOut = (person, lot, qty, head = {}) =>
   person.send(postGoodsOut, {

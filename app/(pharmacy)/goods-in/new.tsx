@@ -1,0 +1,1 @@
+export { NewGoodsInScreen as default } from '@/features/stock/goods-in/form/NewGoodsInScreen';

@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { useProducts } from '@/hooks/useProducts';
+
+import { ReceiptForm } from './ReceiptForm';
+import { ReceiveOrder } from './ReceiveOrder';
+import { openDraft } from '../draft/store';
+
+function WithoutOrder() {
+  // Scans and lot warnings read the phone's copy, which this keeps fresh.
+  useProducts();
+  const [draft] = useState(() => openDraft(undefined, () => []));
+  return <ReceiptForm draft={draft} />;
+}
+
+export function NewGoodsInScreen() {
+  const { order } = useLocalSearchParams<{ order?: string }>();
+  return order ? <ReceiveOrder key={order} id={order} /> : <WithoutOrder />;
+}
