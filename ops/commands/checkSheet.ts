@@ -2,6 +2,9 @@ import { readFile, stat } from 'node:fs/promises';
 
 import { Argument, program } from 'commander';
 
+import { PRODUCT_FIELDS } from '@/features/stock/import/reading/fields';
+import { readProducts } from '@/features/stock/import/reading/readProducts';
+import { settle } from '@/features/stock/import/reading/settle';
 import { proposalFor } from '@/features/supplier/price-list/reading/changes';
 import { PRICE_LIST_FIELDS } from '@/features/supplier/price-list/reading/fields';
 import { planImport } from '@/features/supplier/price-list/reading/plan';
@@ -35,6 +38,15 @@ const READERS = {
   catalog: reader(PRICE_LIST_FIELDS, (layout) => {
     const { added, problems } = planImport(readPriceList(layout), []);
     return { rows: added.map(({ row, item }) => ({ row, ...item, proposed: proposalFor(item) })), problems };
+  }),
+  products: reader(PRODUCT_FIELDS, (layout) => {
+    const sheet = readProducts(layout);
+    const { products, remarks } = settle(sheet);
+    const imported = remarks.map((remark) => ({ ...remark, imported: true }));
+    return {
+      rows: products,
+      problems: [...sheet.faults, ...imported].sort((one, other) => one.row - other.row),
+    };
   }),
 };
 
