@@ -36,5 +36,8 @@ export function formatRecent(instant: string): string {
 /** Joins the parts of a detail line, leaving out the empty ones. */
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
-export const formatRange = ({ from, to }: DateRange) =>
-  from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;
+export function formatRange({ from, to }: DateRange): string {
+  if (from === to) return formatDay(from);
+  const first = inVietnam(from);
+  return `${first.isSame(inVietnam(to), 'year') ? first.format('DD/MM') : formatDay(from)} – ${formatDay(to)}`;
+}

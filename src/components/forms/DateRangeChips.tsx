@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { daysBetween } from '@/lib/clock';
 import { type DateRange, type RangeChoice, rangeOf, type RangePreset } from '@/lib/dateRange';
 import { day } from '@contracts/fields';
 
@@ -15,12 +16,23 @@ import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { Sheet } from '../ui/Sheet';
 
-const schema = z
-  .object({ from: typed(DAY, day), to: typed(DAY, day) })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: () => t`The last day is before the first.` });
+const rangeWithin = (mostDays: number) =>
+  z
+    .object({ from: typed(DAY, day), to: typed(DAY, day) })
+    .refine(({ from, to }) => from <= to, { path: ['to'], error: () => t`The last day is before the first.` })
+    .refine(({ from, to }) => daysBetween(from, to) < mostDays, {
+      path: ['to'],
+      error: () => t`Choose at most ${mostDays} days.`,
+    });
 
-function RangeForm({ range, onPick }: { range: DateRange; onPick: (range: DateRange) => void }) {
-  const { control, handleSubmit, setValue } = useZodForm(schema, {
+interface FormProps {
+  range: DateRange;
+  mostDays: number;
+  onPick: (range: DateRange) => void;
+}
+
+function RangeForm({ range, mostDays, onPick }: FormProps) {
+  const { control, handleSubmit, setValue } = useZodForm(rangeWithin(mostDays), {
     from: DAY.write(range.from),
     to: DAY.write(range.to),
   });
@@ -52,12 +64,12 @@ function RangeForm({ range, onPick }: { range: DateRange; onPick: (range: DateRa
 interface Props {
   value: RangeChoice;
   onChange: (choice: RangeChoice) => void;
-  /** More chips, after the dates. */
-  children?: ReactNode;
+  /** The longest range that can be chosen. */
+  mostDays?: number;
 }
 
 /** Presets and a range of her own. `rangeOf(value)` gives the days. */
-export function DateRangeChips({ value, onChange, children }: Props) {
+export function DateRangeChips({ value, onChange, mostDays = Infinity }: Props) {
   const [choosing, setChoosing] = useState(false);
   const pick = (choice: RangeChoice | 'custom') => {
     setChoosing(choice === 'custom');
@@ -76,12 +88,10 @@ export function DateRangeChips({ value, onChange, children }: Props) {
           { value: 'lastMonth', label: t`Last month` },
           { value: 'year', label: t`This year` },
         ]}
-      >
-        {children}
-      </Chips>
+      />
       {choosing && (
         <Sheet title={t`Choose dates`} onClose={() => setChoosing(false)}>
-          <RangeForm range={rangeOf(value)} onPick={pick} />
+          <RangeForm range={rangeOf(value)} mostDays={mostDays} onPick={pick} />
         </Sheet>
       )}
     </>
