@@ -18,6 +18,8 @@ export const itemForm = itemFields
   })
   .refine((item) => !item.pack_size || item.base_unit, {
     path: ['base_unit'],
+    // Also while other fields fail, so that all errors show at once.
+    when: () => true,
     error: () => t`Fill this in.`,
   });
 
