@@ -66,6 +66,9 @@ const EXAMPLES: Line[] = [
   { name: 'Khẩu trang y tế', unit: 'hộp', sell_price: 35_000, cost: 24_000, stock: 12, is_medicine: false },
 ];
 
+/** Their cells are formatted as text, so that a lot number typed into one keeps its zeros. */
+const EMPTY_LINES = Array.from({ length: 500 }, (): Line => ({}));
+
 /** Its examples show a second lot, a pack, and goods that aren't medicine. */
 export const templateTable = (language: string) =>
-  tableOf(EXAMPLES, [...KIOTVIET_ONLY, ...EXPORT_ONLY], language);
+  tableOf([...EXAMPLES, ...EMPTY_LINES], [...KIOTVIET_ONLY, ...EXPORT_ONLY], language);

@@ -8,3 +8,5 @@ export const openEditor = (id?: string) =>
 export const openOffers = (product: string) => router.push({ pathname: '/compare', params: { product } });
 
 export const openGoodsOut = (lot: string) => router.push({ pathname: '/goods-out/new', params: { lot } });
+
+export const openImport = () => router.push('/product-import');

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Empty } from '@/components/ui/Empty';
 import { useIsOwner } from '@/store/session';
 
-import { openEditor } from '../links';
+import { openEditor, openImport } from '../links';
 
 export function NoProducts() {
   const isOwner = useIsOwner();
@@ -22,13 +22,7 @@ export function NoProducts() {
         label={t`Receive goods`}
         onPress={() => router.push('/goods-in/new')}
       />
-      {isOwner && (
-        <Button
-          look="link"
-          label={t`Import from a spreadsheet`}
-          onPress={() => router.push('/product-import')}
-        />
-      )}
+      {isOwner && <Button look="link" label={t`Import from a spreadsheet`} onPress={openImport} />}
     </Empty>
   );
 }

@@ -19,7 +19,7 @@ import { filterChoices, groupByFilter, type ProductFilter } from './filters';
 import { NoProducts } from './NoProducts';
 import { ProductCard } from './ProductCard';
 import { StockTiles } from './StockTiles';
-import { openEditor, openProduct } from '../links';
+import { openEditor, openImport, openProduct } from '../links';
 
 export function StockScreen() {
   const isOwner = useIsOwner();
@@ -48,7 +48,14 @@ export function StockScreen() {
       title={t`Stock`}
       subtitle={products && plural(count, { one: '# product', other: '# products' })}
       offlineMessage={t`You're offline. This is the stock as last seen.`}
-      actions={isOwner && <RoundButton icon="add" label={t`New product`} onPress={openEditor} />}
+      actions={
+        isOwner && (
+          <>
+            <RoundButton icon="document-text-outline" label={t`Import and export`} onPress={openImport} />
+            <RoundButton icon="add" label={t`New product`} onPress={openEditor} />
+          </>
+        )
+      }
     >
       <RowList
         rows={rows}
