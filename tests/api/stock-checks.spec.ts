@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 
 import { postGoodsIn } from '@contracts/goods';
+import { reservingOrders } from '@contracts/goodsOut';
 import {
   countedLots,
   lotsToRecount,
@@ -11,6 +12,7 @@ import {
   stockCheckHistory,
 } from '@contracts/stockChecks';
 
+import { reserve } from '../support/counting';
 import { givenOwner, givenProduct, givenStaff, givenSupplier, onHand, sql } from '../support/given';
 import { countOf, receiptOf, takeOut } from '../support/goods';
 import { directly, outcomeOf, times } from '../support/outcomes';
@@ -82,6 +84,24 @@ test("lines that can't be true come back for a recount, and the rest post", asyn
     ]),
   );
   expect((await owner.send(lotsToRecount, {})).lots).toMatchObject([{ lot_id: reserved.id, counted: 4 }]);
+});
+
+test('a count below what is reserved names the order in the way, to members only', async () => {
+  const [owner, stranger] = await Promise.all([givenOwner(), givenOwner()]);
+  const product = await givenProduct(owner, { barcode: '8935001200017', lots: [{ qty: 20 }] });
+  const [lot] = product.lots;
+  const order = await reserve(owner, product, 5);
+  for (const counted of [3, 4]) await owner.send(postStockCheck, countOf([[lot, counted]]));
+
+  expect((await owner.send(lotsToRecount, {})).lots).toEqual([
+    { lot_id: lot.id, counted: 4, reserved_for: [order] },
+  ]);
+  expect((await stranger.send(lotsToRecount, {})).lots).toEqual([]);
+  expect(await outcomeOf(stranger.send(reservingOrders, { lot_id: lot.id }))).toBe('not_found');
+
+  await owner.send(postStockCheck, countOf([[lot, 5]]));
+  expect((await owner.send(lotsToRecount, {})).lots).toEqual([]);
+  expect(await onHand(product)).toEqual({ L01: 5 });
 });
 
 test("a wrong clock can't date a count in the future or before its lot", async () => {

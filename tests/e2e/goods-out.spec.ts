@@ -25,7 +25,7 @@ test('a return needs a reason, survives a restart and leaves reserved stock alon
   await expect(text(page, `3 viên reserved for online order ${order}.`)).toBeVisible();
 
   await post(page);
-  await expect(page.getByRole('alert')).toHaveText('Give a reason.');
+  await expect(page.getByRole('alert')).toHaveText('Choose a reason.');
   await field(page, 'Reason').selectOption('Another reason');
   await post(page);
   await expect(page.getByRole('alert')).toHaveText('Say what happened.');

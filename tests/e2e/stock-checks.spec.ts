@@ -145,14 +145,15 @@ test("a barcode shows its product's lots, and a GS1 code opens its own, even an 
   await expect.poll(() => onHand(product)).toEqual({ L01: 20, L02: 20, L03: 6 });
 });
 
-test("a check that can't be saved or is thrown away by mistake loses no count", async ({ open }) => {
+test('counts are discarded only when asked twice, and never because the phone is full', async ({ open }) => {
   const owner = await givenOwner();
   const product = await givenProduct(owner, { lots: lotsOf20(1) });
   const page = await open(owner, '/stock-checks/new');
-  await count(page, 'L01', 18);
+  await count(page, 'L01', 81);
   await button(page, 'Discard the counts').click();
+  await button(sheet(page), 'Discard the counts').click();
   await expect(text(page, '0 of 1 lot counted')).toBeVisible();
-  await button(page, 'Undo').click();
+  await count(page, 'L01', 18);
 
   await page.evaluate(() => {
     const { setItem } = Storage.prototype;

@@ -38,6 +38,9 @@ test('a stock check', async ({ open, demo }) => {
   await capture(page, 'checks-pad');
   await tap(page, 'Done');
   await capture(page, 'checks-counting');
+  await tap(page, 'Discard the counts');
+  await capture(page, 'checks-discard');
+  await button(sheet(page), say('Close')).click();
   await tap(page, 'Review');
   await capture(page, 'checks-review');
 });

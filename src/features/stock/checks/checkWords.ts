@@ -4,6 +4,8 @@ import { formatMoney, formatQty } from '@/lib/format';
 import type { Tone } from '@/theme/tokens';
 import type { JudgedCount } from '@contracts/stockChecks';
 
+export const LEFT_BLANK = '–';
+
 export function gapTone(gap: number): Tone {
   if (gap === 0) return 'success';
   return gap < 0 ? 'danger' : 'info';

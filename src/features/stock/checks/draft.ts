@@ -40,6 +40,6 @@ export function setCount(lotId: string, latest: Count | undefined) {
 
 export const startNewCheck = () => useCheck.setState(emptyCheck());
 
-/** Brings back the counts of a check that was refused or thrown away. Any made since then win. */
+/** Brings back the counts of a check that was refused, under a new id. Any made since then win. */
 export const restoreCounts = (earlier: Check['counts']) =>
   useCheck.setState(({ counts }) => ({ id: randomUUID(), counts: { ...earlier, ...counts } }));

@@ -3,17 +3,24 @@ import { useMemo } from 'react';
 
 import { useRead } from '@/hooks/useRead';
 import { haptics } from '@/lib/haptics';
-import { submitStockCheck } from '@/store/queue';
+import { submitStockCheck, useQueue } from '@/store/queue';
 import { type JudgedCount, lotsToRecount } from '@contracts/stockChecks';
 
 import { type Check, restoreCounts, startNewCheck } from './draft';
 
 export type Recounts = ReadonlyMap<string, JudgedCount>;
 
-/** The counts that came back, whoever made them, by lot id. */
+/** The counts that came back, whoever made them, by lot id. A recount that waits in the queue settles one. */
 export function useRecounts(): Recounts {
   const { data } = useRead(lotsToRecount, {});
-  return useMemo(() => new Map(data?.lots.map((line) => [line.lot_id, line])), [data]);
+  const waiting = useQueue((queue) => queue.waiting);
+  return useMemo(() => {
+    const recounts = new Map(data?.lots.map((line) => [line.lot_id, line]));
+    for (const { command, input } of waiting) {
+      if (command === 'post_stock_check') input.lines.forEach(({ lot_id }) => recounts.delete(lot_id));
+    }
+    return recounts;
+  }, [data, waiting]);
 }
 
 export function usePostCheck() {

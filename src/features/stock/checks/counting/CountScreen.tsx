@@ -10,20 +10,19 @@ import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import { Progress } from '@/components/ui/Progress';
-import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
 import { useProducts } from '@/hooks/useProducts';
 import { formatNumber } from '@/lib/format';
 import { searchProducts } from '@/lib/productSearch';
-import { showToast } from '@/store/toast';
 
+import { DiscardCounts } from './DiscardCounts';
 import { filterChoices, groupLots, type LotFilter } from './filters';
 import { LotToCount } from './LotToCount';
 import { NoLots } from './NoLots';
 import { useCountSheet } from './useCountSheet';
 import { countLots } from '../../lots/countLots';
 import { evidentLot, type ShelvedLot, shelvedLots } from '../../lots/shelvedLots';
-import { lotsCounted, restoreCounts, startNewCheck, useCheck } from '../draft';
+import { lotsCounted, useCheck } from '../draft';
 import { useRecounts } from '../queries';
 
 /** The list shows one of these. A search or a scan also finds empty lots, where stock may turn up. */
@@ -34,12 +33,6 @@ interface Showing {
 }
 
 const EVERYTHING: Showing = { filter: 'all' };
-
-function discardCounts() {
-  const { counts } = useCheck.getState();
-  startNewCheck();
-  showToast(t`Counts discarded`, () => restoreCounts(counts));
-}
 
 export function CountScreen() {
   const { show } = useLocalSearchParams<{ show?: string }>();
@@ -83,11 +76,7 @@ export function CountScreen() {
       title={t`Stock check`}
       subtitle={products && t`${done} of ${total} counted`}
       offlineMessage={t`You're offline. Count and post as usual: it syncs later.`}
-      actions={
-        inDraft > 0 && (
-          <RoundButton icon="trash-outline" label={t`Discard the counts`} onPress={discardCounts} />
-        )
-      }
+      actions={inDraft > 0 && <DiscardCounts count={inDraft} />}
       pinned={
         <>
           <Progress label={t`Lots counted`} done={groups.counted.length} total={groups.all.length} />

@@ -7,7 +7,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { dotted } from '@/lib/format';
 import type { JudgedCount } from '@contracts/stockChecks';
 
 import type { ShelvedLot } from '../../lots/shelvedLots';
@@ -25,12 +24,16 @@ interface Props {
 
 export const LotToCount = memo(function LotToCount({ shelved, count, cameBack, onPress }: Props) {
   const { product, lot } = shelved;
+  const about = describeProduct(product);
   return (
     <Touch onPress={() => onPress(shelved)} className="gap-2 rounded-card bg-card p-4">
       <View className="flex-row gap-3">
         <View className="flex-1 gap-0.5">
           <Text variant="row">{product.name}</Text>
-          <Text variant="detail">{dotted(describeLot(lot), describeProduct(product))}</Text>
+          {about ? <Text variant="detail">{about}</Text> : null}
+          <Text variant="detail" tone="ink">
+            {describeLot(lot)}
+          </Text>
         </View>
         <Icon
           name={count ? 'checkmark-circle' : 'ellipse-outline'}

@@ -6,6 +6,7 @@ import { formatNumber } from '@/lib/format';
 import type { Product } from '@contracts/stockCopy';
 
 import { countingUnits, type Tally } from './tally';
+import { LEFT_BLANK } from '../checkWords';
 
 interface Props {
   product: Product;
@@ -34,7 +35,7 @@ export function TallyFields({ product, tally, active, onActivate }: Props) {
               {size > 1 ? `${name} ×${formatNumber(size)}` : name}
             </Text>
             <Text variant="title" tone={typed === undefined ? 'muted' : 'ink'} figures>
-              {typed ?? '–'}
+              {typed ?? LEFT_BLANK}
             </Text>
           </Touch>
         );

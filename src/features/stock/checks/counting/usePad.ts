@@ -28,7 +28,9 @@ function openPad({ product, lot }: ShelvedLot, count: Count | undefined): Pad {
 export function usePad(shelved: ShelvedLot, saved: Count | undefined) {
   const { id, qty_on_hand: system } = shelved.lot;
   const [pad, setPad] = useState(() => openPad(shelved, saved));
-  if (pad.lotId !== id) setPad(openPad(shelved, saved));
+  // News of a sale at another phone can arrive after the pad has opened.
+  const outdated = pad.count === saved && pad.tally === saved?.tally && saved.system !== system;
+  if (pad.lotId !== id || outdated) setPad(openPad(shelved, saved));
 
   const press = useCallback(
     (key: PadKey) => {

@@ -37,7 +37,7 @@ function CountedLots({ check }: { check: StockCheck }) {
           {stillToRecount > 0 && <RecountNotice count={stillToRecount} />}
           <Card>
             <PostedFacts document={check} />
-            <Totals label={t`Gap at cost`} total={check.value} />
+            <Totals label={check.value > 0 ? t`Surplus at cost` : t`Gap at cost`} total={check.value} />
           </Card>
           <Segments choices={views} value={only_gaps} onChange={setOnlyGaps} />
         </>

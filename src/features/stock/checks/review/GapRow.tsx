@@ -1,25 +1,24 @@
 import { t } from '@lingui/core/macro';
 
-import { describeLot } from '@/components/products/describeLot';
-import { Row } from '@/components/ui/Row';
-import { Touch } from '@/components/ui/Touch';
+import { Pill } from '@/components/ui/Pill';
 
 import type { Gap } from './gaps';
 import { ReservedNotice } from '../../lots/ReservedNotice';
-import { CountFigures } from '../CountFigures';
-import { GapValue } from '../GapValue';
+import { CheckedLine } from '../CheckedLine';
 
-export function GapRow({
-  gap: { product, lot, count, value, belowReserved },
-  onPress,
-}: {
-  gap: Gap;
-  onPress?: () => void;
-}) {
+export function GapRow({ gap, onPress }: { gap: Gap; onPress?: () => void }) {
+  const { product, lot, count, value, belowReserved } = gap;
   return (
-    <Touch onPress={onPress} className="gap-2">
-      <Row title={product.name} detail={describeLot(lot)} trailing={<GapValue value={value} />} />
-      <CountFigures system={count.system} counted={count.counted} unit={product.unit} />
+    <CheckedLine
+      name={product.name}
+      unit={product.unit}
+      lot={lot}
+      system={count.system}
+      counted={count.counted}
+      value={value}
+      pill={belowReserved ? <Pill tone="warning" label={t`Recount`} /> : undefined}
+      onPress={onPress}
+    >
       {belowReserved && (
         <ReservedNotice
           product={product}
@@ -27,6 +26,6 @@ export function GapRow({
           advice={t`This count is lower, so it will come back for a recount.`}
         />
       )}
-    </Touch>
+    </CheckedLine>
   );
 }

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Lot, Product } from '@contracts/stockCopy';
 
+import { ExpiredMark } from './ExpiredMark';
 import { evidentLot, type ShelvedLot } from '../../lots/shelvedLots';
 
 const hasStock = (lot: Lot) => lot.qty_on_hand > 0;
@@ -47,7 +48,9 @@ export function LotPicker({
           title={describeLot(lot)}
           trailing={<StockFigure qty={lot.qty_on_hand} unit={product.unit} />}
           onPress={() => onPick({ product, lot })}
-        />
+        >
+          <ExpiredMark expiry={lot.expiry} />
+        </Row>
       ))}
     </Sheet>
   );

@@ -15,6 +15,7 @@ import { useShelf } from '@/store/shelf';
 import { showToast } from '@/store/toast';
 
 import { changeQty, dropLine, type OutgoingLine, unreserved } from './draft';
+import { ExpiredMark } from './ExpiredMark';
 import { ReservedNotice } from '../../lots/ReservedNotice';
 
 interface Props {
@@ -40,7 +41,9 @@ export const OutgoingLot = memo(function OutgoingLot({ line, maybeGone }: Props)
           trailing={
             <RoundButton icon="trash-outline" tone="muted" label={t`Remove ${name}`} onPress={remove} />
           }
-        />
+        >
+          <ExpiredMark expiry={line.expiry} />
+        </Row>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Stepper name={name} unit={unit} value={qty} min={1} onChange={(to) => changeQty(lot_id, to)} />
           {free > 0 && <Button look="link" label={t`All ${most}`} onPress={() => changeQty(lot_id, free)} />}

@@ -29,7 +29,7 @@ export const reasonForm = z
   .object({ kind: goodsOutKind, cause: z.string(), details: prose, supplier_name: optionalLabel })
   .transform(({ kind, cause, details, supplier_name }, context) => {
     const picked = causeChoices(kind).find(({ value }) => value === cause);
-    if (!picked) context.addIssue({ code: 'custom', path: ['cause'], message: t`Give a reason.` });
+    if (!picked) context.addIssue({ code: 'custom', path: ['cause'], message: t`Choose a reason.` });
     if (cause === 'other' && !details)
       context.addIssue({ code: 'custom', path: ['details'], message: t`Say what happened.` });
     const reason = [cause !== 'other' && picked?.label, details].filter(Boolean).join(': ');
