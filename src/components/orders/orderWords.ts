@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 
 import { addDays } from '@/lib/clock';
-import { formatDay, formatMoney, formatPercent } from '@/lib/format';
+import { formatDay, formatPercent } from '@/lib/format';
 import type { Tone } from '@/theme/tokens';
 import type { FullOrder, PurchaseOrder, PurchaseOrderStatus, TrailStep } from '@contracts/orders';
 
@@ -47,23 +47,6 @@ export function describeDiscount({ tier_name, percent }: Pick<PurchaseOrder, 'ti
   const tier = tier_name ?? '';
   const rate = formatPercent(percent);
   return t`${tier} tier discount ${rate}`;
-}
-
-export interface OrderSums extends Pick<
-  PurchaseOrder,
-  'subtotal' | 'discount' | 'total' | 'percent' | 'tier_name'
-> {
-  ordered_total?: number;
-}
-
-/** The lines above an order's total. The total as ordered shows once the supplier has confirmed less. */
-export function sumFacts({ total, ordered_total = total, ...sums }: OrderSums) {
-  const fact = (label: string, dong: number, tone?: Tone) => ({ label, value: formatMoney(dong), tone });
-  return [
-    ordered_total !== total && fact(t`Total as ordered`, ordered_total, 'muted'),
-    fact(t`Subtotal`, sums.subtotal),
-    sums.percent > 0 && fact(describeDiscount(sums), -sums.discount, 'deal'),
-  ].filter((shown) => shown !== false);
 }
 
 export const fullAddress = ({ address, district, province }: FullOrder['pharmacy']) =>

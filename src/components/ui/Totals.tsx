@@ -34,13 +34,22 @@ export function TotalLine({ label, total }: { label: string; total: number }) {
   );
 }
 
+interface TotalsProps {
+  label: string;
+  total: number;
+  children?: ReactNode;
+  /** Under the total, for what is no part of the sum. */
+  footnote?: ReactNode;
+}
+
 /** The grey inset that ends a document: its `Fact`s, then the total. */
-export function Totals({ label, total, children }: { label: string; total: number; children?: ReactNode }) {
+export function Totals({ label, total, children, footnote }: TotalsProps) {
   return (
     <View role="group" aria-label={label} className="gap-2 rounded-inset bg-inset p-3.5">
       {children}
       {children ? <Divider /> : null}
       <TotalLine label={label} total={total} />
+      {footnote}
     </View>
   );
 }

@@ -17,6 +17,10 @@ interface Stop {
   at?: string;
 }
 
+// Four names share a narrow row, so the longest has a short form of its own.
+const nameOf = ({ status }: Stop) =>
+  status === 'confirmed' ? t({ message: 'Confirmed', context: 'short' }) : describeStatus(status);
+
 function Dot({ status, at }: Stop) {
   const onRoad = ROAD.includes(status);
   const fill = onRoad ? 'accent' : STATUS_TONE[status];
@@ -55,7 +59,7 @@ export function OrderProgress({ order }: { order: FullOrder }) {
             maxFontSizeMultiplier={1.1}
             className="text-center"
           >
-            {describeStatus(stop.status)}
+            {nameOf(stop)}
           </Text>
           {stop.at ? (
             <Text variant="caption" tone="muted" className="px-1.5 text-center">

@@ -8,7 +8,7 @@ import type { FullOrder, OrderedLine } from '@contracts/orders';
 
 import { A4, printedStyle } from './printedStyle';
 import { billedQty, describeLine } from '../orderLines';
-import { describeParties, describeStatus, describeStep, sumFacts } from '../orderWords';
+import { describeDiscount, describeParties, describeStatus, describeStep } from '../orderWords';
 
 function party(order: FullOrder, side: 'pharmacy' | 'supplier', title: string) {
   const { name, phone } = order[side];
@@ -55,6 +55,19 @@ function lineTable(lines: OrderedLine[]) {
   </table>`;
 }
 
+function sums(order: FullOrder) {
+  const { subtotal, percent, discount, total, ordered_total, received_at } = order;
+  const sum = (label: string, dong: number) => html`<p><span>${label}</span>${formatMoney(dong)}</p>`;
+  return html`<div class="sums">
+    ${sum(t`Subtotal`, subtotal)} ${percent > 0 && sum(describeDiscount(order), -discount)}
+    <div class="total">${sum(t`Total`, total)}</div>
+    <small>
+      ${ordered_total !== total && sum(t`Total as ordered`, ordered_total)} ${t`Prices include VAT.`}
+      ${received_at && t`Amounts are for the confirmed quantities.`}
+    </small>
+  </div>`;
+}
+
 function history({ trail }: FullOrder) {
   return trail.map((step) => {
     const { what, who, why } = describeStep(step);
@@ -75,12 +88,7 @@ export function printedOrder(order: FullOrder): Printable {
         <p>${dotted(formatInstant(order.created_at), describeStatus(order.status))}</p>
       </header>
       <div class="pair">${party(order, 'pharmacy', t`Buyer`)}${party(order, 'supplier', t`Supplier`)}</div>
-      ${note && html`<p>${t`Note: ${note}`}</p>`} ${lineTable(order.lines)}
-      <div class="sums">
-        ${sumFacts(order).map(({ label, value }) => html`<p><span>${label}</span>${value}</p>`)}
-        <p class="total"><span>${t`Total`}</span>${formatMoney(order.total)}</p>
-        <small>${t`Prices include VAT.`}</small>
-      </div>
+      ${note && html`<p>${t`Note: ${note}`}</p>`} ${lineTable(order.lines)} ${sums(order)}
       <h2>${t`History`}</h2>
       ${history(order)}
       <div class="pair signatures">
