@@ -86,6 +86,7 @@ export async function createFullDataset() {
     packs: [{ name: 'vỉ', size: 10, price: 9_000 }],
     lots: [{ qty: 100 }],
   });
+  await sql`insert into private.authority_units values (${owner.pharmacy.id}, 'viên', 'Viên', true)`;
   const [tier] = await sql`select id from discount_tiers where supplier_id = ${supplier.supplier.id}`;
   const newsRow = { slug: uniqueWord(), title: 'Tin', body: 'Tin', published_at: '2001-01-01' };
   const [newsItem] = await sql`insert into news_items ${sql(newsRow)} returning id`;
