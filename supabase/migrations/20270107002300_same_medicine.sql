@@ -52,14 +52,19 @@ language sql stable as $$
    order by 2, 1 limit 1)
 $$;
 
--- In each product's own unit. An overdue order no longer counts.
-create function private.on_order(pharmacy uuid) returns table (product_id uuid, units bigint)
+-- The lines of open orders, with `qty` in the supplier's unit. Overdue orders are excluded.
+create function private.list_open_lines(pharmacy uuid) returns table (catalog_item_id uuid, qty integer)
 language sql stable as $$
-  select mine.product_id, coalesce(sum(ordered.qty * mine.units), 0)::bigint
-  from (select catalog_item_id, sum(coalesce(confirmed_qty, qty)) as qty
-        from purchase_orders as po join purchase_order_lines on purchase_order_id = po.id
-        where po.pharmacy_id = pharmacy and private.is_open(po) and not private.is_overdue(po)
-        group by catalog_item_id) as ordered
-  join catalog_items as item on item.id = catalog_item_id, private.product_of_item(pharmacy, item) as mine
-  group by mine.product_id
+  select catalog_item_id, coalesce(confirmed_qty, qty)
+  from purchase_orders as po join purchase_order_lines as line on line.purchase_order_id = po.id
+  where po.pharmacy_id = pharmacy and line.pharmacy_id = pharmacy and private.is_open(po) and not private.is_overdue(po)
+$$;
+
+-- `units` is in each product's own unit.
+create function private.sum_on_order(pharmacy uuid) returns table (product_id uuid, units bigint)
+language sql stable as $$
+  select link.product_id, coalesce(sum(ordered.qty * link.units), 0)::bigint
+  from (select catalog_item_id, sum(qty) as qty from private.list_open_lines(pharmacy) group by catalog_item_id) as ordered
+  join catalog_items as item on item.id = catalog_item_id, private.product_of_item(pharmacy, item) as link
+  group by link.product_id
 $$;

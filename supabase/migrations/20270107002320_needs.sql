@@ -6,16 +6,18 @@ create type private.outlook as (
   available bigint, expiring bigint, on_order bigint
 );
 
-create function private.outlooks(pharmacy uuid) returns setof private.outlook
+create index on stock_movements (product_id, at) include (qty) where type in ('sale', 'online');
+
+create function private.calculate_outlooks(pharmacy uuid) returns setof private.outlook
 language sql stable as $$
+  with ordered as materialized (select * from private.sum_on_order(pharmacy))
   select product.id, archived, min_stock::integer, pace.used, pace.days, estimated,
          (stock.total - stock.expiring)::bigint, stock.expiring::bigint, coalesce(ordered.units, 0)
   from products as product
-  left join (select product_id, -sum(qty) as sold from stock_movements
-             where pharmacy_id = pharmacy and type in ('sale', 'online')
-               and at >= private.day_start(private.vietnam_day() - 90)
-             group by product_id) as sales on sales.product_id = product.id
-  left join private.on_order(pharmacy) as ordered on ordered.product_id = product.id,
+  left join ordered on ordered.product_id = product.id,
+  lateral (select -sum(qty) as sold from stock_movements
+           where product_id = product.id and type in ('sale', 'online')
+             and at >= (select private.day_start(private.vietnam_day() - 90))) as sales,
   lateral (select coalesce(private.vietnam_day() - private.vietnam_day(min(at)), 0) as age
            from stock_movements where product_id = product.id) as history,
   lateral (select age < 14 and estimated_daily_use is not null as estimated) as source,
@@ -31,11 +33,24 @@ language sql stable as $$
   where product.pharmacy_id = pharmacy
 $$;
 
--- Base units to buy so that stock lasts `horizon` days and reaches the minimum.
-create function private.need(outlook private.outlook, horizon integer) returns bigint
+-- In days. contracts/restock.ts holds the same value as DEFAULT_COVER.
+create function private.get_default_cover() returns integer
+language sql immutable as $$ select 14 $$;
+
+create function private.get_max_delivery_days() returns integer
+language sql stable as $$
+  select coalesce(max(delivery_days), 0) from suppliers where approved
+$$;
+
+-- The stock level, in base units, that lasts `horizon` days and reaches the product's minimum.
+create function private.calculate_target(outlook private.outlook, horizon integer) returns bigint
 language sql immutable as $$
-  select greatest(greatest(outlook.min_stock, ceil(outlook.used * horizon / outlook.days)::bigint)
-                  - outlook.available - outlook.on_order, 0)
+  select greatest(outlook.min_stock, ceil(outlook.used * horizon / outlook.days)::bigint)
+$$;
+
+create function private.calculate_need(outlook private.outlook, horizon integer) returns bigint
+language sql immutable as $$
+  select greatest(private.calculate_target(outlook, horizon) - outlook.available - outlook.on_order, 0)
 $$;
 
 -- Rounded up to whole packs, then to the minimum order.

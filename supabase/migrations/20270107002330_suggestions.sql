@@ -18,7 +18,7 @@ language sql stable as $$
     from private.items_of_product(pharmacy, outlook.product_id)
     join catalog_items as item on item.id = catalog_item_id
     join private.sellers(pharmacy) as seller using (supplier_id),
-    lateral (select private.need(outlook, delivery_days + cover) as need, private.net_price(price, percent)) as terms,
+    lateral (select private.calculate_need(outlook, delivery_days + cover) as need, private.net_price(price, percent)) as terms,
     lateral (select private.packs_for(need, units, min_order_qty) as qty) as packs,
     lateral (select case need when 0 then 0 else qty * net_price end as cost) as bill
     where in_stock and not archived and units is not null
@@ -27,24 +27,35 @@ language sql stable as $$
   order by id <> all (chosen), row_number() over ranking limit 1
 $$;
 
--- A product that nobody offers is needed all the same, with no delivery days to allow for.
-create function private.suggestions(pharmacy uuid, cover integer, chosen uuid[] default '{}')
+-- The products that would need restocking from the slowest supplier, and so possibly from any other.
+create function private.list_restock_candidates(pharmacy uuid, cover integer) returns setof private.outlook
+language plpgsql stable as $$
+declare
+  horizon integer := cover + private.get_max_delivery_days();
+begin
+  return query select * from private.calculate_outlooks(pharmacy) as outlook
+               where not archived and private.calculate_need(outlook, horizon) > 0;
+end $$;
+
+-- A product without an offer is included, with 0 delivery days.
+create function private.list_suggestions(pharmacy uuid, cover integer, chosen uuid[])
 returns table (outlook private.outlook, need bigint, catalog_item_id uuid, qty integer, item_ids uuid[])
 language sql stable as $$
-  with short as materialized (
-    select outlook from private.outlooks(pharmacy) as outlook
-    where not archived
-      and private.need(outlook, cover + (select coalesce(max(delivery_days), 0) from suppliers where approved)) > 0
-  )
-  select outlook, coalesce(buy.need, private.need(outlook, cover)), catalog_item_id, qty, item_ids
-  from short left join private.best_buy(pharmacy, outlook, cover, chosen) as buy on true
-  where coalesce(needed, private.need(outlook, cover) > 0)
+  select outlook, coalesce(buy.need, private.calculate_need(outlook, cover)), catalog_item_id, qty, item_ids
+  from private.list_restock_candidates(pharmacy, cover) as outlook
+  left join private.best_buy(pharmacy, outlook, cover, chosen) as buy on true
+  where coalesce(needed, private.calculate_need(outlook, cover) > 0)
 $$;
 
+-- The row count of `list_suggestions`. Offers are ranked only where their delivery days decide the result.
 create function private.restock_count(pharmacy uuid) returns integer
 language plpgsql stable as $$
+declare
+  cover constant integer := private.get_default_cover();
 begin
-  return (select count(*) from private.suggestions(pharmacy, 14));
+  return (select count(*) from private.list_restock_candidates(pharmacy, cover) as outlook
+          where private.calculate_need(outlook, cover) > 0
+             or (select needed from private.best_buy(pharmacy, outlook, cover, '{}')));
 end $$;
 
 create function private.cover_days(input jsonb) returns integer
@@ -53,7 +64,7 @@ begin
   if input ->> 'cover' not in ('7', '14', '30') then
     perform private.refuse('invalid_input', '{"field": "cover"}');
   end if;
-  return coalesce((input ->> 'cover')::integer, 14);
+  return coalesce((input ->> 'cover')::integer, private.get_default_cover());
 end $$;
 
 create function private.outlook_json(outlook private.outlook, product products) returns jsonb
@@ -80,7 +91,7 @@ begin
         coalesce((outlook).available * (outlook).days / nullif((outlook).used, 0),
                  (outlook).available * cover::numeric / (outlook).min_stock),
         (outlook).used / (outlook).days desc, (outlook).product_id) as place
-      from private.suggestions(me.pharmacy_id, cover, chosen)
+      from private.list_suggestions(me.pharmacy_id, cover, chosen)
       order by place limit 500
     )
     select jsonb_build_object(

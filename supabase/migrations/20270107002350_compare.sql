@@ -63,7 +63,7 @@ begin
     asked := private.item_to_compare(me.pharmacy_id, (input ->> 'item_id')::uuid);
     select products.* into product from private.product_of_item(me.pharmacy_id, asked) join products on id = product_id;
   end if;
-  select * into outlook from private.outlooks(me.pharmacy_id) where product_id = product.id;
+  select * into outlook from private.calculate_outlooks(me.pharmacy_id) where product_id = product.id;
 
   return (
     with same as (
@@ -81,12 +81,12 @@ begin
         select jsonb_build_object(
           'offer', private.offer_json(item, seller), 'unit_price', round(unit_cost, 4),
           'qty', greatest(min_order_qty, coalesce(
-            case when wanted * units is not null then private.packs_for(wanted, units, min_order_qty) end, asked_qty)))
+            case when need * units is not null then private.packs_for(need, units, min_order_qty) end, asked_qty)))
         from same join catalog_items as item on item.id = catalog_item_id
         join private.sellers(me.pharmacy_id) as seller using (supplier_id),
         lateral (select private.net_price(price, percent) / units as unit_cost,
-                        case when asked_qty is null then private.need(outlook, delivery_days + cover)
-                             else asked_qty * (select units from same where catalog_item_id = asked.id) end as wanted) as terms
+                        case when asked_qty is null then private.calculate_need(outlook, delivery_days + cover)
+                             else asked_qty * (select units from same where catalog_item_id = asked.id) end as need) as terms
         where not archived
         order by unit_cost, in_stock desc, delivery_days, private.net_price(price, percent), item.id),
       'links', array(

@@ -49,7 +49,7 @@ const catalogFilter = z.enum(['all', 'bought', 'low', 'in_stock']);
 export type CatalogFilter = z.infer<typeof catalogFilter>;
 
 const foundOffer = offer.extend({
-  /** Her product that the item is linked to, in that product's `unit`. */
+  /** The pharmacy's matching product. `low` means that `available` is below its restock target. */
   mine: z.object({ unit: z.string(), available: z.number(), low: z.boolean() }).nullable(),
   /** Of her product from any supplier, in its unit. Without one, of this item in the item's unit. */
   on_order: z.number(),
