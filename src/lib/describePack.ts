@@ -11,6 +11,12 @@ interface Packed {
   packing: string;
 }
 
+interface DescribedItem extends Packed {
+  name: string;
+  strength: string;
+  maker: string;
+}
+
 /** "Hộp 100 viên" where the size is known, else the supplier's own words for it. */
 export function describePack({ unit, pack_size, base_unit, packing }: Packed): string {
   const container = unit.charAt(0).toUpperCase() + unit.slice(1);
@@ -21,7 +27,7 @@ export function describePack({ unit, pack_size, base_unit, packing }: Packed): s
 const squeezed = (words: string) => fold(words).replaceAll(' ', '');
 
 /** What tells an item from others of its name: the strength where the name lacks it, the maker and the pack. */
-export function describeItem(item: Packed & { name: string; strength: string; maker: string }): string {
+export function describeItem(item: DescribedItem): string {
   const named = squeezed(item.name).includes(squeezed(item.strength));
   return dotted(!named && item.strength, item.maker, describePack(item));
 }
@@ -36,3 +42,7 @@ export function describeMinimum({ min_order_qty, unit }: { min_order_qty: number
   const minimum = formatQty(min_order_qty, unit);
   return t`Minimum ${minimum}`;
 }
+
+/** `describeItem`, followed by the minimum order if that is above 1. */
+export const describeItemWithMinimum = (item: DescribedItem & { min_order_qty: number }) =>
+  dotted(describeItem(item), item.min_order_qty > 1 && describeMinimum(item));

@@ -31,7 +31,7 @@ async function sendOrder(page) {
   await button(sheet(page), 'Send order').click();
 }
 
-test('acceptance 6: supplier discount', async ({ open }) => {
+test('Acceptance 6: Supplier discount', async ({ open }) => {
   const word = uniqueWord();
   const owner = await givenOwner();
   const seller = await givenSupplier({ items: [{ name: `Dầu gió đỏ ${word}`, min_order_qty: 9 }] });

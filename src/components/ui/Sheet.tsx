@@ -86,6 +86,8 @@ function OpenSheet({ title, subtitle, onClose, children }: Props) {
       animationConfigs={ANIMATION}
       keyboardBlurBehavior="restore"
       enableContentPanningGesture={false}
+      // A factor above 0 adds padding below the window, which a focused field can scroll into view.
+      overDragResistanceFactor={0}
       backdropComponent={Backdrop}
       backgroundComponent={Surface}
       handleComponent={Grip}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { OrderTotals } from '@/components/orders/OrderTotals';
+import { countItems } from '@/components/orders/orderWords';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Input } from '@/components/ui/Input';
@@ -14,7 +15,6 @@ import { LIMITS } from '@contracts/limits';
 import { orderTotals } from '@rules/money';
 
 import { type Cart, oldTotalOf } from './cart';
-import { countItems } from './cartWords';
 import { TierChange, TotalChange } from './ChangeNotices';
 import { setNote, useCart } from './store';
 import { SellerRow } from '../marketplace/SellerRow';

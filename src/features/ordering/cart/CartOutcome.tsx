@@ -8,6 +8,7 @@ import type { Refusal } from '@contracts/refusal';
 
 import { SentCard } from './SentCard';
 import type { SentOrder } from './store';
+import { BrowseSuppliersButton } from '../marketplace/BrowseSuppliersButton';
 
 interface Props {
   sent: readonly SentOrder[];
@@ -43,11 +44,7 @@ export function NothingInCart() {
       title={t`The cart is empty`}
       message={t`Add medicines from a supplier's catalog, or let Senkho suggest what to restock.`}
     >
-      <Button
-        small
-        label={t`Browse suppliers`}
-        onPress={() => router.dismissTo('/orders?segment=suppliers')}
-      />
+      <BrowseSuppliersButton />
       <Button small look="white" label={t`Restock suggestions`} onPress={() => router.replace('/restock')} />
     </Empty>
   );

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Screen } from '@/components/navigation/Screen';
+import { countItems } from '@/components/orders/orderWords';
 import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
@@ -20,7 +21,7 @@ import type { Refusal } from '@contracts/refusal';
 import { type Cart, problemOf, totalOf } from './cart';
 import { CartBottom, CartTop } from './CartEnds';
 import { CartOutcome, NothingInCart } from './CartOutcome';
-import { countItems, countSuppliers } from './cartWords';
+import { countSuppliers } from './cartWords';
 import { CheckoutSheet } from './CheckoutSheet';
 import { LineInCart } from './LineInCart';
 import { useCartRefresh, useSavings } from './queries';

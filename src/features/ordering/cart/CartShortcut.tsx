@@ -1,12 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
+import { countItems } from '@/components/orders/orderWords';
 import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { dotted, formatMoney } from '@/lib/format';
 
 import { lineCountOf, totalOf } from './cart';
-import { countItems } from './cartWords';
 import { useCart, useCarts } from './store';
 
 /** The header's cart, with the number of lines in all carts. */

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { Fields } from '@/components/forms/Fields';
 import { TextField } from '@/components/forms/TextField';
 import { useZodForm } from '@/components/forms/useZodForm';
-import { fullAddress } from '@/components/orders/orderWords';
+import { countItems, fullAddress } from '@/components/orders/orderWords';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -22,7 +22,7 @@ import { pharmacySettings } from '@contracts/settings';
 
 import { type Cart, orderFrom, totalOf } from './cart';
 import { CartSums } from './CartEnds';
-import { countItems, describeDelivery } from './cartWords';
+import { describeDelivery } from './cartWords';
 import { PriceChange, TierChange } from './ChangeNotices';
 import { useCheckout } from './queries';
 

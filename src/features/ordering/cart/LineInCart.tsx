@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -18,6 +17,7 @@ import type { Saving } from '@contracts/restock';
 import { type CartLine, problemOf } from './cart';
 import { PriceChange } from './ChangeNotices';
 import { removeFromCarts, setLineQty, useCartLine } from './store';
+import { openComparison } from '../compare/navigation';
 
 interface Props {
   itemId: string;
@@ -56,7 +56,7 @@ export const LineInCart = memo(function LineInCart({ itemId, cheaper }: Props) {
   const line = useCartLine(itemId);
   if (!line) return null;
   const { id, name, unit, price, qty } = line;
-  const compare = () => router.push(`/compare?item=${id}&qty=${qty}`);
+  const compare = () => openComparison({ item: id, qty });
   return (
     <View className="bg-card px-4">
       <Divider />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { countItems } from '@/components/orders/orderWords';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Stepper } from '@/components/ui/Stepper';
@@ -13,8 +14,8 @@ import { haptics } from '@/lib/haptics';
 import type { Offer } from '@contracts/marketplace';
 
 import { combined, costOf, type Wanted } from './cart';
-import { countItems } from './cartWords';
 import { setCartQuantities, useCartQty } from './store';
+import { openComparison } from '../compare/navigation';
 import { OfferTitle } from '../marketplace/OfferTitle';
 import { PriceLine } from '../marketplace/PriceLine';
 
@@ -30,7 +31,7 @@ interface Props extends Wanted {
 export function ProposedLine({ offer, qty, onQty, withSupplier, children }: Props) {
   const cartQty = useCartQty(offer.id);
   const inCart = formatQty(cartQty, offer.unit);
-  const compare = () => router.push(`/compare?item=${offer.id}&qty=${qty}`);
+  const compare = () => openComparison({ item: offer.id, qty });
   return (
     <View className="gap-2">
       <Touch onPress={compare} className="min-h-11 gap-0.5">

@@ -1,7 +1,5 @@
 import { plural } from '@lingui/core/macro';
 
-export const countItems = (count: number) => plural(count, { one: '# item', other: '# items' });
-
 export const countSuppliers = (count: number) => plural(count, { one: '# supplier', other: '# suppliers' });
 
 export const describeDelivery = (days: number) =>

@@ -1,9 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
 import { Loaded } from '@/components/ui/Loaded';
@@ -20,10 +19,10 @@ import { LinksCard } from './LinksCard';
 import { CartAction, RestockAction } from './OfferActions';
 import { CartShortcut } from '../cart/CartShortcut';
 import { useCartQty } from '../cart/store';
+import { BrowseSuppliersButton } from '../marketplace/BrowseSuppliersButton';
 import { describeOutlook } from '../restock/Reason';
 import { useRestock } from '../restock/store';
 
-/** A `product`, with the item `suggested` for it when she comes from restocking; or an `item` and its `qty`. */
 type Params = Partial<Record<'product' | 'suggested' | 'item' | 'qty', string>>;
 
 function Subject({ name, unit, product, last_paid }: Comparison) {
@@ -50,11 +49,7 @@ function NoOffers({ product, links }: Comparison) {
   if (product) return links.length ? <Notice message={t`No supplier offers this now`} /> : null;
   return (
     <Empty icon="storefront-outline" title={t`No supplier offers this now`}>
-      <Button
-        small
-        label={t`Browse suppliers`}
-        onPress={() => router.dismissTo('/orders?segment=suppliers')}
-      />
+      <BrowseSuppliersButton />
     </Empty>
   );
 }

@@ -8,17 +8,16 @@ import { Text } from '@/components/ui/Text';
 import { useCommand } from '@/hooks/useCommand';
 import { useOnline } from '@/hooks/useOnline';
 import { dotted } from '@/lib/format';
-import { showToast } from '@/store/toast';
+import { showToast, toastError } from '@/store/toast';
 import { type LinkedItem, linkItem, type Outlook, unlinkItem } from '@contracts/restock';
 
 import { LikelyItems } from './LikelyItems';
-import { TOAST_FAILURE } from './useLinking';
 
 function LinkRow({ product, link }: { product: Outlook; link: LinkedItem }) {
   const { name, unit, units_per_pack, supplier_name: supplier } = link;
-  const relink = useCommand(linkItem, TOAST_FAILURE);
+  const relink = useCommand(linkItem, { onError: toastError });
   const unlink = useCommand(unlinkItem, {
-    ...TOAST_FAILURE,
+    onError: toastError,
     onSuccess: () => showToast(t`Unlinked ${name}`, () => relink.mutate({ ...link, product_id: product.id })),
   });
   return (

@@ -11,16 +11,12 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { useCommand } from '@/hooks/useCommand';
 import { describeItem } from '@/lib/describePack';
 import { dotted } from '@/lib/format';
-import { describeError } from '@/lib/refusals/describeError';
-import { showToast } from '@/store/toast';
+import { showToast, toastError } from '@/store/toast';
 import { positiveQuantity } from '@contracts/fields';
 import type { Offer } from '@contracts/marketplace';
 import { linkItem, type Outlook, unlinkItem } from '@contracts/restock';
 
 const schema = z.object({ units: typed(WHOLE, positiveQuantity) });
-
-/** For a command sent from a toast, whose row may be gone by then. */
-export const TOAST_FAILURE = { onError: (error: Error) => showToast(describeError(error)) };
 
 interface Props {
   product: Outlook;
@@ -49,7 +45,7 @@ function ConversionSheet({ product, offer, onConfirm, ...sheet }: Props) {
 /** Links an item in one tap, and asks for the conversion only where the item doesn't state it. Render `feedback`. */
 export function useLinking(product: Outlook) {
   const [asking, setAsking] = useState<Offer>();
-  const unlink = useCommand(unlinkItem, TOAST_FAILURE);
+  const unlink = useCommand(unlinkItem, { onError: toastError });
   const command = useCommand(linkItem);
 
   const send = (offer: Offer, units: number) =>

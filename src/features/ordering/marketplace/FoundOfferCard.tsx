@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +12,7 @@ import type { FoundOffer } from '@contracts/marketplace';
 import { OfferTitle } from './OfferTitle';
 import { PriceLine } from './PriceLine';
 import { OfferStepper } from '../cart/OfferStepper';
+import { openComparison } from '../compare/navigation';
 
 function OwnStock({ offer: { mine, on_order, unit, rx } }: { offer: FoundOffer }) {
   const available = mine && formatQty(mine.available, mine.unit);
@@ -38,7 +38,7 @@ export const FoundOfferCard = memo(function FoundOfferCard({ offer, withSupplier
   const identity = describeMedicine(offer);
   return (
     <View className="gap-2 rounded-card bg-card p-4">
-      <Touch onPress={() => router.push(`/compare?item=${offer.id}`)} className="min-h-11 gap-0.5">
+      <Touch onPress={() => openComparison({ item: offer.id })} className="min-h-11 gap-0.5">
         <OfferTitle offer={offer} withSupplier={withSupplier}>
           {identity ? (
             <Text variant="detail" numberOfLines={1}>

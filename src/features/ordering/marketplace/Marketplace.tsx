@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { countItems } from '@/components/orders/orderWords';
 import { BarcodeSearchBox } from '@/components/scanner/BarcodeSearchBox';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
@@ -14,7 +15,6 @@ import { listShops, type Shop } from '@contracts/marketplace';
 import { OfferResults } from './OfferSearch';
 import { QuickWays } from './QuickWays';
 import { SellerRow } from './SellerRow';
-import { countItems } from '../cart/cartWords';
 
 /** More matches than this mean that the words were not a supplier's name. */
 const MOST_NAMED_SHOPS = 2;

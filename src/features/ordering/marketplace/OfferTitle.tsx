@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { describeItem, describeMinimum } from '@/lib/describePack';
-import { dotted } from '@/lib/format';
+import { describeItemWithMinimum } from '@/lib/describePack';
 import type { Offer } from '@contracts/marketplace';
 
 interface Props {
@@ -17,9 +16,7 @@ export function OfferTitle({ offer, withSupplier, children }: Props) {
   return (
     <>
       <Text variant="row">{offer.name}</Text>
-      <Text variant="detail">
-        {dotted(describeItem(offer), offer.min_order_qty > 1 && describeMinimum(offer))}
-      </Text>
+      <Text variant="detail">{describeItemWithMinimum(offer)}</Text>
       {children}
       {withSupplier && (
         <Text variant="label" tone="accent">

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/navigation/Screen';
+import { countItems } from '@/components/orders/orderWords';
 import { BarcodeSearchBox } from '@/components/scanner/BarcodeSearchBox';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
@@ -14,7 +15,7 @@ import { type Seller, shopDetail } from '@contracts/marketplace';
 
 import { OfferResults } from './OfferSearch';
 import { CartBar, CartShortcut } from '../cart/CartShortcut';
-import { countItems, describeDelivery } from '../cart/cartWords';
+import { describeDelivery } from '../cart/cartWords';
 import { useCarts } from '../cart/store';
 
 function TierBanner({ seller: { tier_name, percent } }: { seller: Seller }) {

@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 
 import { Screen } from '@/components/navigation/Screen';
 import { ListedOrderCard } from '@/components/orders/ListedOrderCard';
-import { Button } from '@/components/ui/Button';
 import { Empty } from '@/components/ui/Empty';
 import { RowList } from '@/components/ui/RowList';
 import { usePagedRead } from '@/hooks/useRead';
 import { listPurchaseOrders } from '@contracts/orders';
+
+import { BrowseSuppliersButton } from '../marketplace/BrowseSuppliersButton';
 
 export function PastOrdersScreen() {
   const orders = usePagedRead(listPurchaseOrders, {});
@@ -26,11 +27,7 @@ export function PastOrdersScreen() {
             title={t`No orders yet`}
             message={t`Once you have placed an order, you can repeat it from here.`}
           >
-            <Button
-              small
-              label={t`Browse suppliers`}
-              onPress={() => router.dismissTo('/orders?segment=suppliers')}
-            />
+            <BrowseSuppliersButton />
           </Empty>
         }
       />

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import { memo } from 'react';
 
 import { Card } from '@/components/ui/Card';
@@ -12,6 +11,7 @@ import type { OrderedLine } from '@contracts/orders';
 
 import { PriceChange } from '../cart/ChangeNotices';
 import { ProposedLine, RaisedToMinimum } from '../cart/ProposedLine';
+import { openComparison } from '../compare/navigation';
 
 interface Props {
   line: OrderedLine;
@@ -23,7 +23,7 @@ interface Props {
 
 const compareAction = ({ catalog_item_id }: OrderedLine, qty: number) => ({
   label: t`Compare`,
-  onPress: () => router.push(`/compare?item=${catalog_item_id}&qty=${qty}`),
+  onPress: () => openComparison({ item: catalog_item_id, qty }),
 });
 
 function CutLastTime({ line }: { line: OrderedLine }) {

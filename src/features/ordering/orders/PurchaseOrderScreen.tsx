@@ -14,6 +14,7 @@ import { useIsOwner } from '@/store/session';
 import type { FullOrder, OrderedLine } from '@contracts/orders';
 
 import { BuyerActions } from './BuyerActions';
+import { openComparison } from '../compare/navigation';
 
 function StockNotice({ order: { status, goods_in_id } }: { order: FullOrder }) {
   if (status !== 'delivered') return null;
@@ -39,7 +40,7 @@ function BuyElsewhere({ line: { name, catalog_item_id }, qty }: { line: OrderedL
       look="link"
       label={t`Buy elsewhere`}
       spokenLabel={t`Buy elsewhere: ${name}`}
-      onPress={() => router.push(`/compare?item=${catalog_item_id}&qty=${qty}`)}
+      onPress={() => openComparison({ item: catalog_item_id, qty })}
       className="-my-1.5 ml-auto"
     />
   );

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +15,7 @@ import { SuggestedLine } from './SuggestedLine';
 import { costOf } from '../cart/cart';
 import { describeDelivery } from '../cart/cartWords';
 import { LikelyItems } from '../compare/LikelyItems';
+import { openComparison } from '../compare/navigation';
 import { SellerRow } from '../marketplace/SellerRow';
 
 function SupplierTop({ seller, lines }: { seller: Seller; lines: PlannedLine[] }) {
@@ -59,7 +59,7 @@ const UnofferedCard = memo(function UnofferedCard({ product, need, linked }: Sug
           small
           look="secondary"
           label={t`Compare`}
-          onPress={() => router.push(`/compare?product=${product.id}`)}
+          onPress={() => openComparison({ product: product.id })}
         />
       ) : (
         <LikelyItems product={product} most={2} />

@@ -3,7 +3,6 @@ import { router, useFocusEffect } from 'expo-router';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
 import { Empty } from '@/components/ui/Empty';
 import { Notice } from '@/components/ui/Notice';
 import { RowList } from '@/components/ui/RowList';
@@ -19,6 +18,7 @@ import { forgetEarlierDays, setCover, useRestock } from './store';
 import { CartShortcut } from '../cart/CartShortcut';
 import { AddProposed } from '../cart/ProposedLine';
 import { removeFromCarts } from '../cart/store';
+import { BrowseSuppliersButton } from '../marketplace/BrowseSuppliersButton';
 
 function CoverPicker({ cover }: { cover: Cover }) {
   const choices = COVERS.map((days) => ({
@@ -52,11 +52,7 @@ function NothingNeeded() {
       title={t`Nothing to restock`}
       message={t`Products show here when sales will use them up, or when they fall below their minimum.`}
     >
-      <Button
-        small
-        label={t`Browse suppliers`}
-        onPress={() => router.dismissTo('/orders?segment=suppliers')}
-      />
+      <BrowseSuppliersButton />
     </Empty>
   );
 }

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -17,6 +16,7 @@ import type { PlannedLine } from './plan';
 import { Reason, UrgencyPill } from './Reason';
 import { editLine } from './store';
 import { useCarts } from '../cart/store';
+import { openComparison } from '../compare/navigation';
 import { OfferTitle } from '../marketplace/OfferTitle';
 import { PriceLine } from '../marketplace/PriceLine';
 
@@ -64,7 +64,7 @@ function ToBuy({ suggestion: { product, need, buy }, offer, qty }: PlannedLine) 
         </View>
         <Touch
           aria-label={t`Other offers: ${name}`}
-          onPress={() => router.push(`/compare?product=${product.id}&suggested=${offer.id}`)}
+          onPress={() => openComparison({ product: product.id, suggested: offer.id })}
           className="min-h-11 justify-center pl-2"
         >
           <Text variant="label" tone="accent">{t`Other offers`}</Text>

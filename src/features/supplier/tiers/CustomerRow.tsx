@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { TierPill } from '@/components/orders/TierPill';
 import { Pill, Pills } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { Monogram } from '@/components/ui/Tile';
 import { dotted } from '@/lib/format';
 import type { Customer, Tier } from '@contracts/catalog';
@@ -22,13 +23,15 @@ export function CustomerRow({ customer, tiers, onPress }: Props) {
       surface="card"
       leading={<Monogram name={name} />}
       title={name}
-      detail={dotted(license_no, `${district}, ${province}`)}
+      detail={`${district}, ${province}`}
       onPress={onPress}
     >
+      <Text variant="detail">
+        {dotted(license_no, count > 0 && plural(count, { one: '# order', other: '# orders' }))}
+      </Text>
       <View className="pt-1">
         <Pills>
           {tier ? <TierPill name={tier.name} percent={tier.percent} /> : <Pill label={t`No tier`} />}
-          {count > 0 && <Pill label={plural(count, { one: '# order', other: '# orders' })} />}
         </Pills>
       </View>
     </Row>

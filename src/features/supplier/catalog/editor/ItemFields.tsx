@@ -12,6 +12,7 @@ import { formatMoney } from '@/lib/format';
 
 import type { FixedParts, ItemControl } from './itemForm';
 import { PackCard } from './PackCard';
+import { WrappingTextField } from './WrappingTextField';
 
 const CODE_KEYBOARD = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
@@ -53,16 +54,16 @@ export function ItemFields({ control, fixed }: { control: ItemControl; fixed: Fi
   return (
     <>
       <Card>
-        <TextField control={control} name="name" label={t`Item name`} />
+        <WrappingTextField control={control} name="name" label={t`Item name`} />
         <TextField control={control} name="code" label={t`Item code`} {...CODE_KEYBOARD} />
         <BarcodeField control={control} name="barcode" />
       </Card>
       <PackCard control={control} fixed={fixed} />
       <TermsCard control={control} />
       <Card title={t`About the medicine`}>
-        <TextField control={control} name="ingredient" label={t`Active ingredient`} />
-        <TextField control={control} name="strength" label={t`Strength`} autoCapitalize="none" />
-        <TextField control={control} name="maker" label={t`Maker`} />
+        <WrappingTextField control={control} name="ingredient" label={t`Active ingredient`} />
+        <WrappingTextField control={control} name="strength" label={t`Strength`} autoCapitalize="none" />
+        <WrappingTextField control={control} name="maker" label={t`Maker`} />
         <TextField control={control} name="reg_no" label={t`Registration number`} {...CODE_KEYBOARD} />
         <ToggleField control={control} name="rx" label={t`Prescription required`} />
       </Card>

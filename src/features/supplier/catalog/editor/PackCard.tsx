@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { TextBox, type TextBoxProps, TextField } from '@/components/forms/TextField';
+import { TextBox, type TextBoxProps } from '@/components/forms/TextField';
 import { TypedField } from '@/components/forms/TypedField';
 import { WHOLE } from '@/components/forms/typedFields';
 import { UnitField } from '@/components/products/UnitField';
@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 
 import type { FixedParts, ItemControl } from './itemForm';
+import { WrappingTextField } from './WrappingTextField';
 import { openItemEditor } from '../links';
 
 const Locked = (box: TextBoxProps) => <TextBox readOnly icon="lock-closed-outline" {...box} />;
@@ -54,7 +55,7 @@ export function PackCard({ control, fixed }: { control: ItemControl; fixed: Fixe
           onPress={() => openItemEditor({ like: id })}
         />
       )}
-      <TextField
+      <WrappingTextField
         control={control}
         name="packing"
         label={t`Packing as printed`}

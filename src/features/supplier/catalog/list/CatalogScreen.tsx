@@ -1,8 +1,9 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
+import { countItems } from '@/components/orders/orderWords';
 import { BarcodeSearchBox } from '@/components/scanner/BarcodeSearchBox';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
@@ -37,11 +38,11 @@ export function CatalogScreen() {
       kind="tab"
       scroll={false}
       title={t`Catalog`}
-      subtitle={count ? plural(count, { one: '# item', other: '# items' }) : undefined}
+      subtitle={count ? countItems(count) : undefined}
       offlineMessage={t`You're offline. Changes need a connection.`}
       actions={
         <>
-          <RoundButton icon="swap-vertical" label={t`Import or export`} onPress={openPriceList} />
+          <RoundButton icon="cloud-upload-outline" label={t`Import or export`} onPress={openPriceList} />
           <RoundButton icon="add" label={t`New item`} onPress={openItemEditor} />
         </>
       }

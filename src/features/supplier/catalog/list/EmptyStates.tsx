@@ -14,7 +14,7 @@ export function NoItems() {
       title={t`Your catalog is empty`}
       message={t`Bring in your price list from Excel or CSV, and pharmacies can order from it at once.`}
     >
-      <Button small icon="document-text-outline" label={t`Import a price list`} onPress={openPriceList} />
+      <Button small icon="cloud-upload-outline" label={t`Import a price list`} onPress={openPriceList} />
       <Button small look="white" icon="add" label={t`Add an item`} onPress={openItemEditor} />
     </Empty>
   );

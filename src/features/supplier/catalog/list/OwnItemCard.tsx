@@ -8,7 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Knob } from '@/components/ui/Toggle';
 import { Touch } from '@/components/ui/Touch';
-import { describeItem, describeMedicine, describeMinimum } from '@/lib/describePack';
+import { describeItemWithMinimum, describeMedicine } from '@/lib/describePack';
 import { dotted, formatMoney } from '@/lib/format';
 import { toastError } from '@/store/toast';
 import type { OwnItem } from '@contracts/catalog';
@@ -63,7 +63,7 @@ export const OwnItemCard = memo(function OwnItemCard({ item, onReprice }: Props)
   const price = formatMoney(item.price);
   const identity = dotted(item.code, describeMedicine(item));
   return (
-    <View className="gap-2 rounded-card bg-card p-4">
+    <View className="gap-1 rounded-card bg-card px-4 pb-3 pt-4">
       <Touch onPress={() => openItemEditor({ id })} className="min-h-11 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="row" className="shrink">
@@ -71,9 +71,7 @@ export const OwnItemCard = memo(function OwnItemCard({ item, onReprice }: Props)
           </Text>
           {item.rx && <Pill tone="transit" label={t`Prescription`} />}
         </View>
-        <Text variant="detail">
-          {dotted(describeItem(item), item.min_order_qty > 1 && describeMinimum(item))}
-        </Text>
+        <Text variant="detail">{describeItemWithMinimum(item)}</Text>
         {identity ? (
           <Text variant="detail" numberOfLines={2}>
             {identity}
