@@ -60,7 +60,7 @@ test('receiving an order', async ({ open }) => {
     { ...BOX_OF_100, name: LONG_NAME, maker: 'Dược Sông Mây' },
   ];
   const { owner, order } = await givenDelivery(items, [5, 10, 4]);
-  await givenProduct(owner, { name: 'Oresol cam', unit: 'gói', reg_no: 'VD-1001-20' });
+  await givenProduct(owner, { name: 'Oresol cam', sell_price: 2_000, unit: 'gói', reg_no: 'VD-1001-20' });
   await givenProduct(owner, { reg_no: 'VD-1002-20' });
   await givenProduct(owner, { name: 'Amoxicilin Clavulanic 1g', unit: 'vỉ' });
   const page = await open(owner, `/goods-in/new?order=${order.id}`);

@@ -10,8 +10,8 @@ interface ListedItem {
   old_reg_no?: string | null;
 }
 
-const MOST_PROPOSED = 4;
-const SHORTEST_STEM = 4;
+const MAX_SUGGESTIONS = 4;
+const MIN_PREFIX_LENGTH = 4;
 
 const registrationKey = (regNo: string) => regNo.toUpperCase().replace(/[^A-Z0-9]/g, '');
 
@@ -32,29 +32,40 @@ export function sameProductFinder(products: readonly Product[]) {
   };
 }
 
-/** Letters apart from figures, so that "500mg" and "500 mg" are alike. */
-function termsOf({ name, strength }: Pick<Product, 'name' | 'strength'>) {
+/** Splits a name into words and numbers, so that "500mg" and "500 mg" give the same tokens. */
+function tokenizeName({ name, strength }: Pick<Product, 'name' | 'strength'>) {
   const text = fold(`${name} ${strength}`);
-  return { words: [...new Set(text.match(/[a-z]+/g))], figures: [...new Set(text.match(/[\d.]+/g))] };
+  return { words: [...new Set(text.match(/[a-z]+/g))], numbers: [...new Set(text.match(/[\d.]+/g))] };
 }
 
-const shortens = (stem: string, word: string) => stem.length >= SHORTEST_STEM && word.startsWith(stem);
-const isAlike = (one: string, other: string) => one === other || shortens(one, other) || shortens(other, one);
+// Every item of a delivery is compared with every product, so tokens are cached per product object.
+const tokenCache = new WeakMap<Product, ReturnType<typeof tokenizeName>>();
 
-/** Products whose names are like the item's, likeliest first. They are only ever proposed, never chosen. */
-export function similarProducts(products: readonly Product[], item: ListedItem): Product[] {
-  const wanted = termsOf(item);
+function getProductTokens(product: Product) {
+  const tokens = tokenCache.get(product) ?? tokenizeName(product);
+  tokenCache.set(product, tokens);
+  return tokens;
+}
+
+const isPrefix = (prefix: string, word: string) =>
+  prefix.length >= MIN_PREFIX_LENGTH && word.startsWith(prefix);
+const hasSimilarWord = (words: string[], word = '') =>
+  words.some((other) => word === other || isPrefix(word, other) || isPrefix(other, word));
+
+/** The products whose names resemble `item`'s, best match first. Callers propose them and never auto-select. */
+export function findSimilarProducts(products: readonly Product[], item: ListedItem): Product[] {
+  const itemTokens = tokenizeName(item);
   const scored = products.flatMap((product) => {
-    const { words, figures } = termsOf(product);
-    const shared = words.filter((word) => wanted.words.some((other) => isAlike(word, other)));
-    // A medicine's name leads with what it is; sharing only "mg" or "viên" means nothing.
-    if (!shared.some((word) => word === words[0] || isAlike(word, wanted.words[0] ?? ''))) return [];
-    const matches = shared.length + figures.filter((figure) => wanted.figures.includes(figure)).length;
-    const terms = words.length + figures.length + wanted.words.length + wanted.figures.length;
-    return [{ product, score: matches / terms }];
+    const { words, numbers } = getProductTokens(product);
+    // The first word identifies a medicine; a shared "mg" or "viên" alone is not a match.
+    if (!hasSimilarWord(itemTokens.words, words[0]) && !hasSimilarWord(words, itemTokens.words[0])) return [];
+    const sharedWords = words.filter((word) => hasSimilarWord(itemTokens.words, word));
+    const sharedNumbers = numbers.filter((number) => itemTokens.numbers.includes(number));
+    const tokenCount = words.length + numbers.length + itemTokens.words.length + itemTokens.numbers.length;
+    return [{ product, score: (sharedWords.length + sharedNumbers.length) / tokenCount }];
   });
   return scored
     .sort((a, b) => b.score - a.score)
-    .slice(0, MOST_PROPOSED)
+    .slice(0, MAX_SUGGESTIONS)
     .map(({ product }) => product);
 }

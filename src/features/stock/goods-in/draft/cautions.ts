@@ -1,12 +1,14 @@
 import { plural, t } from '@lingui/core/macro';
 
 import { formatExpiry, nameLot } from '@/components/products/describeLot';
+import { describePrice } from '@/components/products/productWords';
 import { daysBetween } from '@/lib/clock';
 import { formatDay } from '@/lib/format';
 import type { Lot, Product } from '@contracts/stockCopy';
 import { type ExpiryWindow, lotStatus } from '@rules/lots';
 
 import { EXPIRY, type Line } from './line';
+import { tally } from './tally';
 
 export interface Caution {
   message: string;
@@ -45,20 +47,31 @@ function aboutNamesakes({ lot_no, expiry }: DatedLot, others: Pick<Lot, 'lot_no'
   return [{ message, tone: 'warning', asks: true }];
 }
 
-/** What she should know about a line's lots before they go on the shelf beside the product's own. */
-export function cautionsOf(line: Line, product: Product | undefined, window: ExpiryWindow): Caution[] {
+function getProductCautions(line: Line, product: Product): Caution[] {
+  const messages: string[] = [];
+  if (product.archived)
+    messages.push(t`This product is archived. It can't be sold until an owner restores it.`);
+
+  // A cost above the sell price usually means a wrong pack size.
+  const { all, cost = 0 } = tally(line);
+  if (line.pack && product.sell_price && cost > product.sell_price * all * line.pack.size) {
+    const price = describePrice(product);
+    messages.push(t`It costs more than you sell it for, ${price}. Check the unit and the cost.`);
+  }
+  return messages.map((message) => ({ message, tone: 'warning', asks: false }));
+}
+
+/** The cautions about `line`'s expiry dates, lot numbers and cost, checked against `product`. */
+export function getLineCautions(line: Line, product: Product | undefined, window: ExpiryWindow): Caution[] {
   const lots = line.lots.flatMap((lot) => {
     const expiry = EXPIRY.read(lot.expiry).value;
     return expiry ? [{ lot_no: lot.lot_no.trim(), expiry }] : [];
   });
-  const cautions = lots.flatMap((lot, place) => [
+  const cautions = lots.flatMap((lot, index) => [
     ...aboutDate(lot, window),
-    ...aboutNamesakes(lot, [...(product?.lots ?? []), ...lots.slice(0, place)]),
+    ...aboutNamesakes(lot, [...(product?.lots ?? []), ...lots.slice(0, index)]),
   ]);
-  if (product?.archived) {
-    const message = t`This product is archived. It can't be sold until an owner restores it.`;
-    cautions.push({ message, tone: 'warning', asks: false });
-  }
-  // Free goods repeat the lot that they came with.
+  if (product) cautions.push(...getProductCautions(line, product));
+  // Free goods repeat the paid lot's number and expiry, which would duplicate its messages.
   return [...new Map(cautions.map((caution) => [caution.message, caution])).values()];
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { DAY, WHOLE } from '@/components/forms/typedFields';
 import { formatExpiry } from '@/components/products/describeLot';
+import { describeProduct } from '@/components/products/productWords';
 import { type DeliveredItem, deliveredItem, newProduct } from '@contracts/goods';
 import type { Product } from '@contracts/stockCopy';
 
@@ -18,6 +19,7 @@ const lineProduct = z.object({
   id: z.string().optional(),
   create: newProduct.optional(),
   name: z.string(),
+  detail: z.string().optional(),
   unit: z.string(),
   is_medicine: z.boolean(),
   packs: z.array(countedIn),
@@ -58,12 +60,13 @@ const UNTOUCHED = {
   revision: 0,
 };
 
-export const asLineProduct = ({ id, name, unit, is_medicine, packs }: Product): LineProduct => ({
-  id,
-  name,
-  unit,
-  is_medicine,
-  packs: packs.map((pack) => ({ name: pack.name, size: pack.size })),
+export const buildLineProduct = (product: Product): LineProduct => ({
+  id: product.id,
+  name: product.name,
+  detail: describeProduct(product),
+  unit: product.unit,
+  is_medicine: product.is_medicine,
+  packs: product.packs.map(({ name, size }) => ({ name, size })),
 });
 
 export const baseUnitOf = ({ unit }: LineProduct): CountedIn => ({ name: unit, size: 1 });

@@ -20,7 +20,7 @@ function CheckedLines({ draft }: { draft: DraftStore }) {
   const all = useStore(draft, ({ lines }) => lines.length);
   const ready = useStore(draft, ({ lines }) => lines.filter((line) => checkLine(line, false).isReady).length);
   return (
-    <View className="min-h-[52px] flex-1 justify-center rounded-inset bg-inset px-3">
+    <View className="min-h-[52px] flex-1 justify-center gap-0.5 rounded-inset bg-inset px-3">
       <Text variant="detail">{t`Checked`}</Text>
       <Text variant="row" figures>{`${formatNumber(ready)} / ${countLines(all)}`}</Text>
     </View>

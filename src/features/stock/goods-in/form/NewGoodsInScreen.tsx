@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -11,7 +12,7 @@ function WithoutOrder() {
   // Scans and lot warnings read the phone's copy, which this keeps fresh.
   useProducts();
   const [draft] = useState(() => openDraft(undefined, () => []));
-  return <ReceiptForm draft={draft} />;
+  return <ReceiptForm draft={draft} subtitle={t`Without an order`} />;
 }
 
 export function NewGoodsInScreen() {

@@ -25,7 +25,7 @@ function KnownSuppliers({
   const typed = useWatch({ control, name: 'supplier_name' });
   const known = useRead(knownSuppliers, { query: useDebounced(typed) }, { keepPrevious: true }).data
     ?.suppliers;
-  if (!known?.length) return null;
+  if (!known?.some(({ name }) => name !== typed)) return null;
   return (
     <View className="-mx-4">
       <ScrollView

@@ -11,7 +11,7 @@ import { barcodeKey } from '@rules/barcode';
 
 import { checkLine } from '../draft/checkLine';
 import { withScan } from '../draft/edits';
-import { asLineProduct, type CountedIn, type Line, lineOfProduct, type LineProduct } from '../draft/line';
+import { buildLineProduct, type CountedIn, type Line, lineOfProduct, type LineProduct } from '../draft/line';
 import type { DraftStore } from '../draft/store';
 import { NewProductForm } from '../linking/NewProductForm';
 
@@ -56,7 +56,7 @@ export function useAdding(draft: DraftStore, reveal: (key: string) => void) {
       const known = findLine((line) => line.product?.id === id);
       if (known) goTo(known, scan);
       else if (isOrder) showToast(t`${name} isn't linked to any line of this order.`);
-      else add(asLineProduct(product), pack, scan);
+      else add(buildLineProduct(product), pack, scan);
     },
     isOrder ? undefined : (scan) => create({ name: '', scan }),
   );
@@ -78,7 +78,7 @@ export function useAdding(draft: DraftStore, reveal: (key: string) => void) {
           onPick={(product, scanned) => {
             const known = scanned && findLine((line) => line.product?.id === product.id);
             if (known) goTo(known, scanned.scan);
-            else add(asLineProduct(product), scanned?.pack, scanned?.scan);
+            else add(buildLineProduct(product), scanned?.pack, scanned?.scan);
           }}
           onCreate={create}
           onClose={close}

@@ -11,7 +11,7 @@ import { postGoodsIn, refusedLine } from '@contracts/goods';
 import { commonRefusals, Refusal, refusedAs } from '@contracts/refusal';
 import type { ExpiryWindow } from '@rules/lots';
 
-import { cautionsOf } from '../draft/cautions';
+import { getLineCautions } from '../draft/cautions';
 import { checkLine } from '../draft/checkLine';
 import type { Line } from '../draft/line';
 import { type ParsedHead, type Receipt, rowsOf } from '../draft/receiptOf';
@@ -23,7 +23,7 @@ function concernsOf(lines: Line[], window: ExpiryWindow) {
   const { products } = useShelf.getState();
   return lines.flatMap((line) => {
     const shortfall = describeShortfall(line);
-    const cautions = cautionsOf(line, products.get(line.product?.id ?? ''), window).filter(
+    const cautions = getLineCautions(line, products.get(line.product?.id ?? ''), window).filter(
       ({ asks }) => asks,
     );
     if (shortfall) cautions.push({ message: shortfall, tone: 'warning', asks: true });

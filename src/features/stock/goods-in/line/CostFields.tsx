@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { TypedField } from '@/components/forms/TypedField';
 import { MONEY } from '@/components/forms/typedFields';
+import { Text } from '@/components/ui/Text';
 import { shareOf } from '@rules/money';
 
 import type { ParsedLine, TypedLine } from '../draft/checkLine';
@@ -21,7 +22,12 @@ export function CostFields({ form: { control, setValue }, line, onDone }: Props)
   const unit = unitOf(line);
   const { paid, cost } = tally(line);
   const isKnown = paid > 0 && cost !== undefined;
-  const box = { control, kind: MONEY, compact: true, className: 'flex-1', onSubmitEditing: onDone };
+  const trailing = (
+    <Text variant="detail" className="pt-3">
+      {MONEY.suffix}
+    </Text>
+  );
+  const box = { control, trailing, kind: MONEY, compact: true, className: 'flex-1', onSubmitEditing: onDone };
   return (
     <View className="flex-row gap-1.5">
       <TypedField

@@ -19,7 +19,8 @@ interface Props {
 
 /** A line's name and what it comes to. Folded, it is all that shows of the line. */
 export function LineHeading({ line, isReady, onPress }: Props) {
-  const { item, folded } = line;
+  const { item, product, folded } = line;
+  const detail = item ? describeItem(item) : product?.detail;
   const arrival = describeArrival(line);
   const shortfall = folded && describeShortfall(line);
   return (
@@ -33,7 +34,7 @@ export function LineHeading({ line, isReady, onPress }: Props) {
       </View>
       <View className="flex-1 gap-0.5">
         <Text variant="row">{nameLine(line)}</Text>
-        {item && !folded && <Text variant="detail">{describeItem(item)}</Text>}
+        {detail && !folded ? <Text variant="detail">{detail}</Text> : null}
         {arrival || !folded ? <Text variant="detail">{arrival || t`No quantity yet`}</Text> : null}
         {folded &&
           line.lots.filter(countOf).map((lot, place) => (

@@ -6,7 +6,7 @@ import { formatQty } from '@/lib/format';
 import { useShelf } from '@/store/shelf';
 
 import { describeShortfall } from './lineWords';
-import { cautionsOf } from '../draft/cautions';
+import { getLineCautions } from '../draft/cautions';
 import { type Line, unitOf } from '../draft/line';
 import { tally } from '../draft/tally';
 
@@ -26,7 +26,7 @@ export function LineNotices({ line, onTakeFree }: { line: Line; onTakeFree: () =
         />
       )}
       {shortfall ? <Notice icon="remove-circle-outline" message={shortfall} /> : null}
-      {cautionsOf(line, product, window).map(({ message, tone }) => (
+      {getLineCautions(line, product, window).map(({ message, tone }) => (
         <Notice key={message} tone={tone} message={message} />
       ))}
     </>

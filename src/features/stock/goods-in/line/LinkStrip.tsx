@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 
 import { describeConversion } from '@/components/linking/conversion';
 import { Notice } from '@/components/ui/Notice';
-import { dotted } from '@/lib/format';
 
 import type { Line } from '../draft/line';
 
@@ -32,14 +31,12 @@ export function LinkStrip({
     );
   }
   if (product.id === item.product_id && pack.size === item.units_per_pack) return null;
+  const target = product.id ? name : t`New: ${name}`;
   return (
     <Notice
       icon="link-outline"
       tone="accent"
-      message={dotted(
-        product.id ? name : t`New: ${name}`,
-        describeConversion(pack.name, pack.size, product.unit),
-      )}
+      message={`${target}\n${describeConversion(pack.name, pack.size, product.unit)}`}
       action={{ label: t`Change`, onPress }}
     />
   );

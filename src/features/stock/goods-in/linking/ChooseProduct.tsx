@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 
-import { similarProducts } from '@/components/linking/matching';
+import { findSimilarProducts } from '@/components/linking/matching';
 import { ProductChoices } from '@/components/products/ProductChoices';
 import { describePrice, describeProduct } from '@/components/products/productWords';
 import { Button } from '@/components/ui/Button';
@@ -23,7 +23,7 @@ export function ChooseProduct({ item, products, onPick, onCreate }: Props) {
   const [query, setQuery] = useState('');
   const similar = useMemo(
     () =>
-      similarProducts(
+      findSimilarProducts(
         products.filter(({ archived }) => !archived),
         item,
       ),

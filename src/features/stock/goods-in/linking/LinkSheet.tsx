@@ -13,7 +13,7 @@ import type { DeliveredItem } from '@contracts/goods';
 import { ChooseProduct } from './ChooseProduct';
 import { ConversionForm } from './ConversionForm';
 import { NewProductForm } from './NewProductForm';
-import { asLineProduct, type Line, type LineProduct } from '../draft/line';
+import { buildLineProduct, type Line, type LineProduct } from '../draft/line';
 
 interface Props {
   line: Line;
@@ -41,7 +41,7 @@ export function LinkSheet({ line: { product, pack }, item, onLink, onClose }: Pr
           item={item}
           products={products}
           onPick={(picked) =>
-            setStep({ product: asLineProduct(picked), size: certainUnitsPerPack(item, picked) })
+            setStep({ product: buildLineProduct(picked), size: certainUnitsPerPack(item, picked) })
           }
           onCreate={() => setStep('create')}
         />

@@ -20,7 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsOwner } from '@/store/session';
 import type { DeliveredItem } from '@contracts/goods';
 
-import { type Answers, itemProductForm, newProductForm, newProductOf } from './newProduct';
+import { type Answers, itemProductForm, newProductForm, buildNewProduct } from './newProduct';
 import type { LineProduct } from '../draft/line';
 
 interface Props {
@@ -52,7 +52,7 @@ export function NewProductForm({ name, item, barcode, onDone }: Props) {
     if (stated !== undefined) setValue('size', stated);
   }, [stated, setValue]);
 
-  const submit = handleSubmit((answers) => onDone(newProductOf(answers, item, barcode)));
+  const submit = handleSubmit((answers) => onDone(buildNewProduct(answers, item, barcode)));
 
   return (
     <Fields>

@@ -1,9 +1,9 @@
 import { certainUnitsPerPack, statedUnitsPerPack } from '@/components/linking/conversion';
-import { sameProductFinder, similarProducts } from '@/components/linking/matching';
+import { sameProductFinder, findSimilarProducts } from '@/components/linking/matching';
 import type { Product } from '@contracts/stockCopy';
 
-import { newProductOf } from './newProduct';
-import { asLineProduct, type Line, type LineProduct, unitOf } from '../draft/line';
+import { buildNewProduct } from './newProduct';
+import { buildLineProduct, type Line, type LineProduct, unitOf } from '../draft/line';
 
 /** An ordered line with its product, and how many of that product's units are in one of the supplier's. */
 export const linked = (line: Line, product: LineProduct, size: number | undefined): Line => ({
@@ -21,9 +21,9 @@ export function withKnownLinks(lines: Line[], products: readonly Product[]): Lin
     const { item } = line;
     if (!item || line.product) return line;
     const remembered = byId.get(item.product_id ?? '');
-    if (remembered) return linked(line, asLineProduct(remembered), item.units_per_pack ?? undefined);
+    if (remembered) return linked(line, buildLineProduct(remembered), item.units_per_pack ?? undefined);
     const same = findSame(item);
-    return same ? linked(line, asLineProduct(same), certainUnitsPerPack(item, same)) : line;
+    return same ? linked(line, buildLineProduct(same), certainUnitsPerPack(item, same)) : line;
   });
 }
 
@@ -33,9 +33,9 @@ export function withNewProducts(lines: Line[], products: readonly Product[]): Li
     const { item } = line;
     if (!item?.base_unit || line.product) return line;
     const size = statedUnitsPerPack(item, item.base_unit);
-    if (!size || similarProducts(products, item).length) return line;
+    if (!size || findSimilarProducts(products, item).length) return line;
     const { name, base_unit: unit, rx } = item;
     const answers = { name, unit, rx, pack_name: item.unit, size, sell_price: null, not_medicine: false };
-    return linked(line, newProductOf(answers, item), size);
+    return linked(line, buildNewProduct(answers, item), size);
   });
 }

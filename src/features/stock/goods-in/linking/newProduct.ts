@@ -40,11 +40,17 @@ function fromItem(answers: Answers, { ingredient, strength, maker, reg_no, barco
   };
 }
 
+/** Assigns a scanned `barcode` to the pack if the product has one, else to the base unit. */
+function assignBarcode(answers: Answers, barcode: string | undefined) {
+  const pack = packOf(answers, barcode);
+  return pack ? { pack } : { barcode };
+}
+
 /** The product that posting will create, from a supplier's item or with a scanned `barcode`. */
-export function newProductOf(answers: Answers, item?: DeliveredItem, barcode?: string): LineProduct {
+export function buildNewProduct(answers: Answers, item?: DeliveredItem, barcode?: string): LineProduct {
   const { name, unit, sell_price, rx, pack_name, size } = answers;
   const shown = { name, unit, is_medicine: !answers.not_medicine };
-  const rest = item ? fromItem(answers, item) : { barcode, pack: packOf(answers) };
+  const rest = item ? fromItem(answers, item) : assignBarcode(answers, barcode);
   const packs = size && size > 1 ? [{ name: pack_name, size }] : [];
   return { ...shown, packs, create: { ...shown, sell_price, rx, ...rest } };
 }
