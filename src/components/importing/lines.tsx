@@ -35,30 +35,32 @@ export const linesOfKind = (lines: PreviewLine[], kind: LineKind) =>
 export const skippedLines = (skipped: SkippedRow[]) =>
   skipped.map(({ row, text }): PreviewLine => ({ kind: 'skipped', row, title: text }));
 
-/** One line for each row that has problems, titled by the row's `name` cell. */
-export function problemLines<Field extends string, Code extends string>(
+/** Builds one line for each row in `problems`, titled by the row's `name` cell. */
+export function buildProblemLines<Field extends string, Code extends string>(
   { layout, labels }: Pick<OpenFile<Field | 'name'>, 'layout' | 'labels'>,
-  problems: Problem<Field, NoInfer<Code>>[],
-  ownWords: ProblemWords<Code>,
+  problems: Problem<Field | 'name', NoInfer<Code>>[],
+  importerMessages: ProblemWords<Code>,
   kind: 'problem' | 'check' = 'problem',
 ): PreviewLine[] {
-  const words = { ...ROW_PROBLEM_WORDS, ...ownWords } as ProblemWords<Code | RowProblem>;
-  const byRow = new Map<number, typeof problems>();
-  for (const problem of problems) byRow.set(problem.row, [...(byRow.get(problem.row) ?? []), problem]);
+  const messages = { ...ROW_PROBLEM_WORDS, ...importerMessages } as ProblemWords<Code | RowProblem>;
+  const problemsByRow = new Map<number, typeof problems>();
+  for (const problem of problems) {
+    problemsByRow.set(problem.row, [...(problemsByRow.get(problem.row) ?? []), problem]);
+  }
 
-  const notice = ({ field, code, text = '' }: (typeof problems)[number], index: number) => (
+  const renderProblem = ({ field, code, text = '' }: (typeof problems)[number], index: number) => (
     <Notice
       key={index}
       tone={kind === 'problem' ? 'danger' : 'warning'}
-      message={field ? `${labels[field]}: ${words[code](text)}` : words[code](text)}
+      message={field ? `${labels[field]}: ${messages[code](text)}` : messages[code](text)}
     />
   );
-  return [...byRow]
-    .sort(([one], [other]) => one - other)
-    .map(([row, ofRow]) => ({
+  return [...problemsByRow]
+    .sort(([left], [right]) => left - right)
+    .map(([row, rowProblems]) => ({
       kind,
       row,
       title: String(layout.sheet.rows[row - 1]?.[layout.columns.name ?? 0] ?? t`No name`),
-      body: () => ofRow.map(notice),
+      body: () => rowProblems.map(renderProblem),
     }));
 }

@@ -27,14 +27,14 @@ export const headerOf = ({ sheet, headerIndex }: Pick<Layout<string>, 'sheet' | 
 
 const keyOf = (heading: string) => fold(heading).replaceAll(' ', '');
 
-/** "Đơn giá (VNĐ)" is tried whole, then without its remark. */
-function keysOf(cell: Cell) {
+/** "Đơn giá (VNĐ)" has two keys: with its suffix, and without. */
+function getHeadingKeys(cell: Cell) {
   const heading = String(cell ?? '').slice(0, LONGEST_HEADING);
-  return [keyOf(heading), keyOf(heading.replace(/[([].*|vn[dđ]\W*$/i, ''))];
+  return [keyOf(heading), keyOf(heading.replace(/[([（].*|vn[dđ]\W*$/i, ''))];
 }
 
 export function layoutAt<Field extends string>(sheet: Sheet, headerIndex: number, table: FieldTable<Field>) {
-  const header = headerOf({ sheet, headerIndex }).map(keysOf);
+  const header = headerOf({ sheet, headerIndex }).map(getHeadingKeys);
   const layout: Layout<Field> = { sheet, headerIndex, columns: {}, contested: [] };
   const freeColumnsNamed = (key: string, form: number) =>
     header.flatMap((keys, column) =>

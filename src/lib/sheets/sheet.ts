@@ -41,6 +41,11 @@ export function checkFileSize(bytes: number) {
   if (bytes > LIMITS.importBytes) throw new SheetError('too_large');
 }
 
+/** `filledRowCount` includes the header row. */
+export function checkRowCount(filledRowCount: number) {
+  if (filledRowCount - 1 > LIMITS.importRows) throw new SheetError('too_many_rows');
+}
+
 /** How far down the header may be, under titles and notes. */
 export const HEADER_DEPTH = 50;
 export const MOST_ROWS = HEADER_DEPTH + LIMITS.importRows;

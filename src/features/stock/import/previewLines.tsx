@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 
-import { type PreviewLine, problemLines, skippedLines } from '@/components/importing/lines';
+import { buildProblemLines, type PreviewLine, skippedLines } from '@/components/importing/lines';
 import type { OpenFile } from '@/components/importing/openFile';
 import { describePrice, describeProduct } from '@/components/products/productWords';
 import { Button } from '@/components/ui/Button';
@@ -108,13 +108,13 @@ export function previewLines({ file, sheet, settled, plan, onChooseUnit }: Sourc
 
   return [
     ...productLines,
-    ...problemLines(
+    ...buildProblemLines(
       file,
       [...settled.remarks, ...clashes(true)],
       { ...REMARK_WORDS, ...CLASH_WORDS },
       'check',
     ),
-    ...problemLines(file, [...sheet.faults, ...clashes(false)], { ...FAULT_WORDS, ...CLASH_WORDS }),
+    ...buildProblemLines(file, [...sheet.faults, ...clashes(false)], { ...FAULT_WORDS, ...CLASH_WORDS }),
     ...skippedLines(sheet.skipped),
   ].map(withUnitChoice);
 }

@@ -9,7 +9,7 @@ import type { Fault, ProductField, Remark } from './reading/fields';
 import { MOST_LOT_VALUE } from './reading/readProducts';
 
 export const fieldLabels = (): Record<ProductField, string> => ({
-  name: t`Name`,
+  name: t`Product name`,
   unit: t`Unit`,
   pack_size: t`Units in the pack`,
   sell_price: t`Sell price`,

@@ -3,8 +3,8 @@ import { t } from '@lingui/core/macro';
 import { Pill, Pills } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Fact } from '@/components/ui/Totals';
-import { describeItem } from '@/lib/describePack';
-import { dotted, formatChange, formatMoney, formatNumber, formatQty } from '@/lib/format';
+import { describeItem, describeMinimum } from '@/lib/describePack';
+import { dotted, formatChange, formatMoney, formatNumber } from '@/lib/format';
 import { fieldsOf } from '@/lib/sheets/layout';
 
 import type { Field, ItemFields } from './reading/fields';
@@ -16,13 +16,12 @@ const About = ({ item }: { item: ItemFields }) => (
 );
 
 export function ItemSummary({ item }: { item: ItemFields }) {
-  const minimum = formatQty(item.min_order_qty, item.unit);
   return (
     <>
       <About item={item} />
       <Pills>
         <Text variant="row" figures className="mr-1">{`${formatMoney(item.price)}/${item.unit}`}</Text>
-        {item.min_order_qty > 1 && <Pill label={t`Minimum ${minimum}`} />}
+        {item.min_order_qty > 1 && <Pill label={describeMinimum(item)} />}
         {item.pack_size === null && <Pill label={t`No pack size`} />}
         {!item.in_stock && <Pill tone="warning" label={t`Out of stock`} />}
       </Pills>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { ImportPreview } from '@/components/importing/ImportPreview';
-import { problemLines, skippedLines } from '@/components/importing/lines';
+import { buildProblemLines, skippedLines } from '@/components/importing/lines';
 import type { OpenFile } from '@/components/importing/openFile';
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Totals';
@@ -49,7 +49,7 @@ export function PriceListPreview({ file }: { file: OpenFile<Field> }) {
       plan && [
         ...itemLines(plan),
         ...checkLines(plan, sizes, setSizes),
-        ...problemLines(file, plan.problems, PLAN_PROBLEM_WORDS),
+        ...buildProblemLines(file, plan.problems, PLAN_PROBLEM_WORDS),
         ...skippedLines(list.skipped),
       ],
     [file, list, plan, sizes],

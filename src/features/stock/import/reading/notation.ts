@@ -1,4 +1,4 @@
-import { type CellProblem, type CellReader, dayCell } from '@/lib/sheets/cells';
+import { type CellProblem, type CellReader, readDayCell } from '@/lib/sheets/cells';
 import type { Cell } from '@/lib/sheets/sheet';
 import { readMoney, readWhole } from '@/lib/typed/numbers';
 import { LIMITS } from '@contracts/limits';
@@ -67,6 +67,6 @@ export function dayReader(dates: Cell[]): Reader<string> {
     pairs.some(([, second = 0]) => second > MONTHS) && !pairs.some(([first = 0]) => first > MONTHS);
   return (cell) => {
     const [first, second] = numbersOf(cell);
-    return isMonthFirst && first !== second ? { problem: 'month_first' } : dayCell(cell);
+    return isMonthFirst && first !== second ? { problem: 'month_first' } : readDayCell(cell);
   };
 }

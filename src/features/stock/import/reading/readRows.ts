@@ -1,4 +1,12 @@
-import { barcodeCell, codeCell, labelCell, proseCell, yesNoCell } from '@/lib/sheets/cells';
+import {
+  createBooleanReader,
+  readBarcodeCell,
+  readCodeCell,
+  readLabelCell,
+  readPrescriptionCell,
+  readRegistrationCell,
+  readTextCell,
+} from '@/lib/sheets/cells';
 import { fieldsOf, headerOf, type Layout } from '@/lib/sheets/layout';
 import { rowsOf, type SheetRow } from '@/lib/sheets/rows';
 import { isFilled } from '@/lib/sheets/sheet';
@@ -10,11 +18,7 @@ import { dayReader, numberReaders, type Reader } from './notation';
 
 type Row = SheetRow<ProductField, Fault>;
 
-const rxCell = yesNoCell({
-  yes: ['rx', 'etc', 'kê đơn', 'thuốc kê đơn'],
-  no: ['otc', 'không kê đơn', 'thuốc không kê đơn'],
-});
-const flagCell = yesNoCell();
+const readBooleanCell = createBooleanReader();
 
 /** Below this, a price with decimals (12,5) is more likely thousands than a divided pack price (333.33). */
 const LOWEST_FRACTIONAL_PRICE = 100;
@@ -31,22 +35,22 @@ function numberedLotColumns(layout: Layout<ProductField>) {
 }
 
 function readDescription(row: Row) {
-  const code = row.read('code', codeCell);
-  const codeAsBarcode = code && row.read('code', barcodeCell);
+  const code = row.read('code', readCodeCell);
+  const codeAsBarcode = code && row.read('code', readBarcodeCell);
   return {
     code,
-    name: row.read('name', labelCell),
-    unit: row.read('unit', labelCell)?.toLowerCase(),
+    name: row.read('name', readLabelCell),
+    unit: row.read('unit', readLabelCell)?.toLowerCase(),
     barcode:
-      row.read('barcode', barcodeCell) ?? (codeAsBarcode && isGtin(codeAsBarcode) ? codeAsBarcode : null),
-    ingredient: row.read('ingredient', proseCell),
-    strength: row.read('strength', proseCell),
-    maker: row.read('maker', proseCell),
-    reg_no: row.read('reg_no', codeCell),
-    group: row.read('group', labelCell),
-    is_medicine: row.read('is_medicine', flagCell),
-    active: row.read('active', flagCell),
-    base_code: row.read('base_code', codeCell),
+      row.read('barcode', readBarcodeCell) ?? (codeAsBarcode && isGtin(codeAsBarcode) ? codeAsBarcode : null),
+    ingredient: row.read('ingredient', readTextCell),
+    strength: row.read('strength', readTextCell),
+    maker: row.read('maker', readTextCell),
+    reg_no: row.read('reg_no', readRegistrationCell),
+    group: row.read('group', readLabelCell),
+    is_medicine: row.read('is_medicine', readBooleanCell),
+    active: row.read('active', readBooleanCell),
+    base_code: row.read('base_code', readCodeCell),
   };
 }
 
@@ -85,7 +89,7 @@ export function readRows(layout: Layout<ProductField>) {
     row: row.number,
     problems: row.problems,
     ...readDescription(row),
-    rx: row.read('rx', rxCell),
+    rx: row.read('rx', readPrescriptionCell),
     sell_price: row.read('sell_price', price) || null,
     cost: row.read('cost', money),
     min_stock: row.read('min_stock', count),
@@ -94,7 +98,7 @@ export function readRows(layout: Layout<ProductField>) {
     total: numbered.length ? row.read('stock', count) : null,
     lots: lotColumns
       .map(({ lot_no, expiry, stock }) => ({
-        lot_no: row.read('lot_no', codeCell, lot_no) ?? null,
+        lot_no: row.read('lot_no', readCodeCell, lot_no) ?? null,
         expiry: row.read('expiry', day, expiry) ?? null,
         qty: row.read('stock', count, stock) ?? 0,
       }))

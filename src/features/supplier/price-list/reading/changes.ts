@@ -1,5 +1,6 @@
 import { fieldsOf } from '@/lib/sheets/layout';
 import { tidyText } from '@/lib/sheets/sheet';
+import { barcodeKey } from '@rules/barcode';
 
 import { BLANK_ITEM, type ItemFields } from './fields';
 import { readPacking, shorthandIn } from './packing';
@@ -8,20 +9,21 @@ type Given = Partial<ItemFields>;
 
 const packText = ({ packing, name }: ItemFields) => tidyText(packing || shorthandIn(name));
 
-function comparable(item: ItemFields, field: keyof ItemFields) {
+function normalizeField(item: ItemFields, field: keyof ItemFields) {
   const value = item[field];
   if (typeof value !== 'string') return value;
+  if (field === 'barcode') return barcodeKey(value);
   return field === 'unit' || field === 'base_unit' ? tidyText(value).toLowerCase() : tidyText(value);
 }
 
-const differs = (before: ItemFields, after: ItemFields, field: keyof ItemFields) =>
-  before[field] !== after[field] && comparable(before, field) !== comparable(after, field);
+const hasFieldChanged = (before: ItemFields, after: ItemFields, field: keyof ItemFields) =>
+  before[field] !== after[field] && normalizeField(before, field) !== normalizeField(after, field);
 
 /** The size is read again only when its text or unit changes, so that one set by hand survives. */
 export function withRow(item: ItemFields, given: Given): ItemFields {
   const after = { ...item, ...given, archived: false };
   const text = packText(after);
-  if (!differs(item, after, 'unit') && (!text || text === packText(item))) return after;
+  if (!hasFieldChanged(item, after, 'unit') && (!text || text === packText(item))) return after;
 
   const { unit = after.unit, size } = readPacking(text, item === BLANK_ITEM ? given.unit : after.unit);
   const holds =
@@ -32,11 +34,11 @@ export function withRow(item: ItemFields, given: Given): ItemFields {
 
 export function changesTo(item: ItemFields, given: Given): Given {
   const after = withRow(item, given);
-  const changed = fieldsOf(BLANK_ITEM).filter((field) => differs(item, after, field));
+  const changed = fieldsOf(BLANK_ITEM).filter((field) => hasFieldChanged(item, after, field));
   return Object.fromEntries(changed.map((field) => [field, after[field]]));
 }
 
-/** Filling in what was unknown is no new pack. The server has the last word, in `private.pack_differs`. */
+/** Filling in what was unknown is no new pack. The server has the last word, in `private.pack_hasFieldChanged`. */
 export const changesPack = (item: ItemFields, changes: Given) =>
   (['unit', 'pack_size', 'base_unit'] as const).some((field) => field in changes && item[field] !== null);
 

@@ -6,87 +6,103 @@ import { changesTo } from './changes';
 import type { Field, ItemFields } from './fields';
 import type { PriceList, PriceRow } from './readPriceList';
 
-type Key = (item: Partial<ItemFields>) => string | null | undefined;
+type KeyGetter = (item: Partial<ItemFields>) => string | null | undefined;
 
-const NAMING: Field[] = ['name', 'maker', 'packing'];
-const TELLING_APART: Field[] = [...NAMING, 'strength', 'reg_no', 'unit', 'pack_size'];
+const NAME_FIELDS: Field[] = ['name', 'maker', 'packing'];
+const DESCRIPTION_FIELDS: Field[] = [...NAME_FIELDS, 'strength', 'reg_no', 'unit', 'pack_size'];
 
-const byCode: Key = ({ code }) => code;
-/** A spreadsheet drops the leading zeros of a code that looks like a number. */
-const byLooseCode: Key = ({ code }) => code?.toLowerCase().replace(/^0+(?=\d+$)/, '');
-const byBarcode: Key = ({ barcode }) => barcode && barcodeKey(barcode);
+const getCode: KeyGetter = ({ code }) => code;
+/** A spreadsheet drops the leading zeros of a numeric code. */
+const getNormalizedCode: KeyGetter = ({ code }) => code?.toLowerCase().replace(/^0+(?=\d+$)/, '');
+const getBarcodeKey: KeyGetter = ({ barcode }) => barcode && barcodeKey(barcode);
 
-const exactly = (text: string) => text.toLowerCase().replace(/\s/g, '');
-/** "Calci +" is not "Calci", and a name in another script has nothing left once folded. */
-const roughly = (text: string) => exactly(fold(text.replaceAll('+', 'plus')) || text);
+const normalizeStrictly = (text: string) => text.toLowerCase().replace(/\s/g, '');
+/** "Calci +" differs from "Calci", and `fold` returns '' for a name in a non-Latin script. */
+const normalizeLoosely = (text: string) => normalizeStrictly(fold(text.replaceAll('+', 'plus')) || text);
 
-function byText(fields: Field[], columns: PriceList['columns'], spell: (text: string) => string): Key {
-  const inFile = fields.filter((field) => field in columns);
-  return (item) => inFile.map((field) => spell(String(item[field] ?? ''))).join('\n');
+function createTextKeyGetter(
+  fields: Field[],
+  columns: PriceList['columns'],
+  normalize: (text: string) => string,
+): KeyGetter {
+  const mappedFields = fields.filter((field) => field in columns);
+  return (item) => mappedFields.map((field) => normalize(String(item[field] ?? ''))).join('\n');
 }
 
-/** Two rows with the same identity are one item written twice. */
-export function identityIn(columns: PriceList['columns']) {
-  const byDescription = byText(TELLING_APART, columns, exactly);
+/** Two rows with equal identities are duplicates. */
+export function createIdentityGetter(columns: PriceList['columns']) {
+  const getDescription = createTextKeyGetter(DESCRIPTION_FIELDS, columns, normalizeStrictly);
   return ({ given }: PriceRow) => {
     if (given.code) return `code ${given.code.toLowerCase()}`;
-    return given.barcode ? `barcode ${byBarcode(given)}` : `named ${byDescription(given)}`;
+    return given.barcode ? `barcode ${getBarcodeKey(given)}` : `description ${getDescription(given)}`;
   };
 }
 
-function indexBy(items: Iterable<ListedItem>, key: Key) {
-  const index = new Map<ReturnType<Key>, ListedItem[]>();
+function groupItems(items: Iterable<ListedItem>, getKey: KeyGetter) {
+  const groups = new Map<ReturnType<KeyGetter>, ListedItem[]>();
   for (const item of items) {
-    const value = key(item);
-    if (value && !index.get(value)?.push(item)) index.set(value, [item]);
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else if (key) groups.set(key, [item]);
   }
-  return index;
+  return groups;
 }
 
+const hasConflict = (getId: KeyGetter, { given }: PriceRow, item: ListedItem) =>
+  Boolean(getId(given) && getId(item)) && getId(given) !== getId(item);
+
 /**
- * Pairs rows with items, each at most once: by code, else barcode, else name with maker and packing.
- * `unsure` holds the rows that fit several items equally.
+ * Matches rows to items one to one: by code, else barcode, else name with maker and packing.
+ * `ambiguousRows` have several equal candidates. `unmatchedItems` are neither matched nor such a candidate.
  */
 export function matchRows(rows: PriceRow[], items: ListedItem[], columns: PriceList['columns']) {
-  const steps: { key: Key; unlessOther: Key[] }[] = [
-    { key: byCode, unlessOther: [] },
-    { key: byLooseCode, unlessOther: [] },
-    { key: byBarcode, unlessOther: [byCode] },
-    { key: byText(TELLING_APART, columns, exactly), unlessOther: [byCode, byBarcode] },
-    { key: byText(NAMING, columns, roughly), unlessOther: [byCode, byBarcode] },
+  // A pass skips an item that conflicts with the row in one of `strongerIds`.
+  const passes: { getKey: KeyGetter; strongerIds: KeyGetter[] }[] = [
+    { getKey: getCode, strongerIds: [] },
+    { getKey: getNormalizedCode, strongerIds: [] },
+    { getKey: getBarcodeKey, strongerIds: [getCode] },
+    {
+      getKey: createTextKeyGetter(DESCRIPTION_FIELDS, columns, normalizeStrictly),
+      strongerIds: [getCode, getBarcodeKey],
+    },
+    {
+      getKey: createTextKeyGetter(NAME_FIELDS, columns, normalizeLoosely),
+      strongerIds: [getCode, getBarcodeKey],
+    },
   ];
   const matches = new Map<PriceRow, ListedItem>();
-  const unmatched = new Set(items);
-  const unsure = new Set<PriceRow>();
+  const ambiguousRows = new Map<PriceRow, ListedItem[]>();
+  const unmatchedItems = new Set(items);
 
-  function pair(row: PriceRow, item: ListedItem | undefined) {
-    if (!item) return;
+  function recordMatch(row: PriceRow, item: ListedItem) {
     matches.set(row, item);
-    unmatched.delete(item);
-    unsure.delete(row);
+    unmatchedItems.delete(item);
+    ambiguousRows.delete(row);
   }
+  const getUnmatchedRows = () => rows.filter((row) => !matches.has(row));
 
-  for (const { key, unlessOther } of steps) {
-    const index = indexBy(unmatched, key);
-    const waiting = () => rows.filter((row) => index.size && !matches.has(row));
-    const candidates = ({ given }: PriceRow) =>
-      (index.get(key(given)) ?? []).filter(
-        (item) =>
-          unmatched.has(item) && unlessOther.every((id) => !id(given) || !id(item) || id(given) === id(item)),
+  for (const { getKey, strongerIds } of passes) {
+    const itemsByKey = groupItems(unmatchedItems, getKey);
+    if (itemsByKey.size === 0) continue;
+    const findCandidates = (row: PriceRow) =>
+      (itemsByKey.get(getKey(row.given)) ?? []).filter(
+        (item) => unmatchedItems.has(item) && !strongerIds.some((getId) => hasConflict(getId, row, item)),
       );
 
-    // Among namesakes, the rows that change nothing take their own items first.
-    for (const row of waiting()) {
-      pair(
-        row,
-        candidates(row).find((item) => !Object.keys(changesTo(item, row.given)).length),
+    // Where several items share a key, rows that equal an item are matched first.
+    for (const row of getUnmatchedRows()) {
+      const equalItem = findCandidates(row).find(
+        (item) => Object.keys(changesTo(item, row.given)).length === 0,
       );
+      if (equalItem) recordMatch(row, equalItem);
     }
-    for (const row of waiting()) {
-      const [item, rival] = candidates(row);
-      if (rival) unsure.add(row);
-      else pair(row, item);
+    for (const row of getUnmatchedRows()) {
+      const candidates = findCandidates(row);
+      if (candidates.length > 1) ambiguousRows.set(row, candidates);
+      else if (candidates[0]) recordMatch(row, candidates[0]);
     }
   }
-  return { matches, unsure, unmatched: [...unmatched] };
+  for (const candidates of ambiguousRows.values()) candidates.forEach((item) => unmatchedItems.delete(item));
+  return { matches, ambiguousRows, unmatchedItems: [...unmatchedItems] };
 }

@@ -32,7 +32,7 @@ const UNITS = new Map([
 ]);
 const INITIALS = new Map(Object.entries({ h: 'hộp', c: 'chai', l: 'lọ', t: 'tuýp', th: 'thùng' }));
 
-const SHORTHAND = /(?:^|[\s([])((?:th|[hclt]|hộp|chai|lọ|tuýp) ?\/ ?\d[^)\]]*)/i;
+const SHORTHAND = /(?:^|[\s([])((?:th|[hclt]|hộp|chai|lọ|tuýp) ?\/ ?\d(?![\d.,]* ?(?:mg|mcg|iu))[^)\]]*)/i;
 const BETWEEN_REMARKS = /[;:()+]|(?<!\d),|,(?!\d)| (?:và|hoặc|hay|or) /i;
 /** Numbers that count nothing sold: a volume, weight or dose, and the cup in the box. */
 const MEASURE =
@@ -41,7 +41,9 @@ const MEASURE =
 const COUNT = /^(\d+|\d\.[05]00)$/;
 
 const unitOf = (word = '') => UNITS.get(word) ?? UNITS.get(word.replace(/s$/, ''));
-const spaced = (text: string) => fold(text).replace(/(\d)(?=[a-z])|([a-z])(?=\d|(?<!bo)x ?\d)/g, '$1$2 ');
+/** Folds `text` and separates numbers, words and the multiplication sign: "10vỉ×10v" becomes "10 vi x 10 v". */
+const separateTokens = (text: string) =>
+  fold(text.replace(/[×*]/g, ' x ')).replace(/(\d)(?=[a-z])|([a-z])(?=\d|(?<!bo)x ?\d)/g, '$1$2 ');
 
 /** Undefined for a remark that describes no pack, and null for one that is unclear. */
 function levelsOf(remark: string): Level[] | null | undefined {
@@ -72,7 +74,7 @@ function readLonghand(packing: string, sellingUnit: string | undefined): Pack {
   const remarks = packing
     .replace(/kèm.*/i, '')
     .split(BETWEEN_REMARKS)
-    .map(spaced)
+    .map(separateTokens)
     .join(',')
     // "Hộp 3 vỉ, vỉ 10 viên" is one description.
     .replace(/(\d ([a-z]+)),(?:moi )?\2 (?=\d)/g, '$1 x ')

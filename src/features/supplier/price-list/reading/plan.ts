@@ -3,7 +3,7 @@ import type { ListedItem } from '@contracts/imports';
 
 import { changesPack, changesTo, withRow } from './changes';
 import { BLANK_ITEM, type Field, type ItemFields } from './fields';
-import { identityIn, matchRows } from './matchRows';
+import { createIdentityGetter, matchRows } from './matchRows';
 import type { PriceList, PriceRow } from './readPriceList';
 
 export type PlanProblem = 'repeated' | 'several_items' | 'pack_fixed';
@@ -31,59 +31,84 @@ export interface Plan {
 const breaksPack = (item: ListedItem, { given }: PriceRow) =>
   item.in_use && changesPack(item, changesTo(item, given));
 
-/** What importing the list would do to the catalog. */
+const buildDuplicateProblem = ({ row }: PriceRow, firstRowNumber: number) =>
+  ({ row, field: null, code: 'repeated', text: String(firstRowNumber) }) as const;
+
+/** An item code is unique, so only the first row with each code is imported. */
+function removeDuplicateCodes(rows: PriceRow[]) {
+  const firstRowByCode = new Map<string, number>();
+  const uniqueRows: PriceRow[] = [];
+  const duplicateProblems: Plan['problems'] = [];
+  for (const row of rows) {
+    const { code } = row.given;
+    const firstRowNumber = code && firstRowByCode.get(code);
+    if (firstRowNumber) {
+      duplicateProblems.push(buildDuplicateProblem(row, firstRowNumber));
+      continue;
+    }
+    if (code) firstRowByCode.set(code, row.row);
+    uniqueRows.push(row);
+  }
+  return { uniqueRows, duplicateProblems };
+}
+
+/** Computes the changes that importing the price list would make to `catalog`. */
 export function planImport({ rows, columns }: PriceList, catalog: ListedItem[]): Plan {
-  const sound = rows.filter(({ problems }) => !problems.length);
-  const faulty = rows.filter(({ problems }) => problems.length);
-  const listed = matchRows(
-    [...sound, ...faulty],
+  const { uniqueRows, duplicateProblems } = removeDuplicateCodes(rows);
+  const validRows = uniqueRows.filter(({ problems }) => problems.length === 0);
+  const invalidRows = uniqueRows.filter(({ problems }) => problems.length > 0);
+  const active = matchRows(
+    [...validRows, ...invalidRows],
     catalog.filter((item) => !item.archived),
     columns,
   );
   const archived = matchRows(
-    sound.filter((row) => !listed.matches.has(row)),
+    validRows.filter((row) => !active.matches.has(row)),
     catalog.filter((item) => item.archived),
     columns,
   );
 
-  const identityOf = identityIn(columns);
-  const taken = new Map([...listed.matches.keys()].map((row) => [identityOf(row), row.row]));
+  const getIdentity = createIdentityGetter(columns);
+  const firstRowByIdentity = new Map([...active.matches.keys()].map((row) => [getIdentity(row), row.row]));
   const plan: Plan = {
     added: [],
     changed: [],
     unchanged: [],
-    problems: faulty.flatMap(({ problems }) => problems),
-    absent: listed.unmatched.filter(({ in_stock }) => in_stock),
+    problems: [...duplicateProblems, ...invalidRows.flatMap(({ problems }) => problems)],
+    absent: active.unmatchedItems.filter(({ in_stock }) => in_stock),
   };
-  const refuse = ({ row }: PriceRow, code: PlanProblem, text?: string) =>
-    plan.problems.push({ row, field: null, code, text });
+  const rejectRow = ({ row }: PriceRow, code: PlanProblem) => plan.problems.push({ row, field: null, code });
 
-  function update({ row, given }: PriceRow, before: ListedItem) {
+  function planUpdate({ row, given }: PriceRow, before: ListedItem) {
     const changes = changesTo(before, given);
-    plan[Object.keys(changes).length ? 'changed' : 'unchanged'].push({
-      row,
-      before,
-      changes,
-      item: { ...before, ...changes },
-    });
+    const target = Object.keys(changes).length > 0 ? plan.changed : plan.unchanged;
+    target.push({ row, before, changes, item: { ...before, ...changes } });
   }
 
-  // An archived item comes back, unless its pack is now another. It gave up its code, so only the row can give it one.
-  function list(row: PriceRow) {
-    const before = archived.matches.get(row);
-    taken.set(identityOf(row), row.row);
-    if (before && !breaksPack(before, row)) update({ ...row, given: { code: null, ...row.given } }, before);
-    else plan.added.push({ row: row.row, item: withRow(BLANK_ITEM, row.given) });
+  function planUnmatchedRow(row: PriceRow) {
+    const firstRowNumber = firstRowByIdentity.get(getIdentity(row));
+    if (firstRowNumber) {
+      plan.problems.push(buildDuplicateProblem(row, firstRowNumber));
+      return;
+    }
+    firstRowByIdentity.set(getIdentity(row), row.row);
+
+    const archivedItem = archived.matches.get(row);
+    if (archivedItem && !breaksPack(archivedItem, row)) {
+      // An active item may have taken the archived item's code, so it is restored with the row's code or none.
+      planUpdate({ ...row, given: { code: null, ...row.given } }, archivedItem);
+    } else {
+      plan.added.push({ row: row.row, item: withRow(BLANK_ITEM, row.given) });
+    }
   }
 
-  for (const row of sound) {
-    const item = listed.matches.get(row);
-    if (item && breaksPack(item, row)) refuse(row, 'pack_fixed');
-    else if (item) update(row, item);
-    else if (listed.unsure.has(row)) refuse(row, 'several_items');
-    else if (taken.has(identityOf(row))) refuse(row, 'repeated', String(taken.get(identityOf(row))));
-    else list(row);
+  for (const row of validRows) {
+    const item = active.matches.get(row);
+    if (item && breaksPack(item, row)) rejectRow(row, 'pack_fixed');
+    else if (item) planUpdate(row, item);
+    else if (active.ambiguousRows.has(row)) rejectRow(row, 'several_items');
+    else planUnmatchedRow(row);
   }
-  plan.problems.sort((one, other) => one.row - other.row);
+  plan.problems.sort((left, right) => left.row - right.row);
   return plan;
 }
