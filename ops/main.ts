@@ -2,6 +2,8 @@ import { readdirSync } from 'node:fs';
 
 import { program } from 'commander';
 
+import { Refusal } from '@contracts/refusal';
+
 async function main() {
   program.name('npm run operator --').description("Senkho's operator commands");
   // Each file adds its own commands to the program.
@@ -9,4 +11,7 @@ async function main() {
   await program.parseAsync();
 }
 
-main().catch((error: Error) => program.error(error.message));
+const formatError = (error: Error) =>
+  error instanceof Refusal ? `"${program.args.join(' ')}" was refused: ${error.message}` : error.message;
+
+main().catch((error: Error) => program.error(formatError(error)));
