@@ -1,7 +1,7 @@
 import { inVietnam } from '@/lib/clock';
 
 import { capture, say, test } from './capture';
-import { button, fillIn, sheet, tab, text } from '../support/browser';
+import { button, field, fillIn, sheet, tab, text } from '../support/browser';
 import { goOffline } from '../support/counter';
 import { givenOwner, givenProduct, inDays } from '../support/given';
 import { givenSaleAt, lineOf, sell } from '../support/sales';
@@ -22,11 +22,12 @@ test("the owner's reports", async ({ open, demo }) => {
   await capture(page, 'reports-products');
   await scrollTo(page, 'By payment type');
   await capture(page, 'reports-till');
-  await button(page, say('All employees')).click();
-  await capture(page, 'reports-employee');
-  await sheet(page).getByRole('checkbox').last().click();
+  await button(page, say('Sales history')).scrollIntoViewIfNeeded();
+  await capture(page, 'reports-profit');
+  await field(page, say('Whose sales?')).selectOption({ label: 'Nguyễn Minh Anh' });
   await preset(page, 'Last month');
-  await tab(page, say('Number of sales')).click();
+  await field(page, say('Show in the chart')).selectOption({ label: say('Number of sales') });
+  await field(page, say('Show in the chart')).scrollIntoViewIfNeeded();
   await capture(page, 'reports-month');
 });
 
@@ -59,6 +60,7 @@ test('reports with no sales, with huge ones, and with no answer', async ({ open 
   await capture(page, 'reports-too-long');
   await chooseLastDays(page, 365);
   await capture(page, 'reports-year');
+  await field(page, say('Whose sales?')).selectOption({ index: 1 });
   await tab(page, say('Day')).click();
   await capture(page, 'reports-year-by-day');
   await scrollTo(page, 'Top products');

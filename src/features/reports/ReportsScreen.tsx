@@ -10,24 +10,28 @@ import { Button } from '@/components/ui/Button';
 import { Empty } from '@/components/ui/Empty';
 import { Loaded } from '@/components/ui/Loaded';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
 import { useClock } from '@/hooks/useClock';
 import { useRead } from '@/hooks/useRead';
 import { today } from '@/lib/clock';
 import { type RangeChoice, rangeOf } from '@/lib/dateRange';
-import { dotted, formatRange } from '@/lib/format';
+import { formatRange } from '@/lib/format';
 import { useIsOwner } from '@/store/session';
 import { LIMITS } from '@contracts/limits';
 import { type Report, salesReport } from '@contracts/reports';
 
-import { type Employee, EmployeeFilter } from './components/EmployeeFilter';
 import { EmployeesCard } from './components/EmployeesCard';
 import { PayTypesCard } from './components/PayTypesCard';
 import { ProfitCard } from './components/ProfitCard';
+import { EmployeePicker, MeasurePicker } from './components/ReportFilters';
 import { TakingsCard } from './components/TakingsCard';
 import { TopProductsCard } from './components/TopProductsCard';
 import { useReportExport } from './queries';
+import type { Measure } from './reportWords';
 
-function ReportCards({ report }: { report: Report }) {
+function ReportCards({ report, measure }: { report: Report; measure: Measure }) {
   const { sale_count, revenue, profit } = report.total;
   if (sale_count === 0) {
     return (
@@ -42,7 +46,7 @@ function ReportCards({ report }: { report: Report }) {
   }
   return (
     <>
-      <TakingsCard report={report} />
+      <TakingsCard report={report} measure={measure} />
       <TopProductsCard report={report} />
       <EmployeesCard report={report} />
       <PayTypesCard report={report} />
@@ -54,10 +58,11 @@ function ReportCards({ report }: { report: Report }) {
 export function ReportsScreen() {
   const isOwner = useIsOwner();
   const [choice, setChoice] = useState<RangeChoice>('week');
-  const [employee, setEmployee] = useState<Employee>();
+  const [employeeId, setEmployeeId] = useState<string>();
+  const [measure, setMeasure] = useState<Measure>('revenue');
   // The tab stays open overnight, and its presets must move on with the calendar.
   useClock(today);
-  const filter = { ...rangeOf(choice), user_id: employee?.id };
+  const filter = { ...rangeOf(choice), user_id: employeeId };
   const report = useRead(salesReport, filter);
   const exporting = useReportExport();
 
@@ -65,7 +70,7 @@ export function ReportsScreen() {
     <Screen
       kind="tab"
       title={t`Reports`}
-      subtitle={dotted(!isOwner && t`Your own sales`, formatRange(filter))}
+      subtitle={formatRange(filter)}
       actions={
         <RoundButton
           icon="share-outline"
@@ -78,19 +83,22 @@ export function ReportsScreen() {
       offlineMessage={t`Offline. New sales appear here once they have synced.`}
       onRefresh={report.refetch}
     >
-      <QueueBanner />
-      <View className="flex-row flex-wrap gap-2">
-        {isOwner && <EmployeeFilter value={employee} onChange={setEmployee} />}
-        <Button
-          small
-          look="white"
-          icon="receipt-outline"
-          label={t`Sales history`}
-          onPress={() => router.push('/sales')}
-          className="grow"
-        />
+      <View className="-mb-2 -mt-1 flex-row items-center justify-between gap-3">
+        <MeasurePicker value={measure} onChange={setMeasure} />
+        {isOwner ? (
+          <EmployeePicker value={employeeId} onChange={setEmployeeId} />
+        ) : (
+          <Text variant="detail" className="shrink px-1">{t`Your own sales`}</Text>
+        )}
       </View>
-      <Loaded read={report}>{(data) => <ReportCards report={data} />}</Loaded>
+      <QueueBanner />
+      <Loaded read={report}>{(data) => <ReportCards report={data} measure={measure} />}</Loaded>
+      <Row
+        surface="card"
+        leading={<Tile icon="receipt-outline" />}
+        title={t`Sales history`}
+        onPress={() => router.push('/sales')}
+      />
     </Screen>
   );
 }

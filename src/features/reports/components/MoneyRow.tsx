@@ -11,14 +11,14 @@ interface Props {
   leading?: ReactNode;
 }
 
-/** On a narrow phone the amount drops below the name, which is never squeezed. */
+/** `amount` wraps below `title` when the two do not fit on one line. */
 export function MoneyRow({ title, detail, amount, leading }: Props) {
   return (
     <View className="min-h-11 flex-row items-center gap-3">
       {leading}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap gap-x-3">
-          <Text variant="row" className="grow basis-28">
+          <Text variant="row" className="grow basis-20">
             {title}
           </Text>
           <Text variant="row" figures>

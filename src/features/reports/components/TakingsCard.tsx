@@ -14,7 +14,6 @@ import { percentage } from '../figures';
 import { fittingGrouping, type Grouping } from '../periods';
 import { formatMeasure, groupingName, type Measure, measureName } from '../reportWords';
 
-const MEASURES: Measure[] = ['revenue', 'sale_count'];
 const GROUPINGS: Grouping[] = ['day', 'isoWeek', 'month'];
 
 function ChangePill({ now, before }: { now: number; before: number }) {
@@ -29,33 +28,25 @@ function ChangePill({ now, before }: { now: number; before: number }) {
   );
 }
 
-export function TakingsCard({ report }: { report: Report }) {
+export function TakingsCard({ report, measure }: { report: Report; measure: Measure }) {
   const { total, before } = report;
   const range = formatRange(report);
-  const [measure, setMeasure] = useState<Measure>('revenue');
   const [chosen, setChosen] = useState<{ range: string; grouping: Grouping }>();
   const grouping = chosen?.range === range ? chosen.grouping : fittingGrouping(report);
+  const otherMeasure = measure === 'revenue' ? 'sale_count' : 'revenue';
   const earlierFigure = formatMeasure(measure, before);
   const earlierDays = formatRange(before);
 
   return (
     <Card role="group" aria-label={t`Takings`}>
-      <Segments
-        choices={MEASURES.map((value) => ({ value, label: measureName(value) }))}
-        value={measure}
-        onChange={setMeasure}
-      />
       <View>
-        <Text variant="detail">
-          {dotted(
-            measureName(measure),
-            formatMeasure(measure === 'revenue' ? 'sale_count' : 'revenue', total),
-          )}
-        </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="hero">{formatMeasure(measure, total)}</Text>
+        <View className="min-h-6 flex-row items-center justify-between gap-2">
+          <Text variant="detail" className="shrink">
+            {dotted(measureName(measure), formatMeasure(otherMeasure, total))}
+          </Text>
           <ChangePill now={total[measure]} before={before[measure]} />
         </View>
+        <Text variant="hero">{formatMeasure(measure, total)}</Text>
         <Text variant="detail">{t`Before: ${earlierFigure} (${earlierDays})`}</Text>
       </View>
       <PeriodChart report={report} grouping={grouping} measure={measure} />
