@@ -24,7 +24,7 @@ import { lineOf, sell } from '../support/sales';
 
 const counts = (page, name) => page.getByRole('group', { name, exact: true });
 
-test('acceptance 11: authority export', async ({ open }) => {
+test('Acceptance 11: Authority export', async ({ open }) => {
   const owner = await givenOwner();
   await requireStandIn(owner);
   const product = await givenProduct(owner);

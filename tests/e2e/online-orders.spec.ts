@@ -4,7 +4,7 @@ import { givenOwner, givenProduct, givenStaff, onHand } from '../support/given';
 
 const barcode = '8931234567897';
 
-test('acceptance 8: online order reservation', async ({ open }) => {
+test('Acceptance 8: Online order reservation', async ({ open }) => {
   const owner = await givenOwner();
   await givenProduct(owner, { barcode, lots: [{ qty: 5 }] });
   await orderOnline(owner.pharmacy.id, [{ barcode, name: 'Paracetamol 500mg', qty: 2 }]);

@@ -1,29 +1,29 @@
 import { t } from '@lingui/core/macro';
 
-import { Notice } from '@/components/ui/Notice';
-import { describeError } from '@/lib/refusals/describeError';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/Notice';
 import { useIsOwner } from '@/store/session';
 import { authorityRefusals } from '@contracts/authority';
 import { refusedAs } from '@contracts/refusal';
 
 import { openAuthorityAccount } from './links';
 
-/** Why an export stopped. If it was the account, an owner gets the way there, and `onMend` clears the error. */
-export function ExportErrorNotice({ error, onMend }: { error: unknown; onMend: () => void }) {
+/** An export's error. For an account error, owners also get a button that calls `onClear` and opens the account. */
+export function ExportErrorNotice({ error, onClear }: { error: unknown; onClear: () => void }) {
   const isOwner = useIsOwner();
-  if (!error) return null;
-  const wantsAccount =
+  const isAccountError =
     refusedAs(error, authorityRefusals, 'authority_account_needed') ??
     refusedAs(error, authorityRefusals, 'authority_password_refused');
-  const mend = () => {
-    onMend();
+  const enterAccount = () => {
+    onClear();
     openAuthorityAccount();
   };
   return (
-    <Notice
-      tone="danger"
-      message={describeError(error)}
-      action={wantsAccount && isOwner ? { label: t`Enter account`, onPress: mend } : undefined}
-    />
+    <>
+      <ErrorNotice error={error} />
+      {isAccountError && isOwner && (
+        <Button small look="tinted" icon="key-outline" label={t`Enter account`} onPress={enterAccount} />
+      )}
+    </>
   );
 }

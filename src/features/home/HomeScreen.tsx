@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
@@ -11,14 +12,20 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Rows } from '@/components/ui/Rows';
 import { useClock } from '@/hooks/useClock';
 import { useRead } from '@/hooks/useRead';
-import { today } from '@/lib/clock';
-import { dotted, formatDay } from '@/lib/format';
+import { inVietnam, today } from '@/lib/clock';
+import { dotted } from '@/lib/format';
 import { useIsOwner, useSession } from '@/store/session';
 import { homeSummary } from '@contracts/home';
 
 import { FirstSteps } from './components/FirstSteps';
 import { RevenueCard } from './components/RevenueCard';
 import { ThingsToDo } from './components/ThingsToDo';
+
+function formatDayWithWeekday(day: string) {
+  // A `YYYY-MM-DD` string is parsed as midnight UTC.
+  const weekday = i18n.date(day, { weekday: 'long', timeZone: 'UTC' });
+  return `${weekday}, ${inVietnam(day).format('DD/MM')}`;
+}
 
 export function HomeScreen() {
   const name = useSession(({ pharmacy }) => pharmacy?.name);
@@ -29,7 +36,7 @@ export function HomeScreen() {
     <Screen
       kind="home"
       title={t`Hello!`}
-      subtitle={dotted(name, formatDay(day))}
+      subtitle={dotted(name, formatDayWithWeekday(day))}
       actions={
         <RoundButton
           icon="notifications-outline"

@@ -16,7 +16,11 @@ export function ArticleScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const article = useRead(newsArticle, { id });
   return (
-    <Screen title={t`News`} onRefresh={article.refetch}>
+    <Screen
+      title={t`News`}
+      offlineMessage={t`You're offline. News needs a connection.`}
+      onRefresh={article.refetch}
+    >
       <Loaded read={article}>
         {({ title, published_at, body }) => (
           <Card>

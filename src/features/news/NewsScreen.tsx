@@ -10,7 +10,7 @@ import { listNews } from '@contracts/news';
 export function NewsScreen() {
   const news = usePagedRead(listNews, {});
   return (
-    <Screen title={t`News`} scroll={false}>
+    <Screen title={t`News`} offlineMessage={t`You're offline. News needs a connection.`} scroll={false}>
       <RowList
         read={news}
         rows={news.data}

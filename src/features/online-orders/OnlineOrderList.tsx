@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Chips } from '@/components/ui/Chips';
@@ -6,7 +7,7 @@ import { Empty } from '@/components/ui/Empty';
 import { Notice } from '@/components/ui/Notice';
 import { RowList } from '@/components/ui/RowList';
 import { usePagedRead } from '@/hooks/useRead';
-import { useSession } from '@/store/session';
+import { useIsOwner, useSession } from '@/store/session';
 import { listOnlineOrders } from '@contracts/onlineOrders';
 
 import { OnlineOrderCard } from './components/OnlineOrderCard';
@@ -15,6 +16,8 @@ export function OnlineOrderList() {
   const [open, setOpen] = useState(true);
   const orders = usePagedRead(listOnlineOrders, { open }, { live: true });
   const switchedOn = useSession(({ pharmacy }) => pharmacy?.online_orders_on);
+  const isOwner = useIsOwner();
+  const settingsAction = { label: t`Change`, onPress: () => router.push('/pharmacy-settings') };
   return (
     <RowList
       read={orders}
@@ -31,7 +34,12 @@ export function OnlineOrderList() {
               { value: false, label: t`Finished` },
             ]}
           />
-          {!switchedOn && <Notice message={t`Online orders are switched off in the pharmacy's settings.`} />}
+          {!switchedOn && (
+            <Notice
+              message={t`Online orders are switched off in the pharmacy's settings.`}
+              action={isOwner ? settingsAction : undefined}
+            />
+          )}
         </>
       }
       empty={

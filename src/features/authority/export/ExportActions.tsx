@@ -55,7 +55,7 @@ export function ExportActions({ range, overview, lacksEndpoint }: Props) {
 
   return (
     <>
-      <ExportErrorNotice error={check.error ?? exporting.error} onMend={clear} />
+      <ExportErrorNotice error={check.error ?? exporting.error} onClear={clear} />
       {refused > 0 && (
         <Button
           small

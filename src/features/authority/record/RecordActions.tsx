@@ -64,7 +64,7 @@ export function RecordActions({ record }: { record: RecordHead }) {
 
   return (
     <>
-      <ExportErrorNotice error={exporting.error} onMend={exporting.reset} />
+      <ExportErrorNotice error={exporting.error} onClear={exporting.reset} />
       <Button
         icon="refresh-outline"
         label={isUnderWay ? t`Check results` : t({ message: 'Retry', context: 'authority record' })}

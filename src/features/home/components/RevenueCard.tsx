@@ -7,12 +7,25 @@ import { Touch } from '@/components/ui/Touch';
 import { formatMoney } from '@/lib/format';
 import { useIsOwner } from '@/store/session';
 
-const SHORTEST_BAR = 8;
-const TALLEST_BAR = 56;
+/** One bar per day. The last bar, today's, is highlighted. */
+function Sparkline({ revenues }: { revenues: number[] }) {
+  const maxRevenue = Math.max(...revenues);
+  if (maxRevenue === 0) return null;
+  return (
+    <View className="h-14 grow basis-14 flex-row items-end justify-end gap-1">
+      {revenues.map((revenue, index) => (
+        <View
+          key={index}
+          className={`min-h-2 max-w-2.5 flex-1 rounded-full bg-white ${index === revenues.length - 1 ? 'opacity-100' : 'opacity-30'}`}
+          style={{ height: `${(100 * revenue) / maxRevenue}%` }}
+        />
+      ))}
+    </View>
+  );
+}
 
 export function RevenueCard({ week, saleCount }: { week: number[]; saleCount: number }) {
   const isOwner = useIsOwner();
-  const best = Math.max(1, ...week);
   return (
     <Touch
       onPress={() => router.navigate('/reports')}
@@ -29,15 +42,7 @@ export function RevenueCard({ week, saleCount }: { week: number[]; saleCount: nu
           {plural(saleCount, { one: '# sale', other: '# sales' })}
         </Text>
       </View>
-      <View className="flex-row items-end gap-[5px]">
-        {week.map((revenue, index) => (
-          <View
-            key={index}
-            className={`w-2 rounded-full bg-white ${index === week.length - 1 ? 'opacity-100' : 'opacity-30'}`}
-            style={{ height: Math.max(SHORTEST_BAR, (TALLEST_BAR * revenue) / best) }}
-          />
-        ))}
-      </View>
+      <Sparkline revenues={week} />
     </Touch>
   );
 }

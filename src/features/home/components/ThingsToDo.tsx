@@ -8,55 +8,54 @@ import { useTimeLeft } from '@/hooks/useTimeLeft';
 import type { HomeSummary } from '@contracts/home';
 
 export function ThingsToDo({ summary }: { summary: HomeSummary }) {
-  const { flagged, to_restock: toRestock, to_receive: toReceive, has_products } = summary;
+  const { flagged, to_restock: toRestock, to_receive: toReceive } = summary;
   const online = summary.online_orders.count;
   const timeLeft = useTimeLeft(summary.online_orders.next_deadline);
 
-  const things = [
+  const tasks = [
     {
       count: toRestock,
       tile: <Tile icon="sparkles-outline" />,
       title: plural(toRestock, { one: '# product to restock', other: '# products to restock' }),
       detail: t`See who has the best price`,
-      address: '/restock',
+      href: '/restock',
     },
     {
       count: toReceive,
       tile: <Tile icon="car-outline" tone="transit" />,
       title: plural(toReceive, { one: '# delivery to receive', other: '# deliveries to receive' }),
       detail: t`Check the goods and enter their lots`,
-      address: '/orders?segment=orders',
+      href: '/orders?segment=orders',
     },
     {
       count: online,
       tile: <Tile icon="bag-handle-outline" tone="warning" />,
       title: plural(online, { one: '# open online order', other: '# open online orders' }),
       detail: timeLeft ? t`Answer within ${timeLeft}` : t`To prepare and hand over`,
-      address: '/orders?segment=online',
+      href: '/orders?segment=online',
     },
     {
       count: flagged,
       tile: <Tile icon="flag-outline" tone="danger" />,
       title: plural(flagged, { one: '# flagged sale or count', other: '# flagged sales or counts' }),
       detail: t`Made offline, and waiting for your decision`,
-      address: '/flagged',
+      href: '/flagged',
     },
   ].filter(({ count }) => count > 0);
 
-  if (!things.length && !has_products) return null;
   return (
     <Card title={t`Things to do`}>
-      {things.map(({ tile, title, detail, address }) => (
+      {tasks.map(({ tile, title, detail, href }) => (
         <Row
-          key={address}
+          key={href}
           surface="inset"
           leading={tile}
           title={title}
           detail={detail}
-          onPress={() => router.navigate(address)}
+          onPress={() => router.navigate(href)}
         />
       ))}
-      {!things.length && (
+      {!tasks.length && (
         <Row
           surface="inset"
           leading={<Tile icon="checkmark-done-outline" tone="success" />}

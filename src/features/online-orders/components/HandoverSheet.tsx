@@ -3,15 +3,17 @@ import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
 import { Totals } from '@/components/ui/Totals';
 import { useCommand } from '@/hooks/useCommand';
+import { dotted } from '@/lib/format';
 import { payTypeChoices } from '@/lib/payTypes';
 import { showToast } from '@/store/toast';
 import { type OnlineOrder, onlineOrderTransition } from '@contracts/onlineOrders';
 import type { PayType } from '@contracts/sales';
 
 export function HandoverSheet({
-  order: { id, total },
+  order: { id, total, contact_name, external_ref },
   onClose,
 }: {
   order: OnlineOrder;
@@ -28,6 +30,7 @@ export function HandoverSheet({
   return (
     <ConfirmSheet
       title={t`Complete order`}
+      message={dotted(contact_name, external_ref)}
       confirmLabel={t`Complete order`}
       command={complete}
       onConfirm={() => complete.mutate({ id, to: 'completed', pay_type: payType, delivered })}
@@ -41,6 +44,7 @@ export function HandoverSheet({
           { value: true, label: t`Delivered` },
         ]}
       />
+      <Text variant="label">{t`Payment type`}</Text>
       <Segments value={payType} onChange={setPayType} choices={payTypeChoices()} />
       <Totals label={t`Total`} total={total} />
     </ConfirmSheet>

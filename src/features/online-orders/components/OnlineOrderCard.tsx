@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
-import { Row } from '@/components/ui/Row';
 import { Rows } from '@/components/ui/Rows';
-import { Monogram } from '@/components/ui/Tile';
+import { Text } from '@/components/ui/Text';
 import { Fact, TotalLine } from '@/components/ui/Totals';
 import { useTimeLeft } from '@/hooks/useTimeLeft';
 import { dotted, formatNumber, formatRecent } from '@/lib/format';
@@ -34,16 +34,20 @@ function StatePill({
 
 export function OnlineOrderCard({ order }: { order: OnlineOrder }) {
   const timeLeft = useTimeLeft(order.status === 'new' ? order.deadline : null);
-  const lapsed = order.status === 'new' && !timeLeft;
+  const isExpired = order.status === 'new' && !timeLeft;
+  const distance = formatNumber(order.distance_km, 1);
   return (
     <Card role="group" aria-label={order.external_ref}>
       <Rows>
-        <Row
-          leading={<Monogram name={order.contact_name} />}
-          title={order.contact_name}
-          detail={dotted(`${formatNumber(order.distance_km, 1)} km`, order.external_ref)}
-          trailing={<StatePill order={order} timeLeft={timeLeft} />}
-        />
+        <View className="gap-0.5 pb-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-1">
+            <Text variant="heading" className="shrink">
+              {order.contact_name}
+            </Text>
+            <StatePill order={order} timeLeft={timeLeft} />
+          </View>
+          <Text variant="detail">{dotted(t`${distance} km away`, order.external_ref)}</Text>
+        </View>
         {order.items.map((line) => (
           <OnlineOrderLineRow key={line.line_no} orderId={order.id} line={line} />
         ))}
@@ -53,7 +57,7 @@ export function OnlineOrderCard({ order }: { order: OnlineOrder }) {
       </Rows>
       {!order.actions.length && <Fact label={t`Ordered at`} value={formatRecent(order.created_at)} />}
       {order.reason ? <Fact label={t`Reason`} value={order.reason} /> : null}
-      {order.actions.length > 0 && !lapsed && <OnlineOrderActions order={order} />}
+      {order.actions.length > 0 && !isExpired && <OnlineOrderActions order={order} />}
     </Card>
   );
 }
