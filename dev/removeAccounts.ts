@@ -26,5 +26,6 @@ export async function removeAccounts(domain: string) {
     select distinct coalesce(pharmacy_id, supplier_id) as id
     from profiles join auth.users on users.id = auth_id where email like ${pattern}`;
   await removeTenants(tenants.map(({ id }) => id));
+  await sql`delete from deletion_requests using auth.users where users.id = auth_id and email like ${pattern}`;
   await sql`delete from auth.users where email like ${pattern}`;
 }

@@ -56,6 +56,8 @@ create index on profiles (supplier_id);
 
 create table public.deletion_requests (
   id uuid primary key default gen_random_uuid(),
+  auth_id uuid unique references auth.users on delete set null,
+  -- Null if the user signed up but never created a profile.
   user_id uuid unique references profiles on delete set null,
   at timestamptz not null default now(),
   status text not null default 'open' check (status in ('open', 'done'))
@@ -122,4 +124,4 @@ create policy "people read themselves, owners their staff" on profiles for selec
          or (pharmacy_id = (select private.my_pharmacy()) and (select private.is_owner())));
 
 create policy "people read their own request" on deletion_requests for select to authenticated
-  using (user_id = (select (private.me()).id));
+  using (auth_id = (select auth.uid()));

@@ -2,7 +2,13 @@ import { expect, test } from '@playwright/test';
 
 import { joinPharmacy, myAccount } from '@contracts/account';
 import { placePurchaseOrder } from '@contracts/orders';
-import { completeDeletion, deletionOutlook, requestDeletion, updateProfile } from '@contracts/settings';
+import {
+  completeDeletion,
+  deletionOutlook,
+  openDeletionRequests,
+  requestDeletion,
+  updateProfile,
+} from '@contracts/settings';
 
 import { signIn, signUp } from '../../dev/accounts';
 import { asOperator } from '../../dev/localSupabase';
@@ -76,4 +82,14 @@ test("deleting a supplier's only representative stops new orders and keeps the o
   expect(await outcomeOf(owner.send(placePurchaseOrder, orderOf(seller, [1])))).toBe('supplier_unavailable');
   expect((await owner.client.from('purchase_orders').select('status')).data).toEqual([{ status: 'shipped' }]);
   await removeTenants([seller.supplier.id]);
+});
+
+test('the operator sees and completes the request of a user without a profile', async () => {
+  const user = await signUp(newLogin());
+  const { id } = await user.send(requestDeletion, {});
+  const { requests } = await asOperator().send(openDeletionRequests, {});
+  expect(requests).toContainEqual(expect.objectContaining({ id, name: null, closes_business: false }));
+
+  await deleteDataOf(user);
+  expect(await tablesHolding([user.email])).toEqual([]);
 });

@@ -1,20 +1,41 @@
-import { approveSupplier } from '@contracts/account';
+import { approveSupplier, myAccount } from '@contracts/account';
+import { updatePharmacy } from '@contracts/settings';
 
 import { signIn, signUp } from '../../dev/accounts';
-import { asOperator } from '../../dev/localSupabase';
+import { asOperator, signedOut } from '../../dev/localSupabase';
 import { button, expect, field, fillIn, sheet, tab, test, text } from '../support/browser';
-import { givenOwner, givenStaff, newLogin, sql, uniqueWord } from '../support/given';
+import { counterOn, goOffline, goOnline, salesOf } from '../support/counter';
+import {
+  givenOwner,
+  givenProduct,
+  givenSupplier,
+  givenStaff,
+  newLogin,
+  sql,
+  uniqueWord,
+} from '../support/given';
 import { mailedCode } from '../support/mail';
 
-async function enterMailedCode(page, email) {
-  await field(page, 'E-mail').fill(email);
-  await button(page, 'Send me a code').click();
+async function submitMailedCode(page, email) {
   await expect(text(page, `We sent a code to ${email}.`)).toBeVisible();
   await field(page, 'Code from the e-mail').fill(await mailedCode(email));
   await button(page, 'Continue').click();
 }
 
-test('acceptance 1: new pharmacy', async ({ open }) => {
+async function verifyEmail(page, email) {
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Send me a code').click();
+  await submitMailedCode(page, email);
+}
+
+async function requestDataDeletion(page) {
+  await button(page, 'Request data deletion').click();
+  await expect(text(page, 'What stays')).toBeVisible();
+  await button(page, 'Request data deletion').click();
+  await button(sheet(page), 'Delete my data').click();
+}
+
+test('Acceptance 1: New pharmacy', async ({ open }) => {
   const { email, password } = newLogin();
   const page = await open(null);
   await button(page, 'No account yet? Sign up').click();
@@ -39,13 +60,10 @@ test('acceptance 1: new pharmacy', async ({ open }) => {
   await expect(text(page, 'Add your first product or receive goods.')).toBeVisible();
 });
 
-test('acceptance 12: data deletion', async ({ open }) => {
+test('Acceptance 12: Data deletion', async ({ open }) => {
   const staff = await givenStaff(await givenOwner());
   const page = await open(staff, '/more');
-  await button(page, 'Request data deletion').click();
-  await expect(text(page, 'What stays')).toBeVisible();
-  await button(page, 'Request data deletion').click();
-  await button(sheet(page), 'Delete my data').click();
+  await requestDataDeletion(page);
 
   await expect(text(page, 'Your request is open')).toBeVisible();
   await expect(button(page, 'Sign in')).toBeVisible();
@@ -54,16 +72,41 @@ test('acceptance 12: data deletion', async ({ open }) => {
   ]);
 });
 
-test("sign-in shows the service's refusal, offers a retry when unreachable, then lets her in", async ({
-  open,
-}) => {
-  const { email, password } = await givenOwner();
+test('a user without a profile can request data deletion', async ({ open }) => {
+  const page = await open(await signUp(newLogin()));
+  await requestDataDeletion(page);
+  await expect(text(page, 'Your request is open')).toBeVisible();
+});
+
+test('data deletion waits until queued sales have synced', async ({ open }) => {
+  const owner = await givenOwner();
+  const product = await givenProduct(owner, { lots: [{ qty: 5 }] });
+  const page = await open(owner, '/sell');
+  const counter = counterOn(page);
+  await counter.add(product.name);
+  await goOffline(page);
+  await counter.pay();
+  await expect(counter.receipt).toContainText('Queued');
+
+  await tab(page, 'More').click();
+  await button(page, 'Request data deletion').click();
+  await expect(text(page, 'Waiting for your queued work')).toBeVisible();
+  await goOnline(page);
+  await expect(button(page, 'Request data deletion')).toBeEnabled({ timeout: 30_000 });
+  expect(await salesOf(owner)).toHaveLength(1);
+});
+
+test("sign-in shows the service's refusal text", async ({ open }) => {
   const page = await open(null);
-  await fillIn(page, { 'E-mail': email, Password: 'not the password' });
+  await fillIn(page, { 'E-mail': newLogin().email, Password: 'not the password' });
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('Invalid login credentials');
+});
 
-  await field(page, 'Password').fill(password);
+test('sign-in can be retried after a network failure', async ({ open }) => {
+  const { email, password } = await givenOwner();
+  const page = await open(null);
+  await fillIn(page, { 'E-mail': email, Password: password });
   await page.route('**/auth/v1/token*', (route) => route.abort(), { times: 1 });
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('Check your connection and try again');
@@ -72,18 +115,48 @@ test("sign-in shows the service's refusal, offers a retry when unreachable, then
   await expect(text(page, 'Nhà thuốc Hoa Sen')).toBeVisible();
 });
 
+test('the typed e-mail address is carried over to password recovery', async ({ open }) => {
+  const page = await open(null);
+  await field(page, 'E-mail').fill('lan+quay@senkho.test');
+  await button(page, 'Forgot your password?').click();
+  await expect(button(page, 'Send me a code')).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveValue('lan+quay@senkho.test');
+});
+
+test('the language can be switched at sign-in', async ({ open }) => {
+  const page = await open(null);
+  await button(page, 'Tiếng Việt').click();
+  await expect(field(page, 'Mật khẩu')).toBeVisible();
+});
+
+test('sign-up asks for the mailed code when the project confirms addresses', async ({ open }) => {
+  const { email, password } = newLogin();
+  const page = await open(null, '/sign-up');
+  // The local project has confirmation off. With it on, the service mails a code and returns no session.
+  await page.route('**/auth/v1/signup', async (route) => {
+    const response = await route.fetch();
+    await signedOut().client.auth.signInWithOtp({ email });
+    await route.fulfill({ response, json: (await response.json()).user });
+  });
+  await fillIn(page, { 'E-mail': email, Password: password });
+  await button(page, 'Create account').click();
+
+  await submitMailedCode(page, email);
+  await expect(button(page, 'Create pharmacy')).toBeVisible();
+});
+
 test('a one-time code signs in', async ({ open }) => {
   const { email } = await givenOwner();
   const page = await open(null);
   await tab(page, 'Code by e-mail').click();
-  await enterMailedCode(page, email);
+  await verifyEmail(page, email);
   await expect(text(page, 'Nhà thuốc Hoa Sen')).toBeVisible();
 });
 
 test('a forgotten password is replaced through a code', async ({ open }) => {
   const { email } = await givenOwner();
   const page = await open(null, '/forgot-password');
-  await enterMailedCode(page, email);
+  await verifyEmail(page, email);
   await field(page, 'New password').fill('a new password');
   await button(page, 'Save password').click();
 
@@ -152,4 +225,33 @@ test('settings and language survive a reload, and signing out leaves no data beh
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(/Hoa Sen|access_token/);
+});
+
+test('saving settings keeps a field that was changed on another device', async ({ open }) => {
+  const owner = await givenOwner();
+  const page = await open(owner, '/more');
+  await button(page, 'Pharmacy settings').click();
+  await field(page, 'Pharmacy name').fill('Nhà thuốc Sen Hồng');
+  await owner.send(updatePharmacy, { expiry_window_days: 30 });
+  await button(page, 'Save').click();
+
+  await expect(page).toHaveURL('/more');
+  const { pharmacy } = await owner.send(myAccount, {});
+  expect(pharmacy).toMatchObject({ name: 'Nhà thuốc Sen Hồng', expiry_window_days: 30 });
+});
+
+test("a supplier's unsaved company details survive a restart", async ({ open }) => {
+  const page = await open(await givenSupplier(), '/supplier/company');
+  await field(page, 'Delivery days').fill('5');
+  await page.reload();
+  await expect(field(page, 'Delivery days')).toHaveValue('5');
+});
+
+test('an owner promotes a staff member to owner', async ({ open }) => {
+  const owner = await givenOwner();
+  const { profile } = await givenStaff(owner);
+  const page = await open(owner, '/staff');
+  await button(page, profile.name).click();
+  await button(sheet(page), 'Make an owner').click();
+  await expect(button(page, profile.name)).toContainText('Owner');
 });

@@ -21,6 +21,9 @@ async function storageOf({ email, password }) {
   return { cookies: [], origins: [{ origin: process.env.TEST_SITE, localStorage }] };
 }
 
+// Chromium and the Supabase auth client log every failed request, which tests cause on purpose.
+const NETWORK_ERROR_LOG = /^(Failed to load resource|TypeError: Failed to fetch)/;
+
 function watch(page, faults) {
   const ours = [process.env.TEST_SITE, local().url, 'null'];
   page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
@@ -29,9 +32,7 @@ function watch(page, faults) {
     (request) => ours.includes(new URL(request.url()).origin) || faults.push(`Request to ${request.url()}`),
   );
   page.on('console', (line) => {
-    // Chromium itself logs every refusal and dropped connection, which tests bring about on purpose.
-    if (line.type() === 'error' && !line.text().startsWith('Failed to load resource'))
-      faults.push(line.text());
+    if (line.type() === 'error' && !NETWORK_ERROR_LOG.test(line.text())) faults.push(line.text());
   });
 }
 

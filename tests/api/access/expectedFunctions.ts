@@ -128,8 +128,10 @@ export function listExpectedFunctions(dataset) {
       ['owner', 'staff', 'supplier', 'unapprovedSupplier', 'deactivatedStaff', 'userWithoutProfile'],
       {
         create_pharmacy: { user_name: name, name, license_no: name, province: 'Huế', district: name },
+        deletion_outlook: {},
         join_pharmacy: { user_name: name, invite_code: callers.owner.pharmacy.invite_code },
         my_account: {},
+        request_deletion: {},
         register_supplier: { user_name: name, name, tax_code: '0312345678' },
       },
     ),
@@ -145,10 +147,6 @@ export function listExpectedFunctions(dataset) {
       ],
       { ping: {} },
     ),
-    ...allowCallers(['owner', 'staff', 'supplier', 'unapprovedSupplier', 'deactivatedStaff'], {
-      deletion_outlook: {},
-      request_deletion: {},
-    }),
     ...allowCallers(['operator'], {
       approve_supplier: { supplier_id },
       authority_awaited: { pharmacy_id, ...dateRange },

@@ -1,52 +1,43 @@
 import { t } from '@lingui/core/macro';
 
-import { TextField } from '@/components/forms/TextField';
 import { TypedField } from '@/components/forms/TypedField';
 import { typed, WHOLE } from '@/components/forms/typedFields';
-import { useZodForm } from '@/components/forms/useZodForm';
+import { useRecordForm } from '@/components/forms/useRecordForm';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Fact } from '@/components/ui/Totals';
 import { useSession } from '@/store/session';
+import { id } from '@contracts/fields';
 import { supplierSettings, updateSupplier } from '@contracts/settings';
 
-import { AccountForm } from '../AccountForm';
-import { leaveSaved } from './leaveSaved';
+import { AddressField, PhoneField } from '../AccountFields';
+import { SettingsForm } from './SettingsForm';
 
-const schema = supplierSettings.extend({ delivery_days: typed(WHOLE, supplierSettings.shape.delivery_days) });
+const schema = supplierSettings.extend({
+  id,
+  delivery_days: typed(WHOLE, supplierSettings.shape.delivery_days),
+});
 
 export function CompanyScreen() {
   const { supplier } = useSession();
-  const { control, handleSubmit } = useZodForm(schema, {
-    ...supplier,
-    delivery_days: String(supplier?.delivery_days),
-  });
+  const form = useRecordForm(
+    schema,
+    {
+      ...supplier,
+      delivery_days: String(supplier?.delivery_days),
+    },
+    'supplier-settings',
+  );
+  const { control } = form;
   return (
-    <AccountForm
-      title={t`Company details`}
-      submitLabel={t`Save`}
-      contract={updateSupplier}
-      handleSubmit={handleSubmit}
-      onSaved={leaveSaved}
-    >
+    <SettingsForm title={t`Company details`} contract={updateSupplier} record={{ ...supplier }} form={form}>
       <Card title={supplier?.name}>
         <Fact label={t`Tax code`} value={supplier?.tax_code ?? ''} />
         <Text variant="detail">{t`Senkho approved this name and tax code, so they can't be changed here.`}</Text>
       </Card>
       <Card>
-        <TextField
-          control={control}
-          name="address"
-          label={t`Address (optional)`}
-          autoComplete="street-address"
-        />
-        <TextField
-          control={control}
-          name="phone"
-          label={t`Phone (optional)`}
-          inputMode="tel"
-          autoComplete="tel"
-        />
+        <AddressField control={control} name="address" />
+        <PhoneField control={control} name="phone" />
         <TypedField
           control={control}
           name="delivery_days"
@@ -55,6 +46,6 @@ export function CompanyScreen() {
           hint={t`From an order to its delivery. Pharmacies plan their restocking by it.`}
         />
       </Card>
-    </AccountForm>
+    </SettingsForm>
   );
 }

@@ -11,14 +11,13 @@ import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Monogram, Tile } from '@/components/ui/Tile';
-import { dotted } from '@/lib/format';
 import { chooseLanguage, currentLanguage, LANGUAGE_NAMES } from '@/lib/language';
 import { useIsOwner, useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
 
+import { AccountActions } from '../AccountActions';
 import { describeRole } from '../describeRole';
 import { NewPasswordForm } from '../sign-in/NewPasswordForm';
-import { WaysOut } from '../WaysOut';
 
 const LANGUAGES = (['vi', 'en'] as const).map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
@@ -55,9 +54,13 @@ export function MoreScreen() {
           surface="card"
           leading={<Monogram name={profile.name} />}
           title={profile.name}
-          detail={dotted(describeRole(profile.role), login?.email)}
+          detail={describeRole(profile.role)}
           onPress={() => router.push('/profile')}
-        />
+        >
+          <Text variant="detail" numberOfLines={1}>
+            {login?.email}
+          </Text>
+        </Row>
       )}
       <Card>
         <Rows>
@@ -104,7 +107,7 @@ export function MoreScreen() {
       <Card title={t`Language`}>
         <Segments choices={LANGUAGES} value={currentLanguage()} onChange={chooseLanguage} />
       </Card>
-      <WaysOut />
+      <AccountActions />
       <Text variant="detail" className="text-center">{t`Senkho, version ${version}`}</Text>
     </Screen>
   );

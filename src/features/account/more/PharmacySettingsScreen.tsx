@@ -1,48 +1,49 @@
 import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 
-import { PickerField } from '@/components/forms/PickerField';
 import { TextField } from '@/components/forms/TextField';
 import { ToggleField } from '@/components/forms/ToggleField';
 import { TypedField } from '@/components/forms/TypedField';
 import { typed, WHOLE } from '@/components/forms/typedFields';
-import { useZodForm } from '@/components/forms/useZodForm';
+import { useRecordForm } from '@/components/forms/useRecordForm';
 import { Card } from '@/components/ui/Card';
 import { useSession } from '@/store/session';
+import { id } from '@contracts/fields';
 import { pharmacySettings, updatePharmacy } from '@contracts/settings';
 
-import { AccountForm } from '../AccountForm';
-import { PROVINCE_CHOICES } from '../provinceChoices';
-import { leaveSaved } from './leaveSaved';
+import { AddressField, PhoneField, ProvinceField } from '../AccountFields';
 import { PositionPicker } from './PositionPicker';
+import { SettingsForm } from './SettingsForm';
 
 const schema = pharmacySettings.extend({
+  id,
   expiry_window_days: typed(WHOLE, pharmacySettings.shape.expiry_window_days),
 });
 
 export function PharmacySettingsScreen() {
   const { pharmacy } = useSession();
-  const { control, handleSubmit, setValue } = useZodForm(schema, {
-    ...pharmacy,
-    expiry_window_days: String(pharmacy?.expiry_window_days),
-  });
+  const form = useRecordForm(
+    schema,
+    {
+      ...pharmacy,
+      expiry_window_days: String(pharmacy?.expiry_window_days),
+    },
+    'pharmacy-settings',
+  );
+  const { control, setValue } = form;
   const [lat, lng] = useWatch({ control, name: ['lat', 'lng'] });
 
   return (
-    <AccountForm
-      title={t`Pharmacy settings`}
-      submitLabel={t`Save`}
-      contract={updatePharmacy}
-      handleSubmit={handleSubmit}
-      onSaved={leaveSaved}
-    >
-      <Card>
+    <SettingsForm title={t`Pharmacy settings`} contract={updatePharmacy} record={{ ...pharmacy }} form={form}>
+      <Card title={t`Expiry warnings`}>
         <TypedField
           control={control}
           name="expiry_window_days"
           kind={WHOLE}
           label={t`Days of warning before expiry`}
         />
+      </Card>
+      <Card title={t`Online orders`}>
         <ToggleField
           control={control}
           name="online_orders_on"
@@ -57,7 +58,7 @@ export function PharmacySettingsScreen() {
           }}
         />
       </Card>
-      <Card>
+      <Card title={t`Pharmacy details`}>
         <TextField control={control} name="name" label={t`Pharmacy name`} autoCapitalize="words" />
         <TextField
           control={control}
@@ -65,27 +66,11 @@ export function PharmacySettingsScreen() {
           label={t`Licence number`}
           autoCapitalize="characters"
         />
-        <PickerField
-          control={control}
-          name="province"
-          label={t`Province or city`}
-          choices={PROVINCE_CHOICES}
-        />
+        <ProvinceField control={control} name="province" />
         <TextField control={control} name="district" label={t`Ward or district`} autoCapitalize="words" />
-        <TextField
-          control={control}
-          name="address"
-          label={t`Address (optional)`}
-          autoComplete="street-address"
-        />
-        <TextField
-          control={control}
-          name="phone"
-          label={t`Phone (optional)`}
-          inputMode="tel"
-          autoComplete="tel"
-        />
+        <AddressField control={control} name="address" />
+        <PhoneField control={control} name="phone" />
       </Card>
-    </AccountForm>
+    </SettingsForm>
   );
 }

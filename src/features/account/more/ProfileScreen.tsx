@@ -1,43 +1,28 @@
 import { t } from '@lingui/core/macro';
 
-import { TextField } from '@/components/forms/TextField';
-import { useZodForm } from '@/components/forms/useZodForm';
+import { useRecordForm } from '@/components/forms/useRecordForm';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Totals';
 import { useSession } from '@/store/session';
+import { id } from '@contracts/fields';
 import { updateProfile } from '@contracts/settings';
 
-import { AccountForm } from '../AccountForm';
-import { leaveSaved } from './leaveSaved';
+import { PhoneField, UserNameField } from '../AccountFields';
+import { SettingsForm } from './SettingsForm';
+
+const schema = updateProfile.input.extend({ id });
 
 export function ProfileScreen() {
   const { login, profile } = useSession();
-  const { control, handleSubmit } = useZodForm(updateProfile.input, { ...profile });
+  const form = useRecordForm(schema, { ...profile }, 'profile-settings');
+  const { control } = form;
   return (
-    <AccountForm
-      title={t`Profile`}
-      submitLabel={t`Save`}
-      contract={updateProfile}
-      handleSubmit={handleSubmit}
-      onSaved={leaveSaved}
-    >
+    <SettingsForm title={t`Profile`} contract={updateProfile} record={{ ...profile }} form={form}>
       <Card>
-        <TextField
-          control={control}
-          name="name"
-          label={t`Your name`}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
-        <TextField
-          control={control}
-          name="phone"
-          label={t`Phone (optional)`}
-          inputMode="tel"
-          autoComplete="tel"
-        />
+        <UserNameField control={control} name="name" />
+        <PhoneField control={control} name="phone" />
         <Fact label={t`E-mail`} value={login?.email ?? ''} />
       </Card>
-    </AccountForm>
+    </SettingsForm>
   );
 }

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { User } from '@supabase/supabase-js';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { goBack } from '@/components/navigation/goBack';
@@ -11,6 +12,7 @@ import { MailedCodeSteps } from './MailedCodeSteps';
 import { NewPasswordForm } from './NewPasswordForm';
 
 export function ForgotPasswordScreen() {
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const [verified, setVerified] = useState<User>();
   return (
     <AuthFrame
@@ -20,7 +22,7 @@ export function ForgotPasswordScreen() {
       {verified ? (
         <NewPasswordForm onChanged={() => beginSession(verified)} />
       ) : (
-        <MailedCodeSteps mayCreate={false} onVerified={setVerified} />
+        <MailedCodeSteps initialEmail={email} mayCreate={false} onVerified={setVerified} />
       )}
     </AuthFrame>
   );

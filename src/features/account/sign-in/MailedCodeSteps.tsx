@@ -15,14 +15,15 @@ import { EmailField } from './EmailField';
 const schema = z.object({ email: emailRule });
 
 interface Props {
+  initialEmail: string;
   /** Whether an unknown address gets a new account. */
   mayCreate: boolean;
   onVerified: (user: User) => unknown;
 }
 
 /** Asks for an address, mails it a one-time code, then asks for the code. */
-export function MailedCodeSteps({ mayCreate, onVerified }: Props) {
-  const { control, handleSubmit } = useZodForm(schema, { email: '' });
+export function MailedCodeSteps({ initialEmail, mayCreate, onVerified }: Props) {
+  const { control, handleSubmit } = useZodForm(schema, { email: initialEmail });
   const mail = useMutation({ mutationFn: mailCode });
   const submit = handleSubmit(({ email }) => mail.mutate({ email, mayCreate }));
 

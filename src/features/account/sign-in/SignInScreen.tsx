@@ -9,8 +9,11 @@ import { Fields } from '@/components/forms/Fields';
 import { SecretField } from '@/components/forms/SecretField';
 import { useZodForm } from '@/components/forms/useZodForm';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Segments } from '@/components/ui/Segments';
-import { chooseLanguage, LANGUAGE_NAMES } from '@/lib/language';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { chooseLanguage, type Language, LANGUAGE_NAMES } from '@/lib/language';
 import { beginSession } from '@/store/session';
 
 import { emailRule, signInWithPassword } from './auth';
@@ -21,53 +24,62 @@ import { MailedCodeSteps } from './MailedCodeSteps';
 
 const schema = z.object({ email: emailRule, password: z.string().min(1) });
 
-function PasswordSignIn() {
-  const { control, handleSubmit } = useZodForm(schema, { email: '', password: '' });
-  const signIn = useMutation({ mutationFn: signInWithPassword });
-  const submit = handleSubmit((credentials) => signIn.mutate(credentials));
+function LanguageButton({ language }: { language: Language }) {
   return (
-    <Fields onSubmit={submit}>
-      <EmailField control={control} name="email" />
-      <SecretField control={control} name="password" label={t`Password`} />
-      <Button
-        look="link"
-        label={t`Forgot your password?`}
-        onPress={() => router.push('/forgot-password')}
-        className="-my-2 self-end"
-      />
-      <AuthErrorNotice error={signIn.error} />
-      <Button label={t`Sign in`} busy={signIn.isPending} onPress={submit} />
-    </Fields>
+    <Touch onPress={() => chooseLanguage(language)} className="min-h-11 flex-row items-center gap-2">
+      <Icon name="language-outline" tone="muted" />
+      <Text tone="muted">{LANGUAGE_NAMES[language]}</Text>
+    </Touch>
   );
 }
 
 export function SignInScreen() {
-  const [byCode, setByCode] = useState(false);
   const otherLanguage = useLingui().i18n.locale === 'vi' ? 'en' : 'vi';
+  const [method, setMethod] = useState<'password' | 'code'>('password');
+  const { control, handleSubmit, getValues } = useZodForm(schema, { email: '', password: '' });
+  const signIn = useMutation({ mutationFn: signInWithPassword });
+  const submit = handleSubmit((credentials) => signIn.mutate(credentials));
+  const openWithEmail = (pathname: string) =>
+    router.push({ pathname, params: { email: getValues('email') } });
+
   return (
     <AuthFrame
       title={t`Sign in`}
       below={
         <>
-          <Button look="link" label={t`No account yet? Sign up`} onPress={() => router.push('/sign-up')} />
-          <Button
-            look="link"
-            icon="language-outline"
-            label={LANGUAGE_NAMES[otherLanguage]}
-            onPress={() => chooseLanguage(otherLanguage)}
-          />
+          <Touch onPress={() => openWithEmail('/sign-up')} className="min-h-11 justify-center">
+            <Text tone="muted" className="text-center">
+              {t`No account yet?`} <Text variant="row" tone="accent">{t`Sign up`}</Text>
+            </Text>
+          </Touch>
+          <LanguageButton language={otherLanguage} />
         </>
       }
     >
       <Segments
-        value={byCode}
-        onChange={setByCode}
+        value={method}
+        onChange={setMethod}
         choices={[
-          { value: false, label: t`Password` },
-          { value: true, label: t`Code by e-mail` },
+          { value: 'password', label: t`Password` },
+          { value: 'code', label: t`Code by e-mail` },
         ]}
       />
-      {byCode ? <MailedCodeSteps mayCreate onVerified={beginSession} /> : <PasswordSignIn />}
+      {method === 'code' ? (
+        <MailedCodeSteps initialEmail={getValues('email')} mayCreate onVerified={beginSession} />
+      ) : (
+        <Fields onSubmit={submit}>
+          <EmailField control={control} name="email" />
+          <SecretField control={control} name="password" label={t`Password`} />
+          <Button
+            look="link"
+            label={t`Forgot your password?`}
+            onPress={() => openWithEmail('/forgot-password')}
+            className="-my-2 self-end"
+          />
+          <AuthErrorNotice error={signIn.error} />
+          <Button label={t`Sign in`} busy={signIn.isPending} onPress={submit} />
+        </Fields>
+      )}
     </AuthFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useMutation } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { z } from 'zod';
 
 import { Fields } from '@/components/forms/Fields';
@@ -18,7 +19,8 @@ import { EmailField } from './EmailField';
 const schema = z.object({ email: emailRule, password: newPasswordRule });
 
 export function SignUpScreen() {
-  const { control, handleSubmit } = useZodForm(schema, { email: '', password: '' });
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const { control, handleSubmit } = useZodForm(schema, { email, password: '' });
   const create = useMutation({ mutationFn: signUp });
   const submit = handleSubmit((credentials) => create.mutate(credentials));
 

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCommand } from '@/hooks/useCommand';
@@ -11,24 +11,24 @@ import { updateMember } from '@contracts/settings';
 
 import { describeRole } from '../describeRole';
 
-export function MemberSheet({
-  member: { id, name, role, active },
-  onClose,
-}: {
+interface Props {
   member: Profile;
+  isSelf: boolean;
   onClose: () => void;
-}) {
+}
+
+export function MemberSheet({ member: { id, name, role, active }, isSelf, onClose }: Props) {
   const update = useCommand(updateMember, {
     onSuccess: () => {
       onClose();
-      // The member may be the owner herself.
-      refreshSessionQuietly();
+      if (isSelf) refreshSessionQuietly();
     },
   });
   const isOwner = role === 'owner';
   return (
     <Sheet title={name} subtitle={describeRole(role)} onClose={onClose}>
       <Text tone="muted">{t`Owners set prices, order from suppliers, void sales and see every report. A deactivated person loses access at once, and their records stay.`}</Text>
+      {isSelf && <Notice message={t`This is you. Only another owner can undo a change.`} />}
       <ErrorNotice error={update.error} />
       {active && (
         <Button

@@ -10,6 +10,7 @@ import { Rows } from '@/components/ui/Rows';
 import { Monogram } from '@/components/ui/Tile';
 import { useRead } from '@/hooks/useRead';
 import { dotted } from '@/lib/format';
+import { useSession } from '@/store/session';
 import type { Profile } from '@contracts/account';
 import { pharmacyTeam } from '@contracts/settings';
 
@@ -19,7 +20,8 @@ import { MemberSheet } from './MemberSheet';
 
 export function TeamScreen() {
   const team = useRead(pharmacyTeam, {});
-  const [chosen, setChosen] = useState<Profile>();
+  const ownId = useSession(({ profile }) => profile?.id);
+  const [selectedMember, setSelectedMember] = useState<Profile>();
   return (
     <Screen title={t`Staff`} onRefresh={team.refetch}>
       <Loaded read={team}>
@@ -33,9 +35,9 @@ export function TeamScreen() {
                     key={member.id}
                     leading={<Monogram name={member.name} />}
                     title={member.name}
-                    detail={dotted(describeRole(member.role), member.phone)}
+                    detail={dotted(member.id === ownId && t`You`, describeRole(member.role), member.phone)}
                     trailing={!member.active && <Pill label={t`Deactivated`} />}
-                    onPress={() => setChosen(member)}
+                    onPress={() => setSelectedMember(member)}
                   />
                 ))}
               </Rows>
@@ -43,7 +45,13 @@ export function TeamScreen() {
           </>
         )}
       </Loaded>
-      {chosen && <MemberSheet member={chosen} onClose={() => setChosen(undefined)} />}
+      {selectedMember && (
+        <MemberSheet
+          member={selectedMember}
+          isSelf={selectedMember.id === ownId}
+          onClose={() => setSelectedMember(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Empty } from '@/components/ui/Empty';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { refreshSession, useSession } from '@/store/session';
 
-import { WaysOut } from '../WaysOut';
+import { AccountActions } from '../AccountActions';
 
 export function AwaitingApprovalScreen() {
   const company = useSession(({ supplier }) => supplier?.name);
@@ -24,7 +24,7 @@ export function AwaitingApprovalScreen() {
       </Empty>
       {check.isSuccess && <Notice message={t`Not approved yet.`} />}
       <ErrorNotice error={check.error} />
-      <WaysOut />
+      <AccountActions />
     </Screen>
   );
 }

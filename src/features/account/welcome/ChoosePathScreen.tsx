@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useSession } from '@/store/session';
 
-import { WaysOut } from '../WaysOut';
+import { AccountActions } from '../AccountActions';
 
 export function ChoosePathScreen() {
   const { login, deactivated } = useSession();
@@ -39,7 +39,7 @@ export function ChoosePathScreen() {
         detail={t`My company sells to pharmacies`}
         onPress={() => router.push('/welcome/supplier')}
       />
-      <WaysOut mayDelete={deactivated} />
+      <AccountActions />
     </Screen>
   );
 }

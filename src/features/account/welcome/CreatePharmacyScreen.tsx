@@ -1,31 +1,24 @@
 import { t } from '@lingui/core/macro';
 
-import { PickerField } from '@/components/forms/PickerField';
 import { TextField } from '@/components/forms/TextField';
 import { useZodForm } from '@/components/forms/useZodForm';
 import { Card } from '@/components/ui/Card';
 import { createPharmacy } from '@contracts/account';
 
-import { AccountForm } from '../AccountForm';
-import { PROVINCE_CHOICES } from '../provinceChoices';
+import { ProvinceField, UserNameField } from '../AccountFields';
+import { SetupForm } from './SetupForm';
 
 export function CreatePharmacyScreen() {
   const { control, handleSubmit } = useZodForm(createPharmacy.input, {});
   return (
-    <AccountForm
+    <SetupForm
       title={t`Your pharmacy`}
       submitLabel={t`Create pharmacy`}
       contract={createPharmacy}
       handleSubmit={handleSubmit}
     >
       <Card>
-        <TextField
-          control={control}
-          name="user_name"
-          label={t`Your name`}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
+        <UserNameField control={control} name="user_name" />
         <TextField control={control} name="name" label={t`Pharmacy name`} autoCapitalize="words" />
         <TextField
           control={control}
@@ -34,14 +27,9 @@ export function CreatePharmacyScreen() {
           hint={t`Suppliers find you by it to give you a discount`}
           autoCapitalize="characters"
         />
-        <PickerField
-          control={control}
-          name="province"
-          label={t`Province or city`}
-          choices={PROVINCE_CHOICES}
-        />
+        <ProvinceField control={control} name="province" />
         <TextField control={control} name="district" label={t`Ward or district`} autoCapitalize="words" />
       </Card>
-    </AccountForm>
+    </SetupForm>
   );
 }

@@ -5,25 +5,20 @@ import { useZodForm } from '@/components/forms/useZodForm';
 import { Card } from '@/components/ui/Card';
 import { joinPharmacy } from '@contracts/account';
 
-import { AccountForm } from '../AccountForm';
+import { UserNameField } from '../AccountFields';
+import { SetupForm } from './SetupForm';
 
 export function JoinPharmacyScreen() {
   const { control, handleSubmit } = useZodForm(joinPharmacy.input, {});
   return (
-    <AccountForm
+    <SetupForm
       title={t`Join by invite code`}
       submitLabel={t`Join pharmacy`}
       contract={joinPharmacy}
       handleSubmit={handleSubmit}
     >
       <Card>
-        <TextField
-          control={control}
-          name="user_name"
-          label={t`Your name`}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
+        <UserNameField control={control} name="user_name" />
         <TextField
           control={control}
           name="invite_code"
@@ -33,6 +28,6 @@ export function JoinPharmacyScreen() {
           autoCorrect={false}
         />
       </Card>
-    </AccountForm>
+    </SetupForm>
   );
 }

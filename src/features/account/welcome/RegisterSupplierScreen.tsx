@@ -5,25 +5,20 @@ import { useZodForm } from '@/components/forms/useZodForm';
 import { Card } from '@/components/ui/Card';
 import { registerSupplier } from '@contracts/account';
 
-import { AccountForm } from '../AccountForm';
+import { AddressField, PhoneField, UserNameField } from '../AccountFields';
+import { SetupForm } from './SetupForm';
 
 export function RegisterSupplierScreen() {
   const { control, handleSubmit } = useZodForm(registerSupplier.input, {});
   return (
-    <AccountForm
+    <SetupForm
       title={t`Your company`}
       submitLabel={t`Register supplier`}
       contract={registerSupplier}
       handleSubmit={handleSubmit}
     >
       <Card>
-        <TextField
-          control={control}
-          name="user_name"
-          label={t`Your name`}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
+        <UserNameField control={control} name="user_name" />
         <TextField control={control} name="name" label={t`Company name`} autoCapitalize="words" />
         <TextField
           control={control}
@@ -31,20 +26,9 @@ export function RegisterSupplierScreen() {
           label={t`Tax code`}
           keyboardType="numbers-and-punctuation"
         />
-        <TextField
-          control={control}
-          name="address"
-          label={t`Address (optional)`}
-          autoComplete="street-address"
-        />
-        <TextField
-          control={control}
-          name="phone"
-          label={t`Phone (optional)`}
-          inputMode="tel"
-          autoComplete="tel"
-        />
+        <AddressField control={control} name="address" />
+        <PhoneField control={control} name="phone" />
       </Card>
-    </AccountForm>
+    </SetupForm>
   );
 }

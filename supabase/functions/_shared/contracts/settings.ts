@@ -58,9 +58,9 @@ export const openDeletionRequests = rpc(
       z.object({
         id,
         at: instant,
-        name: z.string(),
-        role: z.string(),
-        business: z.string(),
+        name: z.string().nullable(),
+        role: z.string().nullable(),
+        business: z.string().nullable(),
         closes_business: z.boolean(),
       }),
     ),

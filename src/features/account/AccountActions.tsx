@@ -10,33 +10,31 @@ import { Tile } from '@/components/ui/Tile';
 import { useWaitingCount } from '@/store/queue';
 import { signOut } from '@/store/session';
 
-export function WaysOut({ mayDelete = true }: { mayDelete?: boolean }) {
+export function AccountActions() {
   const waiting = useWaitingCount();
-  const [warning, setWarning] = useState(false);
+  const [confirming, setConfirming] = useState(false);
   return (
     <Card>
       <Rows>
         <Row
           leading={<Tile icon="log-out-outline" tone="muted" />}
           title={t`Sign out`}
-          onPress={() => (waiting ? setWarning(true) : signOut())}
+          onPress={() => (waiting ? setConfirming(true) : signOut())}
         />
-        {mayDelete && (
-          <Row
-            leading={<Tile icon="trash-outline" tone="danger" />}
-            title={t`Request data deletion`}
-            onPress={() => router.push('/delete-data')}
-          />
-        )}
+        <Row
+          leading={<Tile icon="trash-outline" tone="danger" />}
+          title={t`Request data deletion`}
+          onPress={() => router.push('/delete-data')}
+        />
       </Rows>
-      {warning && (
+      {confirming && (
         <ConfirmSheet
           danger
           title={plural(waiting, { one: '# item has not been sent', other: '# items have not been sent' })}
           message={t`Your queued sales and stock checks stay on this phone, and are sent only when you sign in here again.`}
           confirmLabel={t`Sign out anyway`}
           onConfirm={signOut}
-          onClose={() => setWarning(false)}
+          onClose={() => setConfirming(false)}
         />
       )}
     </Card>

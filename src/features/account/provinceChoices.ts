@@ -1,3 +1,0 @@
-import { PROVINCES } from '@contracts/provinces';
-
-export const PROVINCE_CHOICES = PROVINCES.map((province) => ({ value: province, label: province }));
