@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
 
 import { withDeadline } from './deadline';
-import { pause } from './network';
+import { isOnline, pause } from './network';
 import { supabaseKey, supabaseUrl } from './settings';
 import { storageKey } from './storage';
 
@@ -42,9 +42,11 @@ export function supabase(): SupabaseClient {
 
 /** The SDK keeps the tokens when it can't reach the server, so we remove them ourselves. */
 export async function discardTokens() {
-  await withDeadline(SIGN_OUT_TIMEOUT_MS, () => supabase().auth.signOut({ scope: 'local' })).catch(
-    () => undefined,
-  );
+  if (isOnline()) {
+    await withDeadline(SIGN_OUT_TIMEOUT_MS, () => supabase().auth.signOut({ scope: 'local' })).catch(
+      () => undefined,
+    );
+  }
   await AsyncStorage.removeItem(TOKENS_KEY);
 }
 

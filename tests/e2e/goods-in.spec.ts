@@ -101,6 +101,16 @@ test('an expired lot, and a known lot with another expiry, are taken after a con
   ]);
 });
 
+test('a cost above the sell price is pointed out', async ({ open }) => {
+  const { page } = await startedReceipt(open);
+  const caution = text(page, 'It costs more than you sell it for, 1,000 ₫/viên.');
+  await fillIn(page, { 'Cost per viên': '1001' });
+  await expect(caution).toBeVisible();
+
+  await fillIn(page, { 'Cost per viên': '1000' });
+  await expect(caution).toHaveCount(0);
+});
+
 test('the form outlives being offline, a lost reply and a restart, and posts once', async ({ open }) => {
   const { page, product } = await startedReceipt(open);
   await page.context().setOffline(true);

@@ -27,7 +27,7 @@ async function givenCounter(open, qty = 5) {
   return { owner, staff, product, page, counter: counterOn(page) };
 }
 
-test('acceptance 9: offline sale', async ({ open, camera }) => {
+test('Acceptance 9: Offline sale', async ({ open, camera }) => {
   const owner = await givenOwner();
   const { barcode } = await givenProduct(owner, {
     barcode: '8935001200017',
@@ -47,7 +47,19 @@ test('acceptance 9: offline sale', async ({ open, camera }) => {
   await goOnline(page);
   await expect(counter.receipt).toContainText('Synced', WITHIN_30_S);
   expect(await salesOf(owner)).toMatchObject([{ number, total: 47_500 }]);
-  //REPORT
+
+  await tab(page, 'Reports').click();
+  await expect(page.getByRole('group', { name: 'Takings' })).toContainText(/1 sale\s*47,500/);
+});
+
+test('a queued sale counts against stock on its phone', async ({ open }) => {
+  const { page, counter } = await givenCounter(open, 1);
+  await goOffline(page);
+  await counter.sellOne(NAME);
+
+  await counter.add(NAME);
+
+  await expect(text(page, 'Not enough stock: 0 viên available.')).toBeVisible();
 });
 
 test('three sales queued, the first reply lost, the app restarted: the server ends with three, in order', async ({
@@ -56,8 +68,6 @@ test('three sales queued, the first reply lost, the app restarted: the server en
   const { owner, product, page, counter } = await givenCounter(open, 3);
   await goOffline(page);
   for (let sales = 0; sales < 3; sales++) await counter.sellOne(NAME);
-  await counter.add(NAME);
-  await expect(text(page, 'Not enough stock: 0 viên available.')).toBeVisible();
   await button(page, 'View', { exact: true }).click();
   await expect(text(page, /^HD-/)).toHaveCount(3);
   const numbers = await text(page, /^HD-/).allInnerTexts();

@@ -29,10 +29,12 @@ export const salesOf = (owner) =>
 
 /** Cuts the network but leaves the app's own files, which a phone has installed. */
 export async function goOffline(page) {
-  await page
-    .context()
-    .route(`${process.env.TEST_SITE}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
-  await page.context().setOffline(true);
+  const context = page.context();
+  const origin = process.env.TEST_SITE;
+  await context.route(`${origin}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  // A fulfilled document has no IP address, so Chromium asks for this permission before it calls the local Supabase.
+  await context.grantPermissions(['local-network-access'], { origin });
+  await context.setOffline(true);
 }
 
 export const goOnline = (page) => page.context().setOffline(false);
