@@ -8,8 +8,8 @@ import type { Product } from '@contracts/stockCopy';
 
 import type { ReadState } from './useRead';
 
-/** Keeps the phone's copy as fresh as any other read: on focus, on reconnect and after every command. */
-function useStockRefresh() {
+/** Keeps the phone's copy as fresh as any other read: on mount, focus and reconnect, and after every command. */
+export function useStockRefresh() {
   const { error, isPaused, isFetching, refetch } = useQuery({
     queryKey: ['stock copy'],
     queryFn: () => refreshStockCopy().then(() => null),

@@ -24,13 +24,15 @@ export function describePack({ unit, pack_size, base_unit, packing }: Packed): s
   return holdsOthers ? `${container} ${formatQty(pack_size, base_unit)}` : packing || container;
 }
 
-const squeezed = (words: string) => fold(words).replaceAll(' ', '');
+const foldWithoutSpaces = (text: string) => fold(text).replaceAll(' ', '');
 
-/** What tells an item from others of its name: the strength where the name lacks it, the maker and the pack. */
-export function describeItem(item: DescribedItem): string {
-  const named = squeezed(item.name).includes(squeezed(item.strength));
-  return dotted(!named && item.strength, item.maker, describePack(item));
-}
+/** `strength`, or an empty string if `name` already contains it. */
+export const describeStrength = ({ name, strength }: { name: string; strength: string }) =>
+  foldWithoutSpaces(name).includes(foldWithoutSpaces(strength)) ? '' : strength;
+
+/** What distinguishes an item from others of its name: strength, maker and pack. */
+export const describeItem = (item: DescribedItem) =>
+  dotted(describeStrength(item), item.maker, describePack(item));
 
 /** The registration number, and the ingredient where the name lacks it. */
 export function describeMedicine(item: { name: string; ingredient: string; reg_no: string | null }): string {

@@ -33,6 +33,9 @@ export function formatRecent(instant: string): string {
   return formatInstant(instant);
 }
 
+/** `name` is null once the author's profile has been deleted. */
+export const formatAuthor = (name: string | null) => name ?? t`Former member`;
+
 /** Joins the parts of a detail line, leaving out the empty ones. */
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 

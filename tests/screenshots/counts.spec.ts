@@ -73,7 +73,7 @@ test('a recount with a long name and large figures, then offline', async ({ open
   await tap(page, 'Post stock check');
   await tab(page, say('All')).waitFor();
   await capture(page, 'checks-detail-long');
-  await tap(page, 'Recount');
+  await button(page, say('Recount'), { exact: true }).click();
   await capture(page, 'checks-recount');
 
   await page.context().setOffline(true);
@@ -94,6 +94,9 @@ test('goods out with a long name: refused, then unanswered', async ({ open }) =>
   await page.getByRole('tab').first().click();
   await tap(page, 'Post Goods Out');
   await capture(page, 'goods-out-errors');
+  await page.context().setOffline(true);
+  await capture(page, 'goods-out-offline');
+  await page.context().setOffline(false);
 
   await field(page, say('Reason')).selectOption('recalled');
   await quantity.fill('999994');

@@ -1,14 +1,12 @@
 import { t } from '@lingui/core/macro';
 
+import { describeStrength } from '@/lib/describePack';
 import { dotted, formatMoney, formatQty } from '@/lib/format';
 import type { Product } from '@contracts/stockCopy';
-import { fold } from '@rules/text';
 
-const squeezed = (words: string) => fold(words).replaceAll(' ', '');
-
-/** What tells a product from others of its name: the strength, unless the name has it, and the maker. */
-export const describeProduct = ({ name, strength, maker }: Pick<Product, 'name' | 'strength' | 'maker'>) =>
-  dotted(!squeezed(name).includes(squeezed(strength)) && strength, maker);
+/** What distinguishes a product from others of its name: strength and maker. */
+export const describeProduct = (product: Pick<Product, 'name' | 'strength' | 'maker'>) =>
+  dotted(describeStrength(product), product.maker);
 
 /** "1.500 ₫/viên" */
 export const describePrice = ({ sell_price, unit }: Pick<Product, 'sell_price' | 'unit'>) =>

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
-import { dotted, formatRecent } from '@/lib/format';
+import { dotted, formatAuthor, formatRecent } from '@/lib/format';
 import { describeError } from '@/lib/refusals/describeError';
 import type { Flag } from '@contracts/queue';
 import { Refusal } from '@contracts/refusal';
@@ -14,7 +14,7 @@ export const flagTitle = ({ command }: Flag) =>
   command === 'post_sale' ? t`Flagged sale` : t`Flagged stock check`;
 
 export const flagOrigin = ({ user_name, flagged_at }: Flag) =>
-  dotted(user_name ?? t`Former member`, formatRecent(flagged_at));
+  dotted(formatAuthor(user_name), formatRecent(flagged_at));
 
 export const flagReason = ({ code, details }: Flag) => describeError(new Refusal(code, details));
 

@@ -4,25 +4,26 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { LineItem } from '@/components/documents/LineItem';
 import { describeLot } from '@/components/products/describeLot';
-import { describeProduct } from '@/components/products/productWords';
+import { describeProduct, unitsOf } from '@/components/products/productWords';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { Row } from '@/components/ui/Row';
 import { Segments } from '@/components/ui/Segments';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
 import { Text } from '@/components/ui/Text';
-import { dotted, formatQty } from '@/lib/format';
+import { useStockRefresh } from '@/hooks/useProducts';
+import { dotted, formatMoney, formatQty } from '@/lib/format';
 import { useIsOwner } from '@/store/session';
 import { showToast } from '@/store/toast';
 
 import { changeLine, removeLines, toggleLine } from './cart';
 import { discountLabel } from './DiscountSheet';
 import type { PricedLine } from './pricing';
-import { Amount, DiscountNote } from '../receipts/SaleParts';
+import { DiscountNote } from '../receipts/SaleParts';
 import { describeQty } from '../receipts/saleWords';
 
 export const nameOfLine = ({ product }: PricedLine) => product?.name ?? t`Removed product`;
@@ -37,6 +38,8 @@ function remove(line: PricedLine) {
 
 function LineProblem({ line }: { line: PricedLine }) {
   const isOwner = useIsOwner();
+  // Another phone may have received stock or set the price since the last refresh.
+  useStockRefresh();
   if (line.problem === 'withdrawn') return <Notice tone="danger" message={t`This is no longer sold.`} />;
   if (line.problem === 'no_price') {
     const setPrice = {
@@ -72,10 +75,7 @@ interface Props {
 function LineControls({ line, onDiscount }: Omit<Props, 'open'>) {
   const { key, product } = line;
   const name = nameOfLine(line);
-  const units = product && [
-    { value: null, label: product.unit },
-    ...product.packs.map((pack) => ({ value: pack.id, label: pack.name })),
-  ];
+  const units = product && unitsOf(product).map((unit) => ({ value: unit.id, label: unit.name }));
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       {units && units.length > 1 && (
@@ -115,28 +115,25 @@ function LineControls({ line, onDiscount }: Omit<Props, 'open'>) {
 
 function Line({ line, open, onDiscount }: Props) {
   const { product, picks } = line;
+  const description = product && describeProduct(product);
   return (
     <SwipeToRemove onRemove={() => remove(line)}>
       <View role="group" aria-label={nameOfLine(line)} className="gap-2 bg-card">
-        <Row
-          title={nameOfLine(line)}
-          detail={open && product ? describeProduct(product) : undefined}
+        <LineItem
+          name={nameOfLine(line)}
+          pill={product?.rx && <Pill tone="danger" label={t`Prescription`} />}
+          detail={describeQty(line)}
+          value={formatMoney(line.amount)}
           onPress={() => toggleLine(line.key)}
-          trailing={
-            <>
-              <Amount dong={line.amount} />
-              {product?.rx && <Pill tone="danger" label={t`Prescription`} />}
-            </>
-          }
         >
-          <Text variant="detail">{describeQty(line)}</Text>
+          {open && description ? <Text variant="detail">{description}</Text> : null}
           {picks.map(({ lot, qty }) => (
             <Text key={lot.id} variant="detail" tone="accent">
               {dotted(describeLot(lot), picks.length > 1 && formatQty(qty, product?.unit ?? ''))}
             </Text>
           ))}
           <DiscountNote off={line.off} />
-        </Row>
+        </LineItem>
         {line.problem && <LineProblem line={line} />}
         {open && <LineControls line={line} onDiscount={onDiscount} />}
       </View>

@@ -6,6 +6,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { Screen } from '@/components/navigation/Screen';
 import { QueueBanner } from '@/components/queue/QueueBanner';
 import { Button } from '@/components/ui/Button';
+import { CardPart } from '@/components/ui/CardPart';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
 import { Text } from '@/components/ui/Text';
@@ -29,7 +30,6 @@ import { priceCart, type PricedLine } from './pricing';
 import { ProductFinder } from './ProductFinder';
 import { ProductToSell } from './ProductToSell';
 import { SoldCard } from './SoldCard';
-import { CardPart } from '@/components/ui/CardPart';
 import { useShortcuts } from '../queries';
 
 type CounterRow = PricedLine | Product;
@@ -90,13 +90,13 @@ export function SellScreen() {
         keyOf={(row) => ('key' in row ? row.key : row.id)}
         header={
           <>
-            <QueueBanner />
             <ProductFinder
               query={query}
               onQuery={setQuery}
               onAdd={add}
               paused={Boolean(discounting) || checkout.step === 'paying' || checkout.step === 'sending'}
             />
+            {!query && !showsCart && <QueueBanner />}
             {!query && checkout.step === 'sold' && (
               <SoldCard sale={checkout.sale} received={checkout.received} />
             )}
@@ -107,8 +107,8 @@ export function SellScreen() {
             )}
           </>
         }
-        renderRow={(row, place) => (
-          <CardPart first={place === 0} last={row === rows?.at(-1)}>
+        renderRow={(row, index) => (
+          <CardPart first={index === 0} last={row === rows?.at(-1)}>
             {'key' in row ? (
               <LineInCart line={row} open={row.key === openKey} onDiscount={setDiscounting} />
             ) : (

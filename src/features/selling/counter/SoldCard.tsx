@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pill, Pills } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
-import { Rows } from '@/components/ui/Rows';
 import { Tile } from '@/components/ui/Tile';
 import { payTypeName } from '@/lib/payTypes';
 import type { Sale } from '@contracts/sales';
@@ -15,11 +14,8 @@ import { ChangeDue } from './ChangeDue';
 import { backToCart } from './checkout';
 import { useSyncState } from '../queries';
 import { ReceiptActions } from '../receipts/ReceiptActions';
-import { SaleTotals, SoldLine } from '../receipts/SaleParts';
+import { SaleTotals } from '../receipts/SaleParts';
 import { QueuedPill } from '../receipts/SaleRow';
-
-/** A longer sale's lines are a tap away, so that the best sellers stay within reach. */
-const MOST_LINES = 3;
 
 function SyncPill({ saleId }: { saleId: string }) {
   const { queued, flagged } = useSyncState(saleId);
@@ -32,21 +28,16 @@ export function SoldCard({ sale, received }: { sale: Sale; received: number | nu
   return (
     <Card role="group" aria-label={t`Sale receipt`} aria-live="polite">
       <Row leading={<Tile icon="checkmark" tone="success" />} title={t`Sale complete`} detail={sale.number}>
-        <Pills>
-          <SyncPill saleId={sale.id} />
-          <Pill label={payTypeName(sale.pay_type)} />
-        </Pills>
+        <View className="pt-1">
+          <Pills>
+            <SyncPill saleId={sale.id} />
+            <Pill label={payTypeName(sale.pay_type)} />
+          </Pills>
+        </View>
       </Row>
       {received !== null && <ChangeDue change={received - sale.total} />}
       <SaleTotals sale={sale} />
       <ReceiptActions sale={sale} received={received} />
-      {sale.lines.length <= MOST_LINES && (
-        <Rows>
-          {sale.lines.map((line) => (
-            <SoldLine key={line.line_no} line={line} />
-          ))}
-        </Rows>
-      )}
       <View className="flex-row gap-2">
         <Button
           small

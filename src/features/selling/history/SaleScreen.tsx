@@ -2,24 +2,17 @@ import { t } from '@lingui/core/macro';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { VoidNotice } from '@/components/documents/VoidNotice';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { useRead } from '@/hooks/useRead';
-import { formatInstant } from '@/lib/format';
-import { type Sale, saleDetail } from '@contracts/sales';
+import { saleDetail } from '@contracts/sales';
 
 import { VoidSheet } from './VoidSheet';
 import { useSyncState } from '../queries';
 import { ReceiptActions } from '../receipts/ReceiptActions';
 import { ReceiptList } from '../receipts/ReceiptList';
 import { QueuedPill } from '../receipts/SaleRow';
-
-function VoidNotice({ sale: { voided_at, void_reason } }: { sale: Sale }) {
-  const time = voided_at ? formatInstant(voided_at) : '';
-  const reason = void_reason ?? '';
-  return <Notice tone="danger" icon="close-circle-outline" message={t`Voided on ${time}: ${reason}`} />;
-}
 
 export function SaleScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -50,7 +43,7 @@ export function SaleScreen() {
       <ReceiptList
         sale={sale}
         read={queued ? undefined : posted}
-        notice={sale?.status === 'voided' && <VoidNotice sale={sale} />}
+        notice={sale?.status === 'voided' && <VoidNotice document={sale} />}
       />
       {voiding && posted.data && <VoidSheet sale={posted.data} onClose={() => setVoiding(false)} />}
     </Screen>

@@ -36,6 +36,7 @@ export function SalesScreen() {
       scroll={false}
       pinned={
         <>
+          <QueueBanner />
           <SearchBox value={query} onChangeText={setQuery} placeholder={t`Receipt number`} />
           <DateRangeChips value={choice} onChange={setChoice} />
         </>
@@ -45,7 +46,6 @@ export function SalesScreen() {
         read={sales}
         rows={sales.data}
         keyOf={({ id }) => id}
-        header={<QueueBanner />}
         renderRow={(sale) => <SaleRow sale={sale} />}
         empty={
           <Empty

@@ -2,20 +2,20 @@ import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeLot } from '@/components/products/describeLot';
-import { Row } from '@/components/ui/Row';
+import { LineItem } from '@/components/documents/LineItem';
 import { Text } from '@/components/ui/Text';
 import { Fact, Totals } from '@/components/ui/Totals';
 import { formatMoney } from '@/lib/format';
 import type { Sale, SaleLine } from '@contracts/sales';
 
-import { describeDiscount, describeQty, discountFacts, lineAmount, saleFacts } from './saleWords';
-
-export const Amount = ({ dong }: { dong: number }) => (
-  <Text variant="row" figures>
-    {formatMoney(dong)}
-  </Text>
-);
+import {
+  describeDiscount,
+  describeQty,
+  describeSoldLot,
+  discountFacts,
+  lineAmount,
+  saleFacts,
+} from './saleWords';
 
 export const DiscountNote = ({ off }: { off: number }) =>
   off > 0 && (
@@ -24,7 +24,7 @@ export const DiscountNote = ({ off }: { off: number }) =>
     </Text>
   );
 
-export const Facts = ({ facts }: { facts: [string, string][] }) => (
+const Facts = ({ facts }: { facts: [string, string][] }) => (
   <View className="gap-2">
     {facts.map(([label, value]) => (
       <Fact key={label} label={label} value={value} />
@@ -44,14 +44,14 @@ export function SaleTotals({ sale }: { sale: Pick<Sale, 'total' | 'discount'> })
 
 export function SoldLine({ line, children }: { line: SaleLine; children?: ReactNode }) {
   return (
-    <Row title={line.name} detail={describeQty(line)} trailing={<Amount dong={lineAmount(line)} />}>
+    <LineItem name={line.name} detail={describeQty(line)} value={formatMoney(lineAmount(line))}>
       {line.lots.map((lot) => (
         <Text key={lot.lot_id} variant="detail">
-          {describeLot(lot)}
+          {describeSoldLot(line, lot)}
         </Text>
       ))}
       <DiscountNote off={line.discount} />
       {children}
-    </Row>
+    </LineItem>
   );
 }

@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 
 import { fullAddress } from '@/components/orders/orderWords';
-import { describeLot } from '@/components/products/describeLot';
 import { dotted, formatMoney } from '@/lib/format';
 import { html } from '@/lib/html';
 import type { Printable } from '@/lib/printing';
@@ -9,7 +8,15 @@ import type { Pharmacy } from '@contracts/account';
 import type { Sale } from '@contracts/sales';
 import { sum } from '@rules/money';
 
-import { cashFacts, describeDiscount, describeQty, discountFacts, lineAmount, saleFacts } from './saleWords';
+import {
+  cashFacts,
+  describeDiscount,
+  describeQty,
+  describeSoldLot,
+  discountFacts,
+  lineAmount,
+  saleFacts,
+} from './saleWords';
 
 interface PrintedRow {
   text: string;
@@ -23,7 +30,7 @@ const LETTER_MM = 1.9;
 
 const factRows = (facts: [string, string][]) => facts.map(([text, value]) => ({ text, value }));
 
-function receiptRows(sale: Sale, pharmacy: Pharmacy, received: number | null): PrintedRow[] {
+function buildReceiptRows(sale: Sale, pharmacy: Pharmacy, received: number | null): PrintedRow[] {
   const licence = pharmacy.license_no;
   const rule = { text: '', look: 'rule' };
   return [
@@ -37,7 +44,7 @@ function receiptRows(sale: Sale, pharmacy: Pharmacy, received: number | null): P
     rule,
     ...sale.lines.flatMap((line) => [
       { text: line.name, look: 'bold' },
-      ...line.lots.map((lot) => ({ text: describeLot(lot) })),
+      ...line.lots.map((lot) => ({ text: describeSoldLot(line, lot) })),
       {
         text: dotted(describeQty(line), line.discount > 0 && describeDiscount(line.discount)),
         value: formatMoney(lineAmount(line)),
@@ -58,7 +65,7 @@ export function printedReceipt(
   width: number,
   received: number | null,
 ): Printable {
-  const rows = receiptRows(sale, pharmacy, received);
+  const rows = buildReceiptRows(sale, pharmacy, received);
   // A roll has no length of its own, so the page is cut to what its rows need once they have wrapped.
   const lettersInRow = (width - 2 * MARGIN_MM) / LETTER_MM;
   const wrapped = sum(

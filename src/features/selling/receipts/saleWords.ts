@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 
-import { formatInstant, formatMoney, formatQty } from '@/lib/format';
+import { describeLot } from '@/components/products/describeLot';
+import { dotted, formatAuthor, formatInstant, formatMoney, formatQty } from '@/lib/format';
 import { payTypeName } from '@/lib/payTypes';
 import type { Sale, SaleLine } from '@contracts/sales';
 
@@ -13,6 +14,10 @@ const present = (facts: [string, string | false | null][]): Facts =>
 export const describeQty = ({ qty, unit, price }: Pick<SaleLine, 'qty' | 'unit' | 'price'>) =>
   `${formatQty(qty, unit)} × ${formatMoney(price)}`;
 
+/** The lot's number and expiry and, if `line` spans several lots, its quantity in the line's unit. */
+export const describeSoldLot = (line: SaleLine, lot: SaleLine['lots'][number]) =>
+  dotted(describeLot(lot), line.lots.length > 1 && formatQty(lot.qty / line.unit_size, line.unit));
+
 export function describeDiscount(off: number) {
   const amount = formatMoney(off);
   return t`${amount} off`;
@@ -24,7 +29,7 @@ export const lineAmount = ({ total, cart_discount }: SaleLine) => total + cart_d
 export const saleFacts = (sale: Sale) =>
   present([
     [t`Sold at`, formatInstant(sale.at)],
-    [t`Seller`, sale.seller_name ?? t`Former member`],
+    [t`Seller`, formatAuthor(sale.seller_name)],
     [t`Payment`, payTypeName(sale.pay_type)],
     [t`Doctor's prescription`, sale.rx_seen && t`Seen`],
     [t`Prescriber`, sale.prescriber],

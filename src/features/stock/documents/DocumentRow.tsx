@@ -1,10 +1,8 @@
-import { plural, t } from '@lingui/core/macro';
-import { router } from 'expo-router';
+import { plural } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { dotted, formatMoney, formatRecent } from '@/lib/format';
+import { DocumentCard } from '@/components/documents/DocumentCard';
+import { dotted } from '@/lib/format';
 import type { DocumentSummary } from '@contracts/goods';
 
 interface Props {
@@ -15,27 +13,18 @@ interface Props {
   pill?: ReactNode;
 }
 
-export const nameAuthor = ({ user_name }: DocumentSummary) => user_name ?? t`Former member`;
-
 export const countLines = (count: number) => plural(count, { one: '# line', other: '# lines' });
 
 export function DocumentRow({ document, href, title, value, pill }: Props) {
   return (
-    <Row
-      surface="card"
+    <DocumentCard
+      href={href}
       title={title}
-      detail={dotted(document.number, countLines(document.line_count))}
-      trailing={
-        <>
-          <Text variant="row" figures>
-            {formatMoney(value)}
-          </Text>
-          {pill}
-        </>
-      }
-      onPress={() => router.push(href)}
-    >
-      <Text variant="detail">{dotted(formatRecent(document.at), nameAuthor(document))}</Text>
-    </Row>
+      amount={value}
+      reference={dotted(document.number, countLines(document.line_count))}
+      postedAt={document.at}
+      authorName={document.user_name}
+      pill={pill}
+    />
   );
 }

@@ -1,17 +1,15 @@
 import { t } from '@lingui/core/macro';
 
 import { Fact } from '@/components/ui/Totals';
-import { formatInstant } from '@/lib/format';
+import { formatAuthor, formatInstant } from '@/lib/format';
 import type { DocumentSummary } from '@contracts/goods';
-
-import { nameAuthor } from './DocumentRow';
 
 /** When a document was posted, and by whom. */
 export function PostedFacts({ document }: { document: DocumentSummary }) {
   return (
     <>
       <Fact label={t`Posted on`} value={formatInstant(document.at)} />
-      <Fact label={t`Posted by`} value={nameAuthor(document)} />
+      <Fact label={t`Posted by`} value={formatAuthor(document.user_name)} />
     </>
   );
 }

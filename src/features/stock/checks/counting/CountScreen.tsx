@@ -74,7 +74,7 @@ export function CountScreen() {
     <Screen
       scroll={false}
       title={t`Stock check`}
-      subtitle={products && t`${done} of ${total} counted`}
+      subtitle={groups.all.length ? t`${done} of ${total} counted` : undefined}
       offlineMessage={t`You're offline. Count and post as usual: it syncs later.`}
       actions={inDraft > 0 && <DiscardCounts count={inDraft} />}
       pinned={

@@ -2,15 +2,15 @@ import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { useProducts } from '@/hooks/useProducts';
+import { useStockRefresh } from '@/hooks/useProducts';
 
 import { ReceiptForm } from './ReceiptForm';
 import { ReceiveOrder } from './ReceiveOrder';
 import { openDraft } from '../draft/store';
 
 function WithoutOrder() {
-  // Scans and lot warnings read the phone's copy, which this keeps fresh.
-  useProducts();
+  // Scans and lot warnings read the phone's copy of the stock.
+  useStockRefresh();
   const [draft] = useState(() => openDraft(undefined, () => []));
   return <ReceiptForm draft={draft} subtitle={t`Without an order`} />;
 }

@@ -54,12 +54,14 @@ function OpenForm({ draft, subtitle }: Props) {
       actions={<ScanButton onScan={adding.scanner.onScan} />}
       scroll={false}
       footer={
-        <PostBar
-          draft={draft}
-          busy={posting.isPending}
-          error={!posting.refusedKey && posting.error}
-          onPost={post}
-        />
+        lineCount > 0 && (
+          <PostBar
+            draft={draft}
+            busy={posting.isPending}
+            error={!posting.refusedKey && posting.error}
+            onPost={post}
+          />
+        )
       }
     >
       <RowList
@@ -93,13 +95,14 @@ function OpenForm({ draft, subtitle }: Props) {
           lineCount ? (
             <Empty icon="search-outline" title={t`No line matches`} />
           ) : (
-            <Empty
-              icon="cube-outline"
-              title={t`What has arrived?`}
-              message={t`Scan a pack, or search by name.`}
-            >
-              <Button small icon="add" label={t`Add a product`} onPress={adding.pick} />
-            </Empty>
+            <>
+              <Button icon="add" label={t`Add a product`} onPress={adding.pick} />
+              <Empty
+                icon="cube-outline"
+                title={t`What has arrived?`}
+                message={t`Scan a pack, or search by name.`}
+              />
+            </>
           )
         }
         footer={

@@ -85,7 +85,6 @@ export function SourceCard({ form: { control, setValue } }: { form: ReturnType<t
               control={control}
               name="tax_code"
               label={t`Tax code`}
-              placeholder={t`If any`}
               keyboardType="numbers-and-punctuation"
               className="flex-1"
             />

@@ -16,7 +16,7 @@ import { ReceiptFacts } from './ReceiptFacts';
 import { ReceivedLine } from './ReceivedLine';
 import { VoidReceipt } from './VoidReceipt';
 
-const StandingPill = ({ voided }: { voided: boolean }) =>
+const StatusPill = ({ voided }: { voided: boolean }) =>
   voided ? <Pill tone="danger" label={t`Voided`} /> : <Pill tone="success" label={t`Taken in`} />;
 
 export function GoodsInScreen() {
@@ -27,9 +27,9 @@ export function GoodsInScreen() {
 
   return (
     <Screen
-      title={t`Goods In`}
-      subtitle={receipt?.number}
-      actions={receipt && <StandingPill voided={receipt.voided_at !== null} />}
+      title={receipt?.number ?? t`Goods In`}
+      subtitle={receipt && t`Goods In`}
+      actions={receipt && <StatusPill voided={receipt.voided_at !== null} />}
       scroll={false}
     >
       <RowList
@@ -48,10 +48,10 @@ export function GoodsInScreen() {
             </>
           )
         }
-        renderRow={(line, place) => {
+        renderRow={(line, index) => {
           const last = line === receipt?.lines.at(-1);
           return (
-            <CardPart first={place === 0} last={last}>
+            <CardPart first={index === 0} last={last}>
               <ReceivedLine line={line} />
               {last && (
                 <View className="pt-3">

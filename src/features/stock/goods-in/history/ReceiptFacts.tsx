@@ -2,12 +2,11 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { VoidNotice } from '@/components/documents/VoidNotice';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Monogram, Tile } from '@/components/ui/Tile';
 import { Fact } from '@/components/ui/Totals';
-import { formatInstant } from '@/lib/format';
 import type { GoodsIn } from '@contracts/goods';
 
 import { countLines } from '../../documents/DocumentRow';
@@ -17,8 +16,6 @@ import { nameSource } from '../goodsInWords';
 export function ReceiptFacts({ receipt }: { receipt: GoodsIn }) {
   const { invoice_no, tax_code, order_number: number } = receipt;
   const source = nameSource(receipt);
-  const time = receipt.voided_at && formatInstant(receipt.voided_at);
-  const reason = receipt.void_reason ?? '';
   return (
     <Card>
       <Row
@@ -26,9 +23,7 @@ export function ReceiptFacts({ receipt }: { receipt: GoodsIn }) {
         title={source}
         detail={countLines(receipt.line_count)}
       />
-      {time ? (
-        <Notice tone="danger" icon="close-circle-outline" message={t`Voided on ${time}: ${reason}`} />
-      ) : null}
+      <VoidNotice document={receipt} />
       <View className="gap-2">
         {invoice_no ? <Fact label={t`Invoice number`} value={invoice_no} /> : null}
         {tax_code ? <Fact label={t`Tax code`} value={tax_code} /> : null}

@@ -10,6 +10,7 @@ import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
 import { useClock } from '@/hooks/useClock';
+import { useOnline } from '@/hooks/useOnline';
 import { useProducts } from '@/hooks/useProducts';
 import { today } from '@/lib/clock';
 import { formatMoney } from '@/lib/format';
@@ -28,6 +29,7 @@ export function GoodsOutFormScreen() {
   const params = useLocalSearchParams<{ lot?: string }>();
   const read = useProducts();
   const day = useClock(today);
+  const online = useOnline();
   const { lines, unanswered } = useOutgoing();
   const { control, command, add, post, discard } = useGoodsOutForm();
   const [picking, setPicking] = useState(false);
@@ -79,6 +81,7 @@ export function GoodsOutFormScreen() {
               label={t`Post Goods Out`}
               value={formatMoney(sum(lines.map(({ qty, cost }) => qty * cost)))}
               busy={command.isPending}
+              disabled={!online}
               onPress={() => post(() => list.current?.scrollToTop())}
             />
           </>

@@ -28,8 +28,8 @@ export const OutgoingLot = memo(function OutgoingLot({ line, maybeGone }: Props)
   const { lot_id, name, unit, qty } = line;
   const product = useShelf(({ products }) => products.get(line.product_id));
   const lot = product?.lots.find(({ id }) => id === lot_id);
-  const free = lot ? unreserved(lot) : 0;
-  const most = formatQty(free, unit);
+  const unreservedQty = lot ? unreserved(lot) : 0;
+  const most = formatQty(unreservedQty, unit);
   const remove = () => showToast(t`Removed ${name}`, dropLine(line));
 
   return (
@@ -46,12 +46,14 @@ export const OutgoingLot = memo(function OutgoingLot({ line, maybeGone }: Props)
         </Row>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Stepper name={name} unit={unit} value={qty} min={1} onChange={(to) => changeQty(lot_id, to)} />
-          {free > 0 && <Button look="link" label={t`All ${most}`} onPress={() => changeQty(lot_id, free)} />}
+          {unreservedQty > 0 && qty !== unreservedQty && (
+            <Button look="link" label={t`All ${most}`} onPress={() => changeQty(lot_id, unreservedQty)} />
+          )}
         </View>
-        {qty > free && !maybeGone && (
+        {qty > unreservedQty && !maybeGone && (
           <Notice
             tone="danger"
-            message={free ? t`Only ${most} can go out.` : t`None of this lot can go out.`}
+            message={unreservedQty ? t`Only ${most} can go out.` : t`None of this lot can go out.`}
           />
         )}
         {product && lot && lot.qty_reserved > 0 && (

@@ -2,16 +2,14 @@ import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 
 import { Screen } from '@/components/navigation/Screen';
-import { StockFigure } from '@/components/products/StockFigure';
 import { Card } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { Rows } from '@/components/ui/Rows';
-import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { Fact, Totals } from '@/components/ui/Totals';
 import { useRead } from '@/hooks/useRead';
-import { formatMoney } from '@/lib/format';
+import { formatQty } from '@/lib/format';
 import { goodsOutDetail } from '@contracts/goodsOut';
 
 import { DocumentLineRow } from '../../documents/DocumentLineRow';
@@ -48,14 +46,8 @@ export function PostedGoodsOutScreen() {
                   <DocumentLineRow
                     key={line.line_no}
                     line={line}
-                    trailing={
-                      <>
-                        <StockFigure qty={line.qty} unit={line.unit} />
-                        <Text variant="detail" figures>
-                          {formatMoney(line.value)}
-                        </Text>
-                      </>
-                    }
+                    detail={formatQty(line.qty, line.unit)}
+                    amount={line.value}
                   />
                 ))}
               </Rows>

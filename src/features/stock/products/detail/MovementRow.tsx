@@ -6,7 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { dotted, formatChange, formatRecent } from '@/lib/format';
+import { dotted, formatAuthor, formatChange, formatRecent } from '@/lib/format';
 import type { Tone } from '@/theme/tokens';
 import type { Movement } from '@contracts/products';
 
@@ -41,7 +41,6 @@ export function MovementRow({ movement, unit }: { movement: Movement; unit: stri
   const { route, ...tile } = SOURCES[movement.source];
   return (
     <Row
-      surface="card"
       leading={<Tile {...tile} />}
       title={nameMovement(movement)}
       detail={movement.source === 'lot_correction' ? describeLot(movement) : nameLot(movement.lot_no)}
@@ -56,7 +55,7 @@ export function MovementRow({ movement, unit }: { movement: Movement; unit: stri
       onPress={route && document ? () => router.push(`${route}/${document.id}`) : undefined}
     >
       <Text variant="detail">
-        {dotted(formatRecent(at), document && (document.user_name ?? t`Former member`), document?.reason)}
+        {dotted(formatRecent(at), document && formatAuthor(document.user_name), document?.reason)}
       </Text>
       {document?.number ? (
         <Text variant="label" tone="accent">

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { describeLot } from '@/components/products/describeLot';
+import { CardPart } from '@/components/ui/CardPart';
 import { Empty } from '@/components/ui/Empty';
 import { Notice } from '@/components/ui/Notice';
 import { RowList } from '@/components/ui/RowList';
@@ -24,7 +25,11 @@ export function ProductHistory({ product, lot, onAllLots }: Props) {
       rows={read.data}
       read={read}
       keyOf={({ id }) => String(id)}
-      renderRow={(movement) => <MovementRow movement={movement} unit={product.unit} />}
+      renderRow={(movement, index) => (
+        <CardPart first={index === 0} last={movement === read.data?.at(-1)}>
+          <MovementRow movement={movement} unit={product.unit} />
+        </CardPart>
+      )}
       header={
         lot && (
           <Notice

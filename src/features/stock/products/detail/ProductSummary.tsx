@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Pills } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Fact } from '@/components/ui/Totals';
 import { useExpiryWindow } from '@/hooks/useExpiryWindow';
@@ -18,13 +19,19 @@ export function ProductSummary({ product }: { product: Product }) {
   const caption = t`Stock, in ${unit}`;
   return (
     <Card>
-      <View className="gap-0.5">
+      <View className="gap-1">
         <Text variant="title" role="heading" aria-level={2}>
           {name}
         </Text>
-        {composition ? <Text variant="detail">{composition}</Text> : null}
+        <Pills>
+          {composition ? (
+            <Text variant="detail" className="w-full">
+              {composition}
+            </Text>
+          ) : null}
+          <ProductPills product={product} window={window} />
+        </Pills>
       </View>
-      <ProductPills product={product} window={window} />
       <View role="group" aria-label={caption} className="gap-2 rounded-inset bg-inset p-3">
         <Text variant="label">{caption}</Text>
         <Quantities large lots={lots} day={window.today} />

@@ -16,9 +16,9 @@ export function Quantities({ lots, day, large }: { lots: readonly Lot[]; day: st
     { label: t`Available`, qty: available, tone: available ? 'accent' : 'danger' },
   ] as const;
   return (
-    <View className="flex-row flex-wrap gap-x-4">
+    <View className="flex-row flex-wrap gap-x-2 gap-y-1">
       {figures.map(({ label, qty, tone }) => (
-        <View key={label} className="min-w-[28%]">
+        <View key={label} className="grow">
           <Text variant="detail">{label}</Text>
           <Text variant={large ? 'title' : 'row'} tone={tone} figures>
             {formatNumber(qty)}

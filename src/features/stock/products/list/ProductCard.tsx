@@ -26,18 +26,18 @@ export const ProductCard = memo(function ProductCard({ product, window, soughtLo
   return (
     <Touch onPress={() => openProduct(product.id)} className="gap-1 rounded-card bg-card p-4">
       <NameAndStock product={product} qty={availableStock(product.lots, window.today)} />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text variant="detail" className="shrink">
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <Text variant="detail" className="shrink grow">
           {dotted(describePrice(product), describeProduct(product))}
         </Text>
         {nearest && <ExpiryPill expiry={nearest.expiry} />}
+        <ProductPills product={product} window={window} />
       </View>
       {soughtLot && (
         <Text variant="label" tone="accent">
           {describeLot(soughtLot)}
         </Text>
       )}
-      <ProductPills product={product} window={window} />
     </Touch>
   );
 });
