@@ -2,8 +2,8 @@ import type { ListedItem } from '@contracts/imports';
 import { barcodeKey } from '@rules/barcode';
 import { fold } from '@rules/text';
 
-import { changesTo } from './changes';
-import type { Field, ItemFields } from './fields';
+import { changesTo, withRow } from './changes';
+import { BLANK_ITEM, type Field, type ItemFields } from './fields';
 import type { PriceList, PriceRow } from './readPriceList';
 
 type KeyGetter = (item: Partial<ItemFields>) => string | null | undefined;
@@ -34,7 +34,9 @@ export function createIdentityGetter(columns: PriceList['columns']) {
   const getDescription = createTextKeyGetter(DESCRIPTION_FIELDS, columns, normalizeStrictly);
   return ({ given }: PriceRow) => {
     if (given.code) return `code ${given.code.toLowerCase()}`;
-    return given.barcode ? `barcode ${getBarcodeKey(given)}` : `description ${getDescription(given)}`;
+    if (given.barcode) return `barcode ${getBarcodeKey(given)}`;
+    // Defaults are applied first, so a blank unit equals an explicit "hộp".
+    return `description ${getDescription(withRow(BLANK_ITEM, given))}`;
   };
 }
 
@@ -72,7 +74,7 @@ export function matchRows(rows: PriceRow[], items: ListedItem[], columns: PriceL
     },
   ];
   const matches = new Map<PriceRow, ListedItem>();
-  const ambiguousRows = new Map<PriceRow, ListedItem[]>();
+  const ambiguousRows = new Map<PriceRow, Set<ListedItem>>();
   const unmatchedItems = new Set(items);
 
   function recordMatch(row: PriceRow, item: ListedItem) {
@@ -85,10 +87,13 @@ export function matchRows(rows: PriceRow[], items: ListedItem[], columns: PriceL
   for (const { getKey, strongerIds } of passes) {
     const itemsByKey = groupItems(unmatchedItems, getKey);
     if (itemsByKey.size === 0) continue;
-    const findCandidates = (row: PriceRow) =>
-      (itemsByKey.get(getKey(row.given)) ?? []).filter(
-        (item) => unmatchedItems.has(item) && !strongerIds.some((getId) => hasConflict(getId, row, item)),
-      );
+    const findCandidates = (row: PriceRow) => {
+      // A weaker key can only narrow the candidates that a stronger key found.
+      const eligibleItems = ambiguousRows.get(row) ?? unmatchedItems;
+      return (itemsByKey.get(getKey(row.given)) ?? [])
+        .filter((item) => eligibleItems.has(item) && unmatchedItems.has(item))
+        .filter((item) => !strongerIds.some((getId) => hasConflict(getId, row, item)));
+    };
 
     // Where several items share a key, rows that equal an item are matched first.
     for (const row of getUnmatchedRows()) {
@@ -99,7 +104,7 @@ export function matchRows(rows: PriceRow[], items: ListedItem[], columns: PriceL
     }
     for (const row of getUnmatchedRows()) {
       const candidates = findCandidates(row);
-      if (candidates.length > 1) ambiguousRows.set(row, candidates);
+      if (candidates.length > 1) ambiguousRows.set(row, new Set(candidates));
       else if (candidates[0]) recordMatch(row, candidates[0]);
     }
   }
