@@ -22,7 +22,7 @@ test("the owner's reports", async ({ open, demo }) => {
   await capture(page, 'reports-products');
   await scrollTo(page, 'By payment type');
   await capture(page, 'reports-till');
-  await button(page, say('Sales history')).scrollIntoViewIfNeeded();
+  await scrollTo(page, 'Gross profit');
   await capture(page, 'reports-profit');
   await field(page, say('Whose sales?')).selectOption({ label: 'Nguyễn Minh Anh' });
   await preset(page, 'Last month');

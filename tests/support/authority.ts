@@ -86,7 +86,7 @@ export async function withStrictStandIn(work) {
 }
 
 /** The authority functions in this process, for settings other than the local ones. Takes a `Request`. */
-export function functionsWith(settings) {
+function functionsWith(settings) {
   const dependencies = {
     publicDatabase: signedOut().client,
     secretDatabase: asOperator().client,

@@ -14,7 +14,7 @@ export function changesTo<Values extends object>(before: object, values: Values)
 /** The form of a record. Its draft holds only what was changed, so it never brings an old price back. */
 export function useRecordForm<Typed extends { id: string }, Parsed>(
   schema: z.ZodType<Parsed, Typed>,
-  initial: DefaultValues<Typed>,
+  initial: NoInfer<DefaultValues<Typed>>,
   draft: string,
 ) {
   return useZodForm(schema, initial, draft, (values) => ({ ...changesTo(initial, values), id: values.id }));

@@ -20,14 +20,8 @@ const schema = supplierSettings.extend({
 
 export function CompanyScreen() {
   const { supplier } = useSession();
-  const form = useRecordForm(
-    schema,
-    {
-      ...supplier,
-      delivery_days: String(supplier?.delivery_days),
-    },
-    'supplier-settings',
-  );
+  const initialValues = { ...supplier, delivery_days: String(supplier?.delivery_days) };
+  const form = useRecordForm(schema, initialValues, 'supplier-settings');
   const { control } = form;
   return (
     <SettingsForm title={t`Company details`} contract={updateSupplier} record={{ ...supplier }} form={form}>

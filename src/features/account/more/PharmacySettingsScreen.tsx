@@ -22,14 +22,8 @@ const schema = pharmacySettings.extend({
 
 export function PharmacySettingsScreen() {
   const { pharmacy } = useSession();
-  const form = useRecordForm(
-    schema,
-    {
-      ...pharmacy,
-      expiry_window_days: String(pharmacy?.expiry_window_days),
-    },
-    'pharmacy-settings',
-  );
+  const initialValues = { ...pharmacy, expiry_window_days: String(pharmacy?.expiry_window_days) };
+  const form = useRecordForm(schema, initialValues, 'pharmacy-settings');
   const { control, setValue } = form;
   const [lat, lng] = useWatch({ control, name: ['lat', 'lng'] });
 

@@ -1,12 +1,12 @@
 import { t } from '@lingui/core/macro';
 
+import { allPages } from '@/lib/allPages';
 import type { DateRange } from '@/lib/dateRange';
 import { shareFile } from '@/lib/files';
 import { formatDay, formatInstant } from '@/lib/format';
 import { send } from '@/lib/send';
 import { shareWorkbook } from '@/lib/shareWorkbook';
 import { authorityFile, type FullRecord, recordForm, type RecordItem } from '@contracts/authority';
-import type { Cursor } from '@contracts/contract';
 
 import { reasonName, stageName } from '../recordWords';
 
@@ -36,13 +36,8 @@ const columns = (): Column[] => [
   [t`Authority's transaction`, ({ transaction_id }) => transaction_id],
 ];
 
-async function fetchRecords(range: DateRange, after: Cursor | null = null): Promise<FullRecord[]> {
-  const { rows, next } = await send(authorityFile, { ...range, after });
-  return next ? rows.concat(await fetchRecords(range, next)) : rows;
-}
-
 export async function shareRecords(range: DateRange, format: FileFormat) {
-  const records = await fetchRecords(range);
+  const records = await allPages((after) => send(authorityFile, { ...range, after }));
   const name = `lien-thong-duoc_${range.from}_${range.to}`;
   if (format === 'json') {
     const forms = records.map(({ content }) => recordForm.parse(content));

@@ -24,7 +24,7 @@ export function ThingsToDo({ summary }: { summary: HomeSummary }) {
       count: toReceive,
       tile: <Tile icon="car-outline" tone="transit" />,
       title: plural(toReceive, { one: '# delivery to receive', other: '# deliveries to receive' }),
-      detail: t`Check the goods and enter their lots`,
+      detail: t`Check goods and enter lots`,
       href: '/orders?segment=orders',
     },
     {
@@ -38,7 +38,7 @@ export function ThingsToDo({ summary }: { summary: HomeSummary }) {
       count: flagged,
       tile: <Tile icon="flag-outline" tone="danger" />,
       title: plural(flagged, { one: '# flagged sale or count', other: '# flagged sales or counts' }),
-      detail: t`Made offline, and waiting for your decision`,
+      detail: t`Made offline, needs your decision`,
       href: '/flagged',
     },
   ].filter(({ count }) => count > 0);

@@ -17,7 +17,7 @@ const MEASURES: Measure[] = ['revenue', 'sale_count'];
 function FilterPicker<Value extends string>(picker: ChoiceProps<Value> & { label: string }) {
   const selectedChoice = picker.choices.find(({ value }) => value === picker.value);
   return (
-    <View className="shrink">
+    <View className="max-w-[55%] shrink">
       <PickerTrigger {...picker}>
         <View className="min-h-11 flex-row items-center gap-1 px-1">
           <Text variant="row" tone="accent" numberOfLines={1} className="shrink">

@@ -24,7 +24,7 @@ const unitPage = z.object({
 });
 
 export const authorityAccount = authorityLogin.extend({ token: z.string().optional() });
-export type AuthorityAccount = z.infer<typeof authorityAccount>;
+type AuthorityAccount = z.infer<typeof authorityAccount>;
 
 export interface Endpoint {
   url: string;

@@ -12,7 +12,7 @@ export interface Reply {
   text: string;
 }
 
-export interface Outcome {
+interface Outcome {
   stage: RecordStage;
   error?: string;
   transaction_id?: string;

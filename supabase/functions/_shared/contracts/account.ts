@@ -41,7 +41,6 @@ export const supplier = z.object({
   delivery_days: z.number(),
   approved: z.boolean(),
 });
-export type Supplier = z.infer<typeof supplier>;
 
 export const account = z.object({
   profile: profile.nullable(),
@@ -50,7 +49,6 @@ export const account = z.object({
   /** They have no active profile because an owner deactivated it. */
   deactivated: z.boolean(),
 });
-export type Account = z.infer<typeof account>;
 
 export const myAccount = rpc('my_account', z.object({}), account.extend({ server_time: instant }));
 

@@ -6,7 +6,6 @@ import { noDetails } from './refusal.ts';
 import { payType } from './sales.ts';
 
 const status = z.enum(['new', 'accepted', 'ready', 'completed', 'rejected', 'expired']);
-export type OnlineOrderStatus = z.infer<typeof status>;
 
 const line = z.object({
   line_no: z.number(),
