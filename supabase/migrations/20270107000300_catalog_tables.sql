@@ -1,3 +1,12 @@
+-- `fold`, after which "500 mg" equals "500mg" and "D.E.P" equals "DEP".
+create function private.fold_for_search(source_text text) returns text
+language sql immutable as $$
+  select regexp_replace(private.fold(regexp_replace(source_text, '\m([a-z])\.(?=[a-z]\M)', '\1', 'gi')),
+                        '([0-9]) (mg|mcg|g|ml|iu)\M', '\1\2', 'g')
+$$;
+
+grant execute on function private.fold_for_search to authenticated, service_role;
+
 create table public.catalog_items (
   id uuid primary key default gen_random_uuid(),
   supplier_id uuid not null default private.my_supplier() references suppliers,
@@ -20,8 +29,9 @@ create table public.catalog_items (
   min_order_qty positive_quantity not null default 1,
   archived boolean not null default false,
   barcode_key text generated always as (private.barcode_key(barcode)) stored,
-  folded_name text collate "C" generated always as (private.fold(name)) stored,
-  search_text text collate "C" generated always as (private.fold(
+  folded_name text collate "C" generated always as (private.fold_for_search(name)) stored,
+  search_title text collate "C" generated always as (private.fold_for_search(name || ' ' || strength)) stored,
+  search_text text collate "C" generated always as (private.fold_for_search(
     name || ' ' || ingredient || ' ' || strength || ' ' || maker || ' ' || coalesce(code, '') || ' '
     || coalesce(reg_no, '') || ' ' || coalesce(old_reg_no, '') || ' ' || coalesce(barcode, ''))) stored,
   unique (supplier_id, id)

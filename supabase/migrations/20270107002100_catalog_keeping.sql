@@ -41,7 +41,7 @@ execute function private.keep_item_pack();
 
 create function private.item_json(item catalog_items) returns jsonb
 language sql stable as $$
-  select to_jsonb(item) - array['barcode_key', 'folded_name', 'search_text']
+  select to_jsonb(item) - array['barcode_key', 'folded_name', 'search_title', 'search_text']
 $$;
 
 create function private.lock_own_item(me profiles, item_id uuid) returns catalog_items

@@ -15,18 +15,18 @@ create function private.likely_offers(pharmacy uuid, phrase text, qty integer) r
 language plpgsql stable as $$
 declare
   anchor text := coalesce(substring(phrase from '[a-z]{3,}'), phrase);
-  -- Trigrams can't tell a slip in a shorter word from another word.
+  -- Below 5 letters, trigram similarity can't distinguish a typo from another word.
   misspelt text := case when length(anchor) >= 5 then anchor end;
-  -- A word counts when some word starts with its first letters, a figure only when it is the whole figure.
+  -- One regular expression per remaining term: a word matches by its 5-letter prefix, a number only in full.
   terms text[] := array(
     select case when term ~ '^[0-9]' then '(^|[^0-9.])' || replace(term, '.', '\.') || '([^0-9.]|$)'
-                else '(^| )' || left(term, 5) end
+                else '(^| )' || regexp_replace(left(term, 5), '([a-z])([0-9])', '\1 ?\2') end
     from unnest(string_to_array(phrase, ' ')) as term
     where term <> anchor limit 8);
 begin
   return to_jsonb(array(
     with near as materialized (
-      select id, supplier_id, folded_name, strength, maker, unit, pack_size, price, in_stock, min_order_qty,
+      select id, supplier_id, folded_name, strength, maker, reg_no, unit, pack_size, price, in_stock, min_order_qty,
              2 * greatest(case when strpos(folded_name, anchor) > 0 then 1
                                else extensions.word_similarity(misspelt, folded_name) end,
                           0.4 * (strpos(search_text, anchor) > 0)::int)
@@ -36,12 +36,12 @@ begin
         and (search_text like '%' || anchor || '%' or misspelt operator(extensions.<%) folded_name)
       order by score desc, length(folded_name), folded_name limit 300
     ), medicines as (
-      select distinct on (folded_name, strength, maker, unit, pack_size) id, seller,
+      select distinct on (folded_name, strength, maker, reg_no, unit, pack_size) id, seller,
              score + extensions.similarity(phrase, folded_name) / 2 as score,
              bool_or(exists (select from private.bought_items(pharmacy) where catalog_item_id = near.id))
                over (partition by folded_name, strength, maker) as bought
       from near join private.sellers(pharmacy) as seller using (supplier_id)
-      order by folded_name, strength, maker, unit, pack_size,
+      order by folded_name, strength, maker, reg_no, unit, pack_size,
                in_stock desc, greatest(qty, min_order_qty) * price * (100 - seller.percent), id
     ), best as (
       select * from medicines order by score + bought::int * 0.5 desc, id limit 10
@@ -62,9 +62,9 @@ begin
   return jsonb_build_object('candidates', array(
     select case when phrase = '' then '[]' else private.likely_offers(me.pharmacy_id, phrase, qty) end
     from rows from (jsonb_to_recordset(input -> 'lines') as (words prose, qty positive_quantity))
-         with ordinality as line (words, qty, place),
-         private.fold(words) as phrase
-    order by place));
+         with ordinality as line (words, qty, line_index),
+         private.fold_for_search(words) as phrase
+    order by line_index));
 end $$;
 
 grant execute on function public.list_candidates to authenticated;

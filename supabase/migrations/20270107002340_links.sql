@@ -30,11 +30,11 @@ declare
   product products := private.product_to_buy(me.pharmacy_id, (input ->> 'product_id')::uuid);
   barcodes text[] := private.telling_barcode(product.barcode_key) || array(
     select private.telling_barcode(barcode_key) from product_packs where product_id = product.id);
-  phrase text := private.fold(product.name || ' ' || product.strength || ' ' || product.maker);
+  phrase text := private.fold_for_search(product.name || ' ' || product.strength || ' ' || product.maker);
 begin
   return to_jsonb(array(
-    select offer || jsonb_build_object('same_code', min(place) = 0) from (
-      (select distinct on (unit, pack_size) private.offer_json(item, seller) as offer, 0 as place
+    select offer || jsonb_build_object('same_code', min(match_rank) = 0) from (
+      (select distinct on (unit, pack_size) private.offer_json(item, seller) as offer, 0 as match_rank
        from catalog_items as item join private.sellers(me.pharmacy_id) as seller using (supplier_id)
        where not archived and (barcode_key = any (barcodes) or reg_no = private.telling_reg_no(product.reg_no))
        order by unit, pack_size, in_stock desc, private.net_price(price, percent) * min_order_qty, id)
@@ -44,7 +44,7 @@ begin
     ) as found
     where not exists (select from catalog_items as item, private.product_of_item(me.pharmacy_id, item)
                       where item.id = (offer ->> 'id')::uuid)
-    group by offer order by min(place), offer ->> 'id' limit 5));
+    group by offer order by min(match_rank), offer ->> 'id' limit 5));
 end $$;
 
 create function public.link_item(input jsonb) returns jsonb

@@ -34,7 +34,8 @@ select set_eq($$ select name from relations where has_any_column_privilege('auth
 
 select set_eq($$ select name from routines
                  where pronamespace = 'private'::regnamespace and has_function_privilege('authenticated', oid, 'execute') $$,
-  array['barcode_key', 'fold', 'is_owner', 'me', 'my_pharmacy', 'my_supplier', 'refuse', 'vietnam_day', 'within'],
+  array['barcode_key', 'fold', 'fold_for_search', 'is_owner', 'me', 'my_pharmacy', 'my_supplier', 'refuse',
+        'vietnam_day', 'within'],
   'the only helpers granted are those that policies and column checks call');
 
 select is_empty($$ select name from routines where prosecdef and coalesce(proconfig::text, '') !~ 'search_path=' $$,

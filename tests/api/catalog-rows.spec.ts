@@ -48,6 +48,20 @@ test("another supplier's item with the same registration number shows the same s
   ]);
 });
 
+test('offers of one medicine are listed by price per base unit, with those out of stock last', async () => {
+  const medicine = { name: 'Loratadin', reg_no: uniqueRegNo() };
+  const [owner, seller] = await Promise.all([
+    givenOwner(),
+    givenWholesaler([
+      boxOf(10, { ...medicine, price: 5_000, in_stock: false }),
+      boxOf(30, { ...medicine, price: 30_000 }),
+      boxOf(100, { ...medicine, price: 90_000 }),
+    ]),
+  ]);
+
+  expect((await listRows(owner, seller)).map(({ pack_size }) => pack_size)).toEqual([100, 30, 10]);
+});
+
 test('a product is running low below its minimum stock', async () => {
   const [owner, seller] = await givenCatalog();
   await givenStocked(owner, { min_stock: 50, left: 49, items: [seller.items[0]] });

@@ -62,9 +62,54 @@ test('search finds by name, ingredient, registration number and barcode, whateve
   expect(await found("p_r%q\\'")).toEqual([]);
 });
 
-test('pages hold every match once, across equal names and both runs', async () => {
+test('search ignores a space between a number and its unit', async () => {
+  const items = [{ name: 'Kẽm 10 mg' }, { name: 'Kẽm 10mg' }];
+  const [owner, { supplier }] = await Promise.all([givenOwner(), givenSupplier({ items })]);
+
+  for (const query of ['kem 10mg', 'kem 10 mg']) {
+    expect(await namesFound(owner, { supplier_id: supplier.id, query })).toHaveLength(2);
+  }
+});
+
+test('search ignores the periods of an acronym', async () => {
+  const items = [{ name: 'Mỡ D.E.P' }, { name: 'Mỡ DEP' }];
+  const [owner, { supplier }] = await Promise.all([givenOwner(), givenSupplier({ items })]);
+
+  for (const query of ['dep', 'd.e.p']) {
+    expect(await namesFound(owner, { supplier_id: supplier.id, query })).toHaveLength(2);
+  }
+});
+
+test('a number that matches the strength ranks above one that matches only a code', async () => {
+  const items = [
+    { name: 'Sủigan', strength: '80mg', code: 'SM02500' },
+    { name: 'Sủigan Forte', strength: '500mg' },
+  ];
+  const [owner, { supplier }] = await Promise.all([givenOwner(), givenSupplier({ items })]);
+
+  expect(await namesFound(owner, { supplier_id: supplier.id, query: 'suigan 500' })).toEqual([
+    'Sủigan Forte',
+    'Sủigan',
+  ]);
+});
+
+test('a match at the start of the name ranks first, then one inside the name, then the ingredient', async () => {
+  const items = [{ name: 'Abivit', ingredient: 'Kẽm' }, { name: 'Bổ kẽm' }, { name: 'Kẽm gluconat' }];
+  const [owner, { supplier }] = await Promise.all([givenOwner(), givenSupplier({ items })]);
+
+  expect(await namesFound(owner, { supplier_id: supplier.id, query: 'kem' })).toEqual([
+    'Kẽm gluconat',
+    'Bổ kẽm',
+    'Abivit',
+  ]);
+});
+
+test('pages hold every match once, across equal names and ranks', async () => {
   const owner = await givenOwner();
-  const items = times(65, (index) => ({ name: index < 40 ? 'Kẽm' : 'Bổ kẽm' }));
+  const items = times(65, (index) => ({
+    name: ['Kẽm', 'Bổ kẽm', 'Abivit'][Math.floor(index / 30)],
+    ingredient: 'Kẽm',
+  }));
   const { supplier } = await givenSupplier({ items });
   const rows = await everyRow(owner, searchOffers, { supplier_id: supplier.id, query: 'kem' });
 
@@ -92,6 +137,15 @@ test("a pasted line's medicine comes once, from where the quantity costs least i
   expect(
     candidates.map((offers) => offers.filter((offer) => offer.name === name).map(({ id }) => id)),
   ).toEqual([[tiered.items[0].id], [], [bulk.items[0].id]]);
+});
+
+test('items that differ only in registration number are separate candidates for a pasted line', async () => {
+  const name = uniqueWord();
+  const items = ['VD-1001-20', 'VD-1002-20'].map((reg_no) => ({ name, reg_no }));
+  const [owner] = await Promise.all([givenOwner(), givenSupplier({ items })]);
+
+  const { candidates } = await owner.send(listCandidates, { lines: [{ words: name, qty: 1 }] });
+  expect(candidates[0].filter((offer) => offer.name === name)).toHaveLength(2);
 });
 
 test("only owners read the marketplace, and never another pharmacy's orders", async () => {
