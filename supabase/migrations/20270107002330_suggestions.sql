@@ -106,11 +106,8 @@ begin
         left join catalog_items as item on item.id = catalog_item_id
         left join private.sellers(me.pharmacy_id) as seller using (supplier_id)
         order by place),
-      'overdue', array(
-        select jsonb_build_object('id', po.id, 'number', number, 'supplier_name', suppliers.name)
-        from purchase_orders as po join suppliers on suppliers.id = supplier_id
-        where pharmacy_id = me.pharmacy_id and private.is_overdue(po)
-        order by po.created_at desc limit 20)));
+      'overdue_order_ids', array(
+        select id from purchase_orders as po where pharmacy_id = me.pharmacy_id and private.is_overdue(po))));
 end $$;
 
 grant execute on function public.restock_suggestions to authenticated;

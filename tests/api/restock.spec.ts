@@ -65,7 +65,7 @@ test('an order counts until it is received, cancelled or a week overdue', async 
   await placedAgo('9 days 1 hour');
   expect(await owner.send(restockSuggestions, {})).toMatchObject({
     lines: [{ need: 80, product: { available: 20, on_order: 0 } }],
-    overdue: [{ number: late.number, supplier_name: seller.supplier.name }],
+    overdue_order_ids: [late.id],
   });
 });
 

@@ -143,6 +143,15 @@ test('a line under its minimum or out of stock blocks the order and offers the f
   await expect(text(page, 'The cart is empty')).toBeVisible();
 });
 
+test('in a catalog, the minus key at the minimum order removes the line', async ({ open }) => {
+  const seller = await givenSupplier({ items: [{ name: 'Oresol', min_order_qty: 10 }] });
+  const page = await open(await givenOwner(), `/suppliers/${seller.supplier.id}`);
+  await button(page, 'Add Oresol').click();
+  await button(page, 'Fewer: Oresol').click();
+
+  await expect(button(page, 'Add Oresol')).toBeVisible();
+});
+
 test('a swipe removes a line, and undo brings it back with the note', async ({ open }) => {
   const { page } = await atCart(open);
   await field(page, 'Note for the supplier').fill('Gọi trước');

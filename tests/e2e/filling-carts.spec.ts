@@ -4,8 +4,7 @@ import { sampleBarcode } from '../../dev/samples/medicines';
 import { button, expect, field, sheet, text } from '../support/browser';
 import { test } from '../support/camera';
 import { givenOrder, givenOwner, givenProduct, givenSupplier, sql, uniqueWord } from '../support/given';
-
-const card = (page, name) => page.getByRole('group', { name });
+import { getCard } from '../support/orderScreens';
 
 async function expectCart(page, quantities) {
   await expect(page).toHaveURL(/\/cart/);
@@ -33,14 +32,14 @@ test('a pasted list is reviewed line by line, and what is not added is kept', as
   await page.reload();
   await button(page, 'Find the items').click();
 
-  await expect(card(page, lines[0])).toContainText(/Matched.*250\sviên takes 3\shộp/);
-  await expect(card(page, lines[1])).toContainText('None of these has the strength you wrote.');
-  await expect(card(page, lines[3])).toContainText('Not found');
-  await button(card(page, lines[1]), `${fever} 250mg`).click();
-  await button(card(page, lines[2]), 'Search the catalogs').click();
+  await expect(getCard(page, lines[0])).toContainText(/Matched.*250\sviên takes 3\shộp/);
+  await expect(getCard(page, lines[1])).toContainText('None of these has the strength you wrote.');
+  await expect(getCard(page, lines[3])).toContainText('Not found');
+  await button(getCard(page, lines[1]), `${fever} 250mg`).click();
+  await button(getCard(page, lines[2]), 'Search the catalogs').click();
   await field(sheet(page), 'Search all suppliers').fill(cough);
   await button(sheet(page), `Siro ${cough}`).click();
-  await expect(card(page, lines[2])).toContainText('Raised to the minimum order');
+  await expect(getCard(page, lines[2])).toContainText('Raised to the minimum order');
 
   await button(page, 'Add 3 items').click();
   await expectCart(page, { [`${fever} 500mg`]: 3, [`${fever} 250mg`]: 4, [`Siro ${cough}`]: 6 });
@@ -71,13 +70,13 @@ test('ordering again points out what changed, and doing it twice doubles nothing
   const page = await open(owner, '/orders', { viewport: { width: 390, height: 1400 } });
   await button(page, 'Order again').click();
   await button(page, number).click();
-  await expect(card(page, 'Dearer')).toContainText(
+  await expect(getCard(page, 'Dearer')).toContainText(
     /Price up from 100,000\s₫ to 120,000\s₫.*Raised to the minimum/,
   );
-  await expect(card(page, 'Cut')).toContainText('confirmed 6 of 10 hộp');
-  await expect(card(page, 'Sold out')).toContainText('Out of stock');
-  await expect(card(page, 'Dropped')).toContainText('No longer on offer');
-  await button(card(page, 'Cut'), 'Compare').click();
+  await expect(getCard(page, 'Cut')).toContainText('confirmed 6 of 10 hộp');
+  await expect(getCard(page, 'Sold out')).toContainText('Out of stock');
+  await expect(getCard(page, 'Dropped')).toContainText('No longer on offer');
+  await button(getCard(page, 'Cut'), 'Compare').click();
   await expect(page).toHaveURL(`/compare?item=${cut.id}&qty=4`);
   await button(page, 'Back').click();
   await button(page, 'Add 2 items').click();

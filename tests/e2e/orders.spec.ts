@@ -184,7 +184,7 @@ test('both sides print an order, and a product named <b>=1+1 prints as that text
     const printed = page.locator('#printed-page').contentFrame();
     await expect(printed.locator('td')).toHaveText([
       '1',
-      /^<b>=1\+1/,
+      /^\s*<b>=1\+1/,
       'hộp',
       '10',
       '8',

@@ -52,6 +52,15 @@ test('a marketplace that is empty or fails, and the tab for staff', async ({ ope
   await capture(await open(demo.staff, '/orders'), 'market-staff');
 });
 
+test('a catalog that is empty or fails to load', async ({ open, demo }) => {
+  const { supplier } = await givenSupplier({ name: 'Dược Hương Giang' });
+  const page = await open(demo.owner, `/suppliers/${supplier.id}`);
+  await capture(page, 'market-catalog-empty');
+  await page.route('**/search_offers', (route) => route.abort());
+  await page.reload();
+  await capture(page, 'market-catalog-error');
+});
+
 test('paste a list', async ({ open, demo }) => {
   const page = await open(demo.owner, '/paste-list');
   await capture(page, 'paste-empty');
@@ -59,9 +68,11 @@ test('paste a list', async ({ open, demo }) => {
     '- Amox 500mg 250 viên\nthuốc tiên 2 lọ\nloratadim x4\n2h cetirizin 10',
   );
   await page.context().setOffline(true);
-  await press(page, 'Find the items');
   await capture(page, 'paste-offline');
   await page.context().setOffline(false);
+  await page.route('**/list_candidates', (route) => route.abort(), { times: 1 });
+  await press(page, 'Find the items');
+  await capture(page, 'paste-error');
   await press(page, 'Find the items');
   await shown(page, 'Review the list');
   await capture(page, 'paste-review');
@@ -95,7 +106,7 @@ test('a first order with a long name and a ten-digit total, then ordering it aga
   await add(page, tablets.name);
   await add(page, LONG_NAME);
   await field(page, say('Quantity: {name}', drops)).fill('400');
-  await press(page, 'Fewer: {name}', tablets);
+  await field(page, say('Quantity: {name}', tablets)).fill('4');
   await capture(page, 'market-catalog-long');
   await button(page, say('View cart')).click();
   await capture(page, 'cart-long');
@@ -103,6 +114,9 @@ test('a first order with a long name and a ten-digit total, then ordering it aga
   await press(page, 'Raise to {minimum}', { minimum: 5 });
   await button(page, say('Place order')).click();
   await capture(page, 'cart-confirm-first');
+  await page.route('**/place_purchase_order', (route) => route.abort(), { times: 1 });
+  await Promise.all([page.waitForResponse('**/check_carts'), press(sheet(page), 'Send order')]);
+  await capture(page, 'cart-confirm-error');
   await sql`update catalog_items set price = 34000 where id = ${tablets.id}`;
   await press(sheet(page), 'Send order');
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -122,6 +136,9 @@ test('a first order with a long name and a ten-digit total, then ordering it aga
   await capture(page, 'again-list');
   await button(page, order.number).click();
   await capture(page, 'again');
+  await page.context().setOffline(true);
+  await capture(page, 'again-offline');
+  await page.context().setOffline(false);
   await page.route('**/order_offers', (route) => route.abort());
   await page.reload();
   await capture(page, 'again-error');

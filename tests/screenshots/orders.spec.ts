@@ -56,6 +56,17 @@ test("the pharmacy's orders", async ({ open, demo }) => {
   await capture(page, 'order-error');
 });
 
+test('an order list that is empty, offline or fails to load', async ({ open }) => {
+  const page = await open(await givenOwner(), '/orders?segment=orders');
+  await capture(page, 'orders-empty');
+  await page.route('**/list_purchase_orders', (route) => route.abort());
+  await page.reload();
+  await capture(page, 'orders-error');
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: say('To receive') }).click();
+  await capture(page, 'orders-offline');
+});
+
 test("the supplier's orders", async ({ open, demo }) => {
   const page = await open(demo.supplier);
   await capture(page, 'incoming-list');

@@ -80,9 +80,15 @@ test('restocking with nothing to do, and with long names and trouble', async ({ 
 
   await page.goto(`/compare?product=${unlinked.id}`);
   await capture(page, 'compare-unlinked');
+  await page.context().setOffline(true);
+  await capture(page, 'compare-offline');
+  await page.context().setOffline(false);
   await pressFor(page, 'Link {name}', strips);
   await expect(sheet(page)).toBeVisible();
   await capture(page, 'compare-conversion');
   await page.goto(`/compare?product=${late.id}`);
   await capture(page, 'compare-error');
+  await page.route('**/restock_suggestions', (route) => route.abort());
+  await page.goto('/restock');
+  await capture(page, 'restock-error');
 });

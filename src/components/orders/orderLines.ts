@@ -1,5 +1,3 @@
-import { describeItem } from '@/lib/describePack';
-import { dotted } from '@/lib/format';
 import type { OrderedLine } from '@contracts/orders';
 
 /** The quantity that the order's total counts: what was ordered, until the supplier confirms. */
@@ -7,5 +5,3 @@ export const billedQty = (line: OrderedLine) => line.confirmed_qty ?? line.qty;
 
 /** Less was confirmed, or less arrived, than was ordered. */
 export const isShort = (line: OrderedLine) => (line.received_qty ?? billedQty(line)) < line.qty;
-
-export const describeLine = (line: OrderedLine) => dotted(describeItem(line), line.code);

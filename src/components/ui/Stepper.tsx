@@ -28,10 +28,21 @@ interface Props {
   max?: number;
   /** Zero takes the row away, so a typed zero waits until the field is left. */
   zeroRemoves?: boolean;
+  /** The − key goes from this value straight to 0. */
+  minNonZero?: number;
 }
 
 /** A quantity with − and + keys, which can also be typed. */
-export function Stepper({ name, unit, value, onChange, min = 0, max = LIMITS.quantity, zeroRemoves }: Props) {
+export function Stepper({
+  name,
+  unit,
+  value,
+  onChange,
+  min = 0,
+  max = LIMITS.quantity,
+  zeroRemoves,
+  minNonZero,
+}: Props) {
   const [typing, setTyping] = useState<{ text: string; before: number } | null>(null);
   const text = typing?.text ?? formatNumber(value);
 
@@ -61,7 +72,12 @@ export function Stepper({ name, unit, value, onChange, min = 0, max = LIMITS.qua
 
   return (
     <View className="flex-row items-center">
-      <Touch aria-label={t`Fewer: ${name}`} disabled={value <= min} onPress={() => step(-1)} className={KEY}>
+      <Touch
+        aria-label={t`Fewer: ${name}`}
+        disabled={value <= min}
+        onPress={() => step(value === minNonZero ? -value : -1)}
+        className={KEY}
+      >
         <Icon name="remove" />
       </Touch>
       <View className="items-center px-0.5">

@@ -7,13 +7,13 @@ import type { OrderedLine } from '@contracts/orders';
 
 import { Pill, Pills } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
-import { billedQty, describeLine } from '../orderLines';
+import { ItemTitle } from '../ItemTitle';
+import { billedQty } from '../orderLines';
 
 export function LineTitle({ line }: { line: OrderedLine }) {
   return (
     <View className="gap-0.5">
-      <Text variant="row">{line.name}</Text>
-      <Text variant="detail">{describeLine(line)}</Text>
+      <ItemTitle item={line} suffix={line.code} />
     </View>
   );
 }

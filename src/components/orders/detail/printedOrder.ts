@@ -1,13 +1,14 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 
+import { formatItemSubtitle, formatItemTitle } from '@/lib/describePack';
 import { dotted, formatInstant, formatMoney, formatNumber } from '@/lib/format';
 import { html } from '@/lib/html';
 import type { Printable } from '@/lib/printing';
 import type { FullOrder, OrderedLine } from '@contracts/orders';
 
 import { A4, printedStyle } from './printedStyle';
-import { billedQty, describeLine } from '../orderLines';
+import { billedQty } from '../orderLines';
 import { describeDiscount, describeParties, describeStatus, describeStep } from '../orderWords';
 
 function party(order: FullOrder, side: 'pharmacy' | 'supplier', title: string) {
@@ -32,10 +33,12 @@ function quantityColumns(lines: OrderedLine[]) {
 
 function lineTable(lines: OrderedLine[]) {
   const quantities = quantityColumns(lines);
-  const row = (line: OrderedLine, place: number) =>
+  const row = (line: OrderedLine, index: number) =>
     html`<tr>
-      <td>${place + 1}</td>
-      <td class="item"><strong>${line.name}</strong><small>${describeLine(line)}</small></td>
+      <td>${index + 1}</td>
+      <td class="item">
+        <strong>${formatItemTitle(line)}</strong><small>${dotted(formatItemSubtitle(line), line.code)}</small>
+      </td>
       <td>${line.unit}</td>
       ${quantities.map(({ of }) => html`<td>${formatNumber(of(line) ?? 0)}</td>`)}
       <td>${formatMoney(line.price)}</td>

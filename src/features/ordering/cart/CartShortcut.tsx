@@ -1,10 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
-import { countItems } from '@/components/orders/orderWords';
 import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { dotted, formatMoney } from '@/lib/format';
+import { dotted, formatMoney, formatNumber } from '@/lib/format';
 
 import { lineCountOf, totalOf } from './cart';
 import { useCart, useCarts } from './store';
@@ -23,7 +22,7 @@ export function CartBar({ supplierId }: { supplierId: string }) {
   if (!cart) return null;
   return (
     <Button
-      label={dotted(t`View cart`, countItems(cart.lines.length))}
+      label={dotted(t`View cart`, formatNumber(cart.lines.length))}
       value={formatMoney(totalOf([cart]))}
       onPress={() => router.push(`/cart?supplier=${supplierId}`)}
     />

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { ItemTitle } from '@/components/orders/ItemTitle';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Divider } from '@/components/ui/Rows';
@@ -9,7 +10,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { describeItem, describeMinimum } from '@/lib/describePack';
+import { describeMinimum } from '@/lib/describePack';
 import { formatMoney, formatNumber, formatPercent } from '@/lib/format';
 import { showToast } from '@/store/toast';
 import type { Saving } from '@contracts/restock';
@@ -64,8 +65,7 @@ export const LineInCart = memo(function LineInCart({ itemId, cheaper }: Props) {
         <View className="gap-1.5 bg-card py-3">
           <View className="flex-row items-start">
             <Touch onPress={compare} className="min-h-11 flex-1 gap-0.5">
-              <Text variant="row">{name}</Text>
-              <Text variant="detail">{describeItem(line)}</Text>
+              <ItemTitle item={line} />
             </Touch>
             <Touch
               aria-label={t`Remove ${name}`}
@@ -87,7 +87,7 @@ export const LineInCart = memo(function LineInCart({ itemId, cheaper }: Props) {
               unit={unit}
               value={qty}
               zeroRemoves
-              onChange={(wanted) => (wanted ? setLineQty(id, wanted) : remove(line))}
+              onChange={(newQty) => (newQty ? setLineQty(id, newQty) : remove(line))}
             />
           </View>
           <Problem line={line} />

@@ -18,7 +18,17 @@ export function OfferStepper({ offer, startAt = 1 }: { offer: Offer; startAt?: n
     setQty(Math.max(startAt, min_order_qty));
   };
 
-  if (inCart) return <Stepper name={name} unit={unit} value={inCart} onChange={setQty} zeroRemoves />;
+  if (inCart)
+    return (
+      <Stepper
+        name={name}
+        unit={unit}
+        value={inCart}
+        onChange={setQty}
+        minNonZero={min_order_qty}
+        zeroRemoves
+      />
+    );
   if (!offer.in_stock) return <Pill label={t`Out of stock`} />;
   return <Button small label={t`Add`} spokenLabel={t`Add ${name}`} onPress={add} className="px-5" />;
 }

@@ -80,7 +80,6 @@ export function AddProposed({ proposed, label, busy, onAdded }: AddProps) {
   };
   return (
     <Button
-      icon="cart-outline"
       label={label ?? t`Add ${items}`}
       busy={busy}
       value={formatMoney(costOf(wanted))}

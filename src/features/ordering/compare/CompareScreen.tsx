@@ -74,7 +74,7 @@ export function CompareScreen() {
           <>
             <Subject {...comparison} />
             {comparison.offers.map((compared) => (
-              <ComparedCard key={compared.offer.id} compared={compared} among={comparison}>
+              <ComparedCard key={compared.offer.id} compared={compared} comparison={comparison}>
                 {suggested && comparison.product ? (
                   <RestockAction {...compared} product={comparison.product} suggested={suggested} />
                 ) : (

@@ -2,8 +2,10 @@ import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { TierPill } from '@/components/orders/TierPill';
 import { Card } from '@/components/ui/Card';
-import { Pill } from '@/components/ui/Pill';
+import { Pill, Pills } from '@/components/ui/Pill';
+import { Divider } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { formatMoney, formatPercent } from '@/lib/format';
 import type { ComparedOffer, Comparison } from '@contracts/restock';
@@ -11,7 +13,6 @@ import type { ComparedOffer, Comparison } from '@contracts/restock';
 import { describeDelivery } from '../cart/cartWords';
 import { OfferTitle } from '../marketplace/OfferTitle';
 import { PriceLine } from '../marketplace/PriceLine';
-import { SellerRow } from '../marketplace/SellerRow';
 
 function describeChange(price: number, lastPaid: number) {
   const percent = Math.round((price / lastPaid - 1) * 1000) / 10;
@@ -22,46 +23,49 @@ function describeChange(price: number, lastPaid: number) {
 
 interface Props {
   compared: ComparedOffer;
-  among: Comparison;
+  comparison: Comparison;
   /** What she can do with the offer. */
   children: ReactNode;
 }
 
-function UnitPrice({
-  compared: { offer, unit_price },
-  among: { unit, offers, last_paid },
-}: Omit<Props, 'children'>) {
-  if (unit_price === null)
-    return <Text variant="detail">{t`Pack size unknown, so its price can't be compared.`}</Text>;
-  const ranked = offers.filter((other) => other.offer.in_stock && other.unit_price !== null);
-  return (
-    <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="title" figures>
-          {formatMoney(unit_price)}
-          <Text variant="detail">{`/${unit}`}</Text>
-        </Text>
-        {offer.in_stock && ranked.length > 1 && unit_price === ranked[0]?.unit_price && (
-          <Pill tone="accent" icon="pricetag-outline" label={t`Cheapest`} />
-        )}
-      </View>
-      {last_paid && <Text variant="detail">{describeChange(unit_price, last_paid.unit_price)}</Text>}
-    </>
-  );
+function isCheapest({ offer, unit_price }: ComparedOffer, { offers }: Comparison) {
+  const comparableOffers = offers.filter((other) => other.offer.in_stock && other.unit_price !== null);
+  return offer.in_stock && comparableOffers.length > 1 && unit_price === comparableOffers[0]?.unit_price;
 }
 
-export function ComparedCard({ children, ...price }: Props) {
-  const { offer } = price.compared;
+export function ComparedCard({ compared, comparison, children }: Props) {
+  const { offer, unit_price } = compared;
+  const { unit, last_paid } = comparison;
   return (
-    <Card role="group" aria-label={offer.supplier_name}>
-      <SellerRow seller={offer} detail={describeDelivery(offer.delivery_days)} />
-      <View className="rounded-inset bg-inset px-3 py-2.5">
-        <UnitPrice {...price} />
+    <Card role="group" aria-label={offer.supplier_name} className="!gap-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="heading" className="shrink">
+          {offer.supplier_name}
+        </Text>
+        {unit_price !== null && (
+          <Text variant="title" tone={offer.in_stock ? 'ink' : 'muted'} figures>
+            {formatMoney(unit_price)}
+            <Text variant="detail">{`/${unit}`}</Text>
+          </Text>
+        )}
       </View>
+      <Pills>
+        {isCheapest(compared, comparison) && (
+          <Pill tone="accent" icon="pricetag-outline" label={t`Cheapest`} />
+        )}
+        <TierPill name={offer.tier_name} percent={offer.percent} />
+        <Pill label={describeDelivery(offer.delivery_days)} />
+      </Pills>
+      {unit_price === null ? (
+        <Text variant="detail">{t`Pack size unknown, so its price can't be compared.`}</Text>
+      ) : (
+        last_paid && <Text variant="detail">{describeChange(unit_price, last_paid.unit_price)}</Text>
+      )}
+      <Divider />
       <View className="gap-0.5">
         <OfferTitle offer={offer} />
+        <PriceLine offer={offer}>{children}</PriceLine>
       </View>
-      <PriceLine offer={offer}>{children}</PriceLine>
     </Card>
   );
 }

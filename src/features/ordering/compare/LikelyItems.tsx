@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Pill, Pills } from '@/components/ui/Pill';
-import { Rows } from '@/components/ui/Rows';
 import { useOnline } from '@/hooks/useOnline';
 import { useRead } from '@/hooks/useRead';
 import type { Offer } from '@contracts/marketplace';
@@ -32,43 +31,38 @@ function Likeness({ product, item }: { product: Outlook; item: Offer & { same_co
   );
 }
 
-/** The `most` likeliest items for a product, each a tap from being linked, and a search for any other. */
-export function LikelyItems({ product, most }: { product: Outlook; most: number }) {
+/** The `maxCount` likeliest items for a product, each a tap from being linked, and a search for any other. */
+export function LikelyItems({ product, maxCount }: { product: Outlook; maxCount: number }) {
   const { data: items = [], error, isLoading } = useRead(likelyItems, { product_id: product.id });
   const { link, pendingId, feedback } = useLinking(product);
   const [searching, setSearching] = useState(false);
   const blocked = !useOnline() || pendingId !== undefined;
-  const shown = items.slice(0, most);
 
   return (
     <>
-      {shown.length > 0 && (
-        <Rows>
-          {shown.map((item) => {
-            const { id, name } = item;
-            return (
-              <View key={id} className="gap-1">
-                <View className="gap-0.5">
-                  <OfferTitle offer={item} withSupplier />
-                </View>
-                <Likeness product={product} item={item} />
-                <PriceLine offer={item}>
-                  <Button
-                    small
-                    look="tinted"
-                    icon="link-outline"
-                    label={t`Link`}
-                    spokenLabel={t`Link ${name}`}
-                    busy={pendingId === id}
-                    disabled={blocked}
-                    onPress={() => link(item)}
-                  />
-                </PriceLine>
-              </View>
-            );
-          })}
-        </Rows>
-      )}
+      {items.slice(0, maxCount).map((item) => {
+        const { id, name } = item;
+        return (
+          <View key={id} className="gap-1 rounded-inset bg-inset p-3">
+            <View className="gap-0.5">
+              <OfferTitle offer={item} withRegistration withSupplier />
+            </View>
+            <Likeness product={product} item={item} />
+            <PriceLine offer={item}>
+              <Button
+                small
+                look="white"
+                icon="link-outline"
+                label={t`Link`}
+                spokenLabel={t`Link ${name}`}
+                busy={pendingId === id}
+                disabled={blocked}
+                onPress={() => link(item)}
+              />
+            </PriceLine>
+          </View>
+        );
+      })}
       <ErrorNotice error={error} />
       {feedback}
       <Button

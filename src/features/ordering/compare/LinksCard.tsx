@@ -51,7 +51,7 @@ export function LinksCard({ product, links }: { product: Outlook; links: readonl
       {links.map((link) => (
         <LinkRow key={link.catalog_item_id} product={product} link={link} />
       ))}
-      <LikelyItems product={product} most={links.length ? 0 : 3} />
+      <LikelyItems product={product} maxCount={links.length ? 0 : 3} />
     </Card>
   );
 }

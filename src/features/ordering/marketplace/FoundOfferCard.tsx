@@ -3,9 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Pill, Pills } from '@/components/ui/Pill';
-import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { describeMedicine } from '@/lib/describePack';
 import { formatQty } from '@/lib/format';
 import type { FoundOffer } from '@contracts/marketplace';
 
@@ -35,20 +33,13 @@ interface Props {
 }
 
 export const FoundOfferCard = memo(function FoundOfferCard({ offer, withSupplier }: Props) {
-  const identity = describeMedicine(offer);
   return (
     <View className="gap-2 rounded-card bg-card p-4">
       <Touch onPress={() => openComparison({ item: offer.id })} className="min-h-11 gap-0.5">
-        <OfferTitle offer={offer} withSupplier={withSupplier}>
-          {identity ? (
-            <Text variant="detail" numberOfLines={1}>
-              {identity}
-            </Text>
-          ) : null}
-        </OfferTitle>
+        <OfferTitle offer={offer} withRegistration withSupplier={withSupplier} />
         <OwnStock offer={offer} />
       </Touch>
-      <PriceLine offer={offer}>
+      <PriceLine offer={offer} withBaseUnitPrice>
         <OfferStepper offer={offer} />
       </PriceLine>
     </View>

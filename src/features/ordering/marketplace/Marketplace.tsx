@@ -57,7 +57,7 @@ export function Marketplace({ shops }: { shops: ReadState<readonly Shop[]> }) {
           read={shops}
           keyOf={({ supplier_id }) => supplier_id}
           renderRow={(shop) => <ShopCard shop={shop} />}
-          header={shops.data?.length !== 0 && <QuickWays />}
+          header={Boolean(shops.data?.length) && <QuickWays />}
           empty={
             <Empty
               icon="storefront-outline"

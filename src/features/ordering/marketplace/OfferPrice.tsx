@@ -6,18 +6,29 @@ import { formatMoney } from '@/lib/format';
 import type { Offer } from '@contracts/marketplace';
 import { percentOf } from '@rules/money';
 
-/** Her price for one unit, beside the list price when her tier lowers it. */
-export function OfferPrice({ offer: { price, percent } }: { offer: Pick<Offer, 'price' | 'percent'> }) {
-  const listPrice = formatMoney(price);
+interface Props {
+  offer: Offer;
+  withBaseUnitPrice?: boolean;
+}
+
+/** The price of one selling unit after the tier discount, beside the list price if they differ. */
+export function OfferPrice({ offer: { price, percent, pack_size, base_unit }, withBaseUnitPrice }: Props) {
+  const netPrice = price - percentOf(price, percent);
+  const isMultiPack = pack_size !== null && pack_size > 1 && base_unit !== null;
   return (
-    <View className="shrink grow flex-row flex-wrap items-baseline gap-x-1.5">
-      <Text variant="heading" figures>
-        {formatMoney(price - percentOf(price, percent))}
-      </Text>
-      {percent > 0 && (
-        <Text variant="detail" accessibilityHint={t`List price`} className="line-through">
-          {listPrice}
+    <View className="shrink grow">
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+        <Text variant="heading" figures>
+          {formatMoney(netPrice)}
         </Text>
+        {percent > 0 && (
+          <Text variant="detail" accessibilityHint={t`List price`} className="line-through">
+            {formatMoney(price)}
+          </Text>
+        )}
+      </View>
+      {withBaseUnitPrice && isMultiPack && (
+        <Text variant="detail">{`${formatMoney(netPrice / pack_size)}/${base_unit}`}</Text>
       )}
     </View>
   );

@@ -1,23 +1,25 @@
-import type { ReactNode } from 'react';
-
+import { ItemTitle } from '@/components/orders/ItemTitle';
 import { Text } from '@/components/ui/Text';
-import { describeItemWithMinimum } from '@/lib/describePack';
+import { describeMedicine, describeMinimum } from '@/lib/describePack';
 import type { Offer } from '@contracts/marketplace';
 
 interface Props {
   offer: Offer;
+  /** Adds the registration number and the ingredient, for choosing among similar items. */
+  withRegistration?: boolean;
   withSupplier?: boolean;
-  /** More details, above the supplier. */
-  children?: ReactNode;
 }
 
-/** An offer's name over what tells it from others of that name. */
-export function OfferTitle({ offer, withSupplier, children }: Props) {
+export function OfferTitle({ offer, withRegistration, withSupplier }: Props) {
+  const registration = withRegistration && describeMedicine(offer);
   return (
     <>
-      <Text variant="row">{offer.name}</Text>
-      <Text variant="detail">{describeItemWithMinimum(offer)}</Text>
-      {children}
+      <ItemTitle item={offer} suffix={offer.min_order_qty > 1 && describeMinimum(offer)} />
+      {registration ? (
+        <Text variant="detail" numberOfLines={1}>
+          {registration}
+        </Text>
+      ) : null}
       {withSupplier && (
         <Text variant="label" tone="accent">
           {offer.supplier_name}

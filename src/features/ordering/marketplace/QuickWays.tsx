@@ -6,15 +6,20 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
+import { useRead } from '@/hooks/useRead';
+import { homeSummary } from '@contracts/home';
+
+import { countProductsToRestock } from '../cart/cartWords';
 
 /** The ways to fill a cart without browsing. */
 export function QuickWays() {
+  const restockCount = useRead(homeSummary, {}).data?.to_restock;
   return (
     <Card>
       <Row
         leading={<Tile icon="sparkles-outline" />}
         title={t`Restock suggestions`}
-        detail={t`From your sales and stock`}
+        detail={restockCount ? countProductsToRestock(restockCount) : t`From your sales and stock`}
         trailing={
           <Button
             small

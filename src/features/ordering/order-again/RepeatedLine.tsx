@@ -1,10 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 
+import { LineTitle } from '@/components/orders/detail/OrderedLineRow';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
-import { describeItem } from '@/lib/describePack';
 import { formatNumber, formatQty } from '@/lib/format';
 import type { Offer } from '@contracts/marketplace';
 import type { OrderedLine } from '@contracts/orders';
@@ -45,14 +44,14 @@ export const RepeatedLine = memo(function RepeatedLine({ line, offer, qty, onQty
   return (
     <Card role="group" aria-label={line.name}>
       {offer ? (
-        <ProposedLine offer={offer} qty={qty} onQty={(wanted) => onQty(offer.id, wanted)}>
+        <ProposedLine offer={offer} qty={qty} onQty={(newQty) => onQty(offer.id, newQty)}>
           <PriceChange from={line.price} to={offer.price} />
           {qty === offer.min_order_qty && <RaisedToMinimum offer={offer} wanted={line.qty} />}
           <CutLastTime line={line} />
         </ProposedLine>
       ) : (
         <>
-          <Row title={line.name} detail={describeItem(line)} />
+          <LineTitle line={line} />
           <Notice tone="danger" message={t`No longer on offer`} action={compareAction(line, qty)} />
         </>
       )}

@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
+import { useOnline } from '@/hooks/useOnline';
 import { showToast } from '@/store/toast';
 import { LIMITS } from '@contracts/limits';
 
@@ -32,6 +33,7 @@ const schema = z.object({
 export function PasteListScreen() {
   const { control, handleSubmit, getValues, setValue } = useZodForm(schema, { list: '' }, 'pasted-list');
   const matching = useListMatching();
+  const isOnline = useOnline();
 
   const paste = async () => {
     // A browser rejects when reading the clipboard is not allowed.
@@ -63,6 +65,7 @@ export function PasteListScreen() {
             icon="search-outline"
             label={t`Find the items`}
             busy={matching.isPending}
+            disabled={!isOnline}
             onPress={handleSubmit(({ list }) => matching.mutate(list))}
           />
         </>

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Monogram } from '@/components/ui/Tile';
 import { dotted, formatMoney } from '@/lib/format';
 import type { Seller } from '@contracts/marketplace';
 import type { Suggestion } from '@contracts/restock';
@@ -16,13 +18,13 @@ import { costOf } from '../cart/cart';
 import { describeDelivery } from '../cart/cartWords';
 import { LikelyItems } from '../compare/LikelyItems';
 import { openComparison } from '../compare/navigation';
-import { SellerRow } from '../marketplace/SellerRow';
 
 function SupplierTop({ seller, lines }: { seller: Seller; lines: PlannedLine[] }) {
   return (
     <View className="-mb-3 rounded-t-card bg-card px-4 pb-3 pt-4">
-      <SellerRow
-        seller={seller}
+      <Row
+        leading={<Monogram name={seller.supplier_name} />}
+        title={seller.supplier_name}
         detail={dotted(formatMoney(costOf(lines)), describeDelivery(seller.delivery_days))}
       />
     </View>
@@ -47,13 +49,15 @@ function UnofferedHeading({ linked }: { linked: boolean }) {
 const UnofferedCard = memo(function UnofferedCard({ product, need, linked }: Suggestion) {
   return (
     <Card role="group" aria-label={product.name}>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="row" className="shrink">
-          {product.name}
-        </Text>
-        <UrgencyPill product={product} />
+      <View className="gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="row" className="shrink">
+            {product.name}
+          </Text>
+          <UrgencyPill product={product} />
+        </View>
+        <Reason product={product} need={need} />
       </View>
-      <Reason product={product} need={need} />
       {linked ? (
         <Button
           small
@@ -62,7 +66,7 @@ const UnofferedCard = memo(function UnofferedCard({ product, need, linked }: Sug
           onPress={() => openComparison({ product: product.id })}
         />
       ) : (
-        <LikelyItems product={product} most={2} />
+        <LikelyItems product={product} maxCount={2} />
       )}
     </Card>
   );

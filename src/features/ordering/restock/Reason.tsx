@@ -1,9 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
-import { View } from 'react-native';
 
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { formatQty } from '@/lib/format';
+import { dotted, formatNumber, formatQty } from '@/lib/format';
 import type { Outlook } from '@contracts/restock';
 
 const URGENT_DAYS = 3;
@@ -22,40 +21,36 @@ export function UrgencyPill({ product: { available, days_left, min_stock } }: { 
   );
 }
 
-function describePace({ daily_use, estimated, unit }: Outlook) {
+function describeDailyUse({ daily_use, estimated, unit }: Outlook) {
   const amount = formatQty(
     daily_use >= 1 ? Number(daily_use.toPrecision(2)) : Math.max(1, Math.round(daily_use * MONTH_DAYS)),
     unit,
   );
-  const pace = daily_use >= 1 ? t`${amount} a day` : t`${amount} a month`;
-  return estimated ? t`Your import estimates ${pace}.` : t`Sells about ${pace}.`;
+  const rate = daily_use >= 1 ? t`${amount} a day` : t`${amount} a month`;
+  return estimated ? t`Your import estimates ${rate}` : t`Sells ${rate}`;
 }
 
-/** Why a product is needed, in plain words. */
+/** A product's rate of sale and its stock. */
 export function describeOutlook(product: Outlook) {
   const available = formatQty(product.available, product.unit);
-  const minimum = formatQty(product.min_stock, product.unit);
-  const expiring = formatQty(product.expiring, product.unit);
+  const minimum = formatNumber(product.min_stock);
+  const expiring = formatNumber(product.expiring);
   const coming = formatQty(product.on_order, product.unit);
-  return [
-    product.daily_use > 0 && describePace(product),
-    product.expiring > 0
-      ? t`You have ${available}, besides ${expiring} that will expire unsold.`
-      : t`You have ${available}.`,
-    product.available < product.min_stock && t`Your minimum is ${minimum}.`,
-    product.on_order > 0 && t`${coming} on order.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  return dotted(
+    t`You have ${available}`,
+    product.expiring > 0 && t`Another ${expiring} will expire unsold`,
+    product.daily_use > 0 && describeDailyUse(product),
+    product.available < product.min_stock && t`Your minimum is ${minimum}`,
+    product.on_order > 0 && t`${coming} on order`,
+  );
 }
 
 export function Reason({ product, need }: { product: Outlook; need: number }) {
   const missing = formatQty(need, product.unit);
   return (
-    <View className="rounded-inset bg-inset px-3 py-2.5">
-      <Text variant="detail">
-        {describeOutlook(product)} {need > 0 && <Text variant="label">{t`Needs ${missing} more.`}</Text>}
-      </Text>
-    </View>
+    <Text variant="detail">
+      {need > 0 && <Text variant="label">{t`Needs ${missing}`} · </Text>}
+      {describeOutlook(product)}
+    </Text>
   );
 }

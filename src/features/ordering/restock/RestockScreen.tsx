@@ -10,12 +10,13 @@ import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/hooks/useRead';
 import { formatNumber } from '@/lib/format';
-import { type Cover, COVERS, type OverdueOrder, restockSuggestions } from '@contracts/restock';
+import { type Cover, COVERS, restockSuggestions } from '@contracts/restock';
 
 import { displacedItems, plannedLines, planRows } from './plan';
 import { PlanPiece } from './PlanPiece';
 import { forgetEarlierDays, setCover, useRestock } from './store';
 import { CartShortcut } from '../cart/CartShortcut';
+import { countProductsToRestock } from '../cart/cartWords';
 import { AddProposed } from '../cart/ProposedLine';
 import { removeFromCarts } from '../cart/store';
 import { BrowseSuppliersButton } from '../marketplace/BrowseSuppliersButton';
@@ -35,12 +36,18 @@ function CoverPicker({ cover }: { cover: Cover }) {
   );
 }
 
-function OverdueNotice({ id, number, supplier_name: supplier }: OverdueOrder) {
+function OverdueOrdersNotice({ orderIds }: { orderIds: readonly string[] }) {
+  const count = orderIds.length;
+  const openOrders = () =>
+    count === 1 ? router.push(`/purchase-orders/${orderIds[0]}`) : router.dismissTo('/orders?segment=orders');
   return (
     <Notice
       icon="time-outline"
-      message={t`${number} from ${supplier} is overdue, and no longer counts as on order.`}
-      action={{ label: t`View`, onPress: () => router.push(`/purchase-orders/${id}`) }}
+      message={plural(count, {
+        one: '# overdue order no longer counts as on order.',
+        other: '# overdue orders no longer count as on order.',
+      })}
+      action={{ label: t`View`, onPress: openOrders }}
     />
   );
 }
@@ -63,18 +70,14 @@ export function RestockScreen() {
   const read = useRead(restockSuggestions, { cover, chosen: Object.values(chosen) }, { keepPrevious: true });
   // The last list may stand in while the next loads, but not for as long as the phone is offline.
   const shown = read.isPlaceholderData && read.isPaused ? undefined : read.data;
-  const { lines = [], overdue = [], total: toRestock = 0 } = shown ?? {};
+  const { lines = [], overdue_order_ids: overdueIds = [], total: toRestock = 0 } = shown ?? {};
   const planned = plannedLines(lines, edits);
   const listed = formatNumber(lines.length);
 
   return (
     <Screen
       title={t`Restock suggestions`}
-      subtitle={
-        toRestock
-          ? plural(toRestock, { one: '# product to restock', other: '# products to restock' })
-          : undefined
-      }
+      subtitle={toRestock ? countProductsToRestock(toRestock) : undefined}
       offlineMessage={t`You're offline. Prices may be out of date, and the cart is kept.`}
       actions={<CartShortcut />}
       pinned={<CoverPicker cover={cover} />}
@@ -95,7 +98,7 @@ export function RestockScreen() {
         read={read}
         keyOf={({ key }) => key}
         renderRow={(row) => <PlanPiece row={row} />}
-        header={overdue.length > 0 && overdue.map((order) => <OverdueNotice key={order.id} {...order} />)}
+        header={overdueIds.length > 0 && <OverdueOrdersNotice orderIds={overdueIds} />}
         footer={
           toRestock > lines.length && (
             <Notice

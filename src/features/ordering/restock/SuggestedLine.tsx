@@ -1,9 +1,10 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Pill, Pills } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Divider } from '@/components/ui/Rows';
 import { Stepper } from '@/components/ui/Stepper';
@@ -52,44 +53,58 @@ function Skipped({ suggestion: { product, buy }, offer: { name } }: PlannedLine)
   );
 }
 
-function ToBuy({ suggestion: { product, need, buy }, offer, qty }: PlannedLine) {
+function CompareOffersLink({ suggestion: { product, buy }, offer: { id, name } }: PlannedLine) {
+  const offerCount = buy?.item_ids.length ?? 1;
+  return (
+    <Touch
+      aria-label={t`Other offers: ${name}`}
+      onPress={() => openComparison({ product: product.id, suggested: id })}
+      className="-my-2.5 min-h-11 justify-center"
+    >
+      <Pill
+        tone="accent"
+        icon="swap-horizontal"
+        label={plural(offerCount, { one: 'Only # offer', other: 'Compare # offers' })}
+      />
+    </Touch>
+  );
+}
+
+function ToBuy(line: PlannedLine) {
+  const { suggestion, offer, qty } = line;
+  const { product, need, buy } = suggestion;
   const { name, unit, min_order_qty } = offer;
   const ownName = product.name;
   const inCart = useAlreadyInCart(buy?.item_ids);
   return (
-    <View className="gap-2">
-      <View className="-mb-2 -mr-3 flex-row items-center pt-1">
-        <View className="flex-1 items-start">
-          <UrgencyPill product={product} />
-        </View>
-        <Touch
-          aria-label={t`Other offers: ${name}`}
-          onPress={() => openComparison({ product: product.id, suggested: offer.id })}
-          className="min-h-11 justify-center pl-2"
-        >
-          <Text variant="label" tone="accent">{t`Other offers`}</Text>
-        </Touch>
-        <Touch
-          aria-label={t`Skip ${name}`}
-          onPress={() => editLine(product, { skipped: true })}
-          className="h-11 w-11 items-center justify-center"
-        >
-          <Icon name="close" tone="muted" />
-        </Touch>
-      </View>
+    <View className="gap-2.5 pt-3">
       <View className="gap-0.5">
-        <OfferTitle offer={offer}>
-          {fold(ownName) !== fold(name) && <Text variant="detail">{t`Your product: ${ownName}`}</Text>}
-        </OfferTitle>
+        <View className="flex-row items-start">
+          <View className="flex-1 gap-0.5">
+            <OfferTitle offer={offer} />
+          </View>
+          <Touch
+            aria-label={t`Skip ${name}`}
+            onPress={() => editLine(product, { skipped: true })}
+            className="-mr-3 -mt-3 h-11 w-11 items-center justify-center"
+          >
+            <Icon name="close" tone="muted" />
+          </Touch>
+        </View>
+        {fold(ownName) !== fold(name) && <Text variant="detail">{t`Your product: ${ownName}`}</Text>}
+        <Reason product={product} need={need} />
       </View>
-      <Reason product={product} need={need} />
+      <Pills>
+        <UrgencyPill product={product} />
+        <CompareOffersLink {...line} />
+      </Pills>
       <PriceLine offer={offer}>
         <Stepper
           name={name}
           unit={unit}
           value={qty}
           min={min_order_qty}
-          onChange={(wanted) => editLine(product, { qty: wanted })}
+          onChange={(newQty) => editLine(product, { qty: newQty })}
         />
       </PriceLine>
       {inCart ? <Text variant="detail">{t`Replaces the ${inCart} already in the cart`}</Text> : null}

@@ -38,14 +38,11 @@ const suggestion = z.object({
 });
 export type Suggestion = z.infer<typeof suggestion>;
 
-const overdueOrder = z.object({ id, number: z.string(), supplier_name: z.string() });
-export type OverdueOrder = z.infer<typeof overdueOrder>;
-
 /** The most urgent of `total` products. An item in `chosen` is bought in place of its product's best offer. */
 export const restockSuggestions = rpc(
   'restock_suggestions',
   z.object({ cover: cover.optional(), chosen: z.array(id).optional() }),
-  z.object({ total: z.number(), lines: z.array(suggestion), overdue: z.array(overdueOrder) }),
+  z.object({ total: z.number(), lines: z.array(suggestion), overdue_order_ids: z.array(id) }),
 );
 
 const likelyItem = offer.extend({ same_code: z.boolean() });

@@ -2,13 +2,13 @@ import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { ItemTitle } from '@/components/orders/ItemTitle';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Knob } from '@/components/ui/Toggle';
 import { Touch } from '@/components/ui/Touch';
-import { describeItemWithMinimum, describeMedicine } from '@/lib/describePack';
+import { describeMedicine, describeMinimum } from '@/lib/describePack';
 import { dotted, formatMoney } from '@/lib/format';
 import { toastError } from '@/store/toast';
 import type { OwnItem } from '@contracts/catalog';
@@ -61,17 +61,11 @@ interface Props {
 export const OwnItemCard = memo(function OwnItemCard({ item, onReprice }: Props) {
   const { id, name } = item;
   const price = formatMoney(item.price);
-  const identity = dotted(item.code, describeMedicine(item));
+  const identity = dotted(item.code, item.rx && t`Prescription`, describeMedicine(item));
   return (
     <View className="gap-1 rounded-card bg-card px-4 pb-3 pt-4">
       <Touch onPress={() => openItemEditor({ id })} className="min-h-11 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="row" className="shrink">
-            {name}
-          </Text>
-          {item.rx && <Pill tone="transit" label={t`Prescription`} />}
-        </View>
-        <Text variant="detail">{describeItemWithMinimum(item)}</Text>
+        <ItemTitle item={item} suffix={item.min_order_qty > 1 && describeMinimum(item)} />
         {identity ? (
           <Text variant="detail" numberOfLines={2}>
             {identity}
