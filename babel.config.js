@@ -1,4 +1,5 @@
 module.exports = {
   presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
   plugins: ['@lingui/babel-plugin-lingui-macro'],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

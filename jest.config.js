@@ -1,3 +1,6 @@
+// Expo's fetch is a native module. This setting leaves the global fetch, here Node's, in place.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -24,8 +27,9 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,tests/phone}/**/*.test.tsx'],
+  testEnvironment: '<rootDir>/tests/phone/environment.js',
   resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.js', '<rootDir>/tests/phone/failOnConsoleOutput.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED.join('|')})`,
