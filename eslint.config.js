@@ -27,6 +27,37 @@ const featureZones = readdirSync('src/features').map((feature) => ({
   message: 'Features link by route. Move what two of them need down a layer.',
 }));
 
+// Browsers and Node have these APIs, so no test can detect that Hermes or React Native lacks them.
+const UNSUPPORTED_API_MESSAGE = 'Hermes and React Native do not provide this API.';
+const UNSUPPORTED_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'Iterator',
+  'localStorage',
+  'location',
+  'sessionStorage',
+  'window',
+  'Worker',
+];
+const UNSUPPORTED_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'try' },
+  { object: 'RegExp', property: 'escape' },
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+];
+// Matches `map.values().filter(…)`, but not `Object.values(record).filter(…)`.
+const ITERATOR_HELPER_SELECTOR =
+  'MemberExpression[property.name!="next"] > CallExpression.object' +
+  '[callee.property.name=/^(entries|keys|matchAll|values)$/][callee.object.name!="Object"]';
+
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', '.cache', 'test-results', 'src/locales/compiled'] },
   expo,
@@ -67,6 +98,30 @@ module.exports = defineConfig([
           name: 'react-native',
           importNames: ['Alert'],
           message: 'Use a sheet or a toast from components/ui.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}', 'supabase/functions/_shared/{contracts,rules}/*.ts'],
+    ignores: ['**/*.test.*', '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...UNSUPPORTED_GLOBALS.map((name) => ({ name, message: UNSUPPORTED_API_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_PROPERTIES.map((restriction) => ({
+          ...restriction,
+          message: UNSUPPORTED_API_MESSAGE,
+        })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ITERATOR_HELPER_SELECTOR,
+          message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
         },
       ],
     },
