@@ -2,16 +2,18 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState, Platform } from 'react-native';
 
-import { supabaseUrl } from './settings';
-
 // React Query's managers are the app's one source for "online" and "in front". A browser feeds them itself.
 if (Platform.OS !== 'web') {
-  // Any answer from our own server proves the connection; the default probe would call Google.
-  NetInfo.configure({ reachabilityUrl: `${supabaseUrl}/auth/v1/health`, reachabilityTest: async () => true });
+  // Only `isConnected` is read, so the reachability probe, which polls a Google URL, is turned off.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // iOS sends no network events to a suspended app, so the last known state may be stale.
+    if (state === 'active') void NetInfo.refresh();
+  });
 } else {
   onlineManager.setOnline(navigator.onLine);
 }
