@@ -36,6 +36,8 @@ export function PickerTrigger<Value extends string>({
   const picker = (
     <Picker<Value | ''>
       aria-label={label}
+      // The native pickers do not read `aria-label`.
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value ?? ''}
       onValueChange={(picked) => picked && onChange(picked)}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOnline } from '@/hooks/useOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useIsSheetOpen } from '@/store/openSheets';
 
 import { type HeaderProps, ScreenHeader } from './ScreenHeader';
 import { Notice } from '../ui/Notice';
@@ -35,9 +36,18 @@ export function Screen({
   const online = useOnline();
   const pull = usePullToRefresh(onRefresh);
   const aboveTabs = header.kind === 'tab' || header.kind === 'home';
+  const bottomInset = aboveTabs ? 0 : insets.bottom;
+  const isSheetOpen = useIsSheetOpen();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so the footer sits directly above the keyboard.
+      keyboardVerticalOffset={-bottomInset}
+      // A sheet avoids the keyboard itself. Shrinking a list behind it could unmount the row that owns it.
+      enabled={!isSheetOpen}
+      style={{ flex: 1 }}
+    >
       <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
         <View className="gap-3 px-5 pb-3 pt-4">
           <ScreenHeader {...header} />
@@ -60,10 +70,7 @@ export function Screen({
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        <View
-          className={footer && !aboveTabs ? 'bg-card' : 'bg-page'}
-          style={{ paddingBottom: aboveTabs ? 0 : insets.bottom }}
-        >
+        <View className={footer && !aboveTabs ? 'bg-card' : 'bg-page'} style={{ paddingBottom: bottomInset }}>
           {footer ? <View className="gap-2 px-5 py-3">{footer}</View> : null}
         </View>
       </View>

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import { QueryClientProvider } from '@tanstack/react-query';
@@ -12,6 +11,7 @@ import { hasSettings } from '@/lib/settings';
 import { color, COLUMN_WIDTH } from '@/theme/tokens';
 
 import { MissingSettingsScreen } from './MissingSettingsScreen';
+import { SheetProvider } from './SheetProvider';
 import { useStartUp } from './useStartUp';
 import { ToastHost } from '../ui/ToastHost';
 
@@ -25,7 +25,7 @@ export function AppShell({ children }: { children: ReactNode }) {
       <I18nProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
           <View role="main" className="w-full flex-1 self-center" style={{ maxWidth: COLUMN_WIDTH }}>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetProvider>{children}</SheetProvider>
             <ToastHost />
           </View>
         </QueryClientProvider>

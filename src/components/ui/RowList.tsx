@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ReadState } from '@/hooks/useRead';
@@ -23,6 +23,8 @@ interface Props<Item> {
 const CONTENT = { paddingHorizontal: 20, paddingBottom: 12 };
 // The default would hold the old first row in place and hide new ones above it.
 const START_AT_TOP = { disabled: true };
+// Native only: react-native-web also blurs the focused input on a programmatic scroll.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 /** A long list that draws only what is in view. Use it in a `Screen` with `scroll={false}`. */
 export function RowList<Item>({ rows, read, keyOf, renderRow, header, footer, empty, ref }: Props<Item>) {
@@ -51,6 +53,7 @@ export function RowList<Item>({ rows, read, keyOf, renderRow, header, footer, em
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={START_AT_TOP}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       tabIndex={0}
       {...(read && pull)}
     />

@@ -12,6 +12,7 @@ import { type ReactNode, use, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { registerOpenSheet } from '@/store/openSheets';
 import { color, MOTION_MS, radius } from '@/theme/tokens';
 
 import { InsideSheet } from './Input';
@@ -56,6 +57,8 @@ function OpenSheet({ title, subtitle, onClose, children }: Props) {
   // The content is drawn at the root of the app, and reads inside it still need to know their screen.
   const navigation = use(NavigationContext);
   const close = useEffectEvent(onClose);
+
+  useEffect(() => registerOpenSheet(), []);
 
   useEffect(() => {
     const sheet = modal.current;

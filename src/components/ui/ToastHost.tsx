@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { hideToast, useToast } from '@/store/toast';
 
 import { Text } from './Text';
@@ -15,6 +16,7 @@ const ABOVE_MAIN_BUTTON = 96;
 export function ToastHost() {
   const { toast } = useToast();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) return;
@@ -34,7 +36,7 @@ export function ToastHost() {
       role="status"
       pointerEvents="box-none"
       className="absolute inset-x-5 min-h-12 flex-row items-center gap-3 rounded-inset bg-night px-4"
-      style={{ bottom: bottom + ABOVE_MAIN_BUTTON }}
+      style={{ bottom: bottom + keyboardHeight + ABOVE_MAIN_BUTTON }}
     >
       <View className="flex-1 py-3" pointerEvents="none">
         <Text variant="label" tone="white">
