@@ -33,7 +33,8 @@ language plpgsql as $$
 begin
   insert into private.imported_products as earlier
   select product_id, pharmacy, traits,
-         fields ->> 'rx' is null and coalesce(
+         -- Our own export (code = product id) writes rx = false for unreviewed products, which is not a review.
+         (fields ->> 'rx' is null or traits ->> 'code' is not distinct from product_id::text) and coalesce(
            (select rx_unknown from private.imported_products where product_id = line.product_id), verdict = 'new')
   from unnest(lines) as line where verdict in ('new', 'known', 'other_unit')
   on conflict (product_id) do update set traits = excluded.traits || earlier.traits, rx_unknown = excluded.rx_unknown;

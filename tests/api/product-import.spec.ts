@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { voidGoodsIn } from '@contracts/goods';
-import { previewProductImport } from '@contracts/productImport';
+import { prescriptionReview, previewProductImport } from '@contracts/productImport';
 import { updateProduct } from '@contracts/products';
 import { stockChanges } from '@contracts/stockCopy';
 
@@ -185,6 +185,15 @@ test('once a mistaken opening is voided, the corrected sheet brings its stock', 
   await bringIn(owner, [{ lots: [LOT] }]);
 
   expect(await productsOf(owner)).toMatchObject([{ lots: [{ qty_on_hand: 50, cost: 400 }] }]);
+});
+
+test("importing the pharmacy's own export leaves the prescription review pending", async () => {
+  const owner = await givenOwner();
+  await bringIn(owner, [{}]);
+  const [{ id }] = await productsOf(owner);
+  await bringIn(owner, [{ code: id, rx: false }]);
+
+  expect(await owner.send(prescriptionReview, {})).toEqual({ product_ids: [id] });
 });
 
 test('only owners import, into their own pharmacy, and a bad batch leaves nothing behind', async () => {

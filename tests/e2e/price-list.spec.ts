@@ -93,16 +93,20 @@ const EXPORTED_ITEMS = [
 ];
 
 const LABELS_BY_LOCALE = {
-  en: { export: 'Export your catalog', choose: 'Choose a file', unchanged: 'Unchanged: 4' },
-  vi: { export: 'Xuất danh mục', choose: 'Chọn tệp', unchanged: 'Không đổi: 4' },
+  en: {
+    export: 'Export your catalog',
+    choose: 'Choose a file',
+    unchanged: 'Unchanged: 4',
+    columns: '15 columns',
+  },
+  vi: { export: 'Xuất danh mục', choose: 'Chọn tệp', unchanged: 'Không đổi: 4', columns: '15 cột' },
 };
-const FIFTEEN_COLUMN_LABELS = /^([^·]+·){14}[^·]+$/;
 
 for (const [locale, labels] of Object.entries(LABELS_BY_LOCALE)) {
   test(`the ${locale} export imports back unchanged`, async ({ open }) => {
     const page = await open(await givenSupplier({ items: EXPORTED_ITEMS }), '/supplier/import', { locale });
     await chooseFile(page, await downloadFile(page, labels.export), labels.choose);
     await expect(getPreviewFilter(page, labels.unchanged)).toBeVisible();
-    await expect(text(page, FIFTEEN_COLUMN_LABELS)).toBeVisible();
+    await expect(text(page, labels.columns)).toBeVisible();
   });
 }

@@ -13,7 +13,9 @@ test('an owner previews and imports a KiotViet export', async ({ open }) => {
   await chooseFile(page, KIOTVIET_EXPORT);
 
   await expect(text(page, 'Sell price: “Liên hệ” is not a number.')).toBeVisible();
+  await button(page, 'Which groups are medicines?').click();
   await getCheckbox(page, 'Hàng khác').click();
+  await button(sheet(page), 'Done').click();
   await getPreviewFilter(page, 'To check: 2').click();
   await button(page, 'Use a smaller unit: Diosmectit 3g').click();
   await field(sheet(page), 'Smaller unit').fill('gói');

@@ -42,6 +42,16 @@ test('price list file and columns', async ({ open }) => {
   );
   await waitForMessage(page, 'Which column holds what?');
   await capture(page, 'price-list-columns');
+
+  await pressButton(page, 'Choose another file');
+  await openFile(page, buildCsvFile('bang-gia.csv', ['Tên thuốc,Đơn giá (chưa VAT)', 'Oresol,52000']));
+  await expect(text(page, 'Oresol')).toBeVisible();
+  await capture(page, 'price-list-without-vat');
+
+  await pressButton(page, 'Choose another file');
+  await openFile(page, buildCsvFile('bang-gia.csv', ['Tên thuốc,Đơn giá']));
+  await waitForMessage(page, 'There are no rows under the header');
+  await capture(page, 'price-list-no-rows');
 });
 
 test('price list preview and result', async ({ open }) => {
@@ -91,8 +101,13 @@ test('product import', async ({ open }) => {
   await captureFilter(page, 'Problems', 'product-import-problems');
   await captureFilter(page, 'New', 'product-import-new');
   await captureOffline(page, "You're offline. Importing needs a connection.", 'product-import-offline');
-  await captureFilter(page, 'To check', 'product-import-to-check');
 
+  await pressButton(page, 'Which groups are medicines?');
+  await page.getByRole('checkbox', { name: 'Hàng khác' }).click();
+  await capture(page, 'product-import-groups');
+  await pressButton(page, 'Done');
+
+  await captureFilter(page, 'To check', 'product-import-to-check');
   await pressButton(page, 'Use a smaller unit');
   await field(sheet(page), say('Smaller unit')).fill('gói');
   await field(sheet(page), say('One {unit} holds', { unit: 'hộp' })).fill('30');

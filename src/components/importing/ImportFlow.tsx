@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import { haptics } from '@/lib/haptics';
 import { type FieldTable, findLayout, type Layout, layoutProblems } from '@/lib/sheets/layout';
@@ -9,19 +9,22 @@ import type { Sheet } from '@/lib/sheets/sheet';
 import { ColumnsScreen } from './ColumnsScreen';
 import type { OpenFile } from './openFile';
 import { pickSheets } from './pickSheets';
+import { ShareRow } from './ShareRow';
 import { describeFileError } from './words';
 import { Screen } from '../navigation/Screen';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { Empty } from '../ui/Empty';
 import { Notice } from '../ui/Notice';
+import { Rows } from '../ui/Rows';
 
 interface Props<Field extends string> {
   title: string;
   intro: { title: string; message: string };
   fields: FieldTable<Field>;
   labels: Record<Field, string>;
-  /** Shown until a file is chosen: a template, an export. */
-  extras?: ReactNode;
+  /** The template and the export, offered until a file is chosen. */
+  downloads: ComponentProps<typeof ShareRow>[];
   /** Drawn once the columns are settled. It ends in an `ImportPreview`. */
   children: (file: OpenFile<Field>) => ReactNode;
 }
@@ -32,7 +35,7 @@ export function ImportFlow<Field extends string>({
   intro,
   fields,
   labels,
-  extras,
+  downloads,
   children,
 }: Props<Field>) {
   const [picked, setPicked] = useState<{ name: string; sheets: Sheet[]; layout: Layout<Field> }>();
@@ -64,7 +67,13 @@ export function ImportFlow<Field extends string>({
     return (
       <Screen title={title} footer={footer} offlineMessage={t`You're offline. Importing needs a connection.`}>
         <Empty icon="document-text-outline" {...intro} />
-        {extras}
+        <Card>
+          <Rows>
+            {downloads.map((download) => (
+              <ShareRow key={download.title} {...download} />
+            ))}
+          </Rows>
+        </Card>
       </Screen>
     );
   }

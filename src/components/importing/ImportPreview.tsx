@@ -1,10 +1,9 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useOnline } from '@/hooks/useOnline';
 import type { ReadState } from '@/hooks/useRead';
-import { dotted } from '@/lib/format';
 import { fieldsOf } from '@/lib/sheets/layout';
 
 import { FileScreen } from './FileScreen';
@@ -14,13 +13,19 @@ import type { OpenFile } from './openFile';
 import { ProgressScreen, ResultScreen } from './RunScreens';
 import { type Batch, useBatches } from './useBatches';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { CardPart } from '../ui/CardPart';
+import { Empty } from '../ui/Empty';
+import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { RowList } from '../ui/RowList';
+import { Rows } from '../ui/Rows';
 import { Text } from '../ui/Text';
+import { Tile } from '../ui/Tile';
 
-const SHOWN_FIRST: LineKind[] = ['problem', 'check', 'changed', 'new', 'unchanged'];
+/** The initial filter is the first of these that has rows. */
+const FILTER_PRIORITY: LineKind[] = ['problem', 'check', 'changed', 'new', 'unchanged', 'skipped'];
 
 interface Props<Field extends string> {
   file: OpenFile<Field>;
@@ -31,7 +36,9 @@ interface Props<Field extends string> {
   apply: { label: string; batches: () => Batch[]; facts?: ReactNode } | null;
   /** The buttons under the result. */
   next: ReactNode;
-  /** The import's own options, above the rows. */
+  /** Applies to the whole file. */
+  warning?: string;
+  /** Additional rows of the options card. */
   children?: ReactNode;
 }
 
@@ -56,12 +63,16 @@ export function ImportPreview<Field extends string>({
   read,
   apply,
   next,
+  warning,
   children,
 }: Props<Field>) {
   const online = useOnline();
   const { run, start } = useBatches();
   const [chosenKind, setChosenKind] = useState<LineKind>();
-  const kind = chosenKind ?? SHOWN_FIRST.find((first) => lines?.some((line) => line.kind === first)) ?? 'new';
+  const kind =
+    chosenKind ??
+    FILTER_PRIORITY.find((candidate) => lines?.some((line) => line.kind === candidate)) ??
+    'new';
   const shown = useMemo(() => lines && linesOfKind(lines, kind), [lines, kind]);
 
   const header = { title: file.title, subtitle: file.name };
@@ -76,17 +87,35 @@ export function ImportPreview<Field extends string>({
       onPress={() => apply && start({ lines, batches: apply.batches(), facts: apply.facts })}
     />
   );
+  const count = fieldsOf(file.layout.columns).length;
   const summary = lines && (
     <>
-      <Row
-        surface="card"
-        title={t`Columns read`}
-        detail={dotted(...fieldsOf(file.layout.columns).map((field) => file.labels[field]))}
-        onPress={file.editColumns}
-      />
-      {children}
-      <KindTiles lines={lines} value={kind} onChange={setChosenKind} />
+      {warning ? <Notice message={warning} /> : null}
+      <Card>
+        <Rows>
+          <Row
+            leading={<Tile icon="grid-outline" />}
+            title={plural(count, { one: '# column read', other: '# columns read' })}
+            detail={t`Check or change them`}
+            onPress={file.editColumns}
+          />
+          {children}
+        </Rows>
+      </Card>
+      {lines.length > 0 && <KindTiles lines={lines} value={kind} onChange={setChosenKind} />}
     </>
+  );
+  const emptyState = lines?.length ? (
+    <Text tone="muted" className="py-6 text-center">{t`The file has no rows of this kind.`}</Text>
+  ) : (
+    <Empty
+      icon="document-outline"
+      tone="warning"
+      title={t`There are no rows under the header`}
+      message={t`Fill in the file and save it, then choose it again.`}
+    >
+      <Button small look="white" label={t`Choose another file`} onPress={file.close} />
+    </Empty>
   );
   return (
     <FileScreen file={file} scroll={false} footer={footer}>
@@ -100,7 +129,7 @@ export function ImportPreview<Field extends string>({
             <Line {...line} />
           </CardPart>
         )}
-        empty={<Text tone="muted" className="py-6 text-center">{t`The file has no rows of this kind.`}</Text>}
+        empty={emptyState}
       />
     </FileScreen>
   );

@@ -58,6 +58,12 @@ export function ResultScreen({ header, run, next }: Props & { next: ReactNode })
   return (
     <Screen {...header} footer={next}>
       <Empty icon="checkmark-circle-outline" tone="success" title={t`The import is done`} />
+      {linesOfKind(run.lines, 'problem').length > 0 && (
+        <Notice
+          message={t`Rows with problems were left out. Correct them in the file and import it again.`}
+          action={{ label: t`See the rows`, onPress: run.giveUp }}
+        />
+      )}
       <Card>
         <Rows>
           {counts.map(
@@ -67,12 +73,6 @@ export function ResultScreen({ header, run, next }: Props & { next: ReactNode })
           {run.facts}
         </Rows>
       </Card>
-      {linesOfKind(run.lines, 'problem').length > 0 && (
-        <Notice
-          message={t`Rows with problems were left out. Correct them in the file and import it again.`}
-          action={{ label: t`See the rows`, onPress: run.giveUp }}
-        />
-      )}
     </Screen>
   );
 }

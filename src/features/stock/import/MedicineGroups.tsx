@@ -2,11 +2,13 @@ import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
 import { Rows } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
 import { Tick } from '@/components/ui/Toggle';
-import { dotted } from '@/lib/format';
+import { dotted, formatNumber } from '@/lib/format';
 
 import { type Group, type GroupTicks, isMedicineGroup } from './reading/groups';
 
@@ -16,17 +18,16 @@ interface Props {
   onChange: (ticks: GroupTicks) => void;
 }
 
-const SHOWN_AT_FIRST = 6;
-const SHOWN_PER_TAP = 50;
+const PAGE_SIZE = 50;
 
-export function MedicineGroups({ groups, ticks, onChange }: Props) {
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const hidden = groups.length - shown;
+function GroupsSheet({ groups, ticks, onChange, onClose }: Props & { onClose: () => void }) {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const hiddenCount = groups.length - visibleCount;
   return (
-    <Card title={t`Which groups are medicines?`}>
-      <Text variant="detail">{t`Medicines are received with a lot and an expiry, and reported to the authority.`}</Text>
+    <Sheet title={t`Which groups are medicines?`} onClose={onClose}>
+      <Text tone="muted">{t`Medicines are received with a lot and an expiry, and reported to the authority.`}</Text>
       <Rows>
-        {groups.slice(0, shown).map(({ key, name, example, count }) => (
+        {groups.slice(0, visibleCount).map(({ key, name, example, count }) => (
           <Tick
             key={key}
             label={name.replace(/ ?>> ?/g, ' › ') || t`No group`}
@@ -35,18 +36,36 @@ export function MedicineGroups({ groups, ticks, onChange }: Props) {
               count > 1 ? `${example}, …` : example,
             )}
             value={isMedicineGroup(name, ticks)}
-            onChange={(on) => onChange(new Map(ticks).set(key, on))}
+            onChange={(isMedicine) => onChange(new Map(ticks).set(key, isMedicine))}
           />
         ))}
       </Rows>
-      {hidden > 0 && (
+      {hiddenCount > 0 && (
         <Button
           small
           look="secondary"
-          label={plural(hidden, { one: '# more group', other: '# more groups' })}
-          onPress={() => setShown(shown + SHOWN_PER_TAP)}
+          label={plural(hiddenCount, { one: '# more group', other: '# more groups' })}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-    </Card>
+      <Button label={t`Done`} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+export function MedicineGroups(props: Props) {
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const count = formatNumber(props.groups.filter(({ name }) => isMedicineGroup(name, props.ticks)).length);
+  const total = formatNumber(props.groups.length);
+  return (
+    <>
+      <Row
+        leading={<Tile icon="medkit-outline" tone="warning" />}
+        title={t`Which groups are medicines?`}
+        detail={t`${count} of ${total} ticked`}
+        onPress={() => setSheetOpen(true)}
+      />
+      {isSheetOpen && <GroupsSheet {...props} onClose={() => setSheetOpen(false)} />}
+    </>
   );
 }

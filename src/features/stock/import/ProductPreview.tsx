@@ -5,8 +5,9 @@ import { useMemo, useState } from 'react';
 import { ImportPreview } from '@/components/importing/ImportPreview';
 import type { OpenFile } from '@/components/importing/openFile';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
 import { Fact } from '@/components/ui/Totals';
 import { useRead } from '@/hooks/useRead';
 import { dotted, formatMoney } from '@/lib/format';
@@ -22,14 +23,8 @@ import { readProducts, type SheetProduct } from './reading/readProducts';
 import { NO_CHOICES, settle } from './reading/settle';
 import { SmallerUnitSheet } from './SmallerUnitSheet';
 
-function OpeningStock({ plan: { lots: count, value } }: { plan: ImportPlan }) {
-  return (
-    <Fact
-      label={t`Opening stock`}
-      value={dotted(plural(count, { one: '# lot', other: '# lots' }), formatMoney(value))}
-    />
-  );
-}
+const formatOpeningStock = ({ lots: count, value }: ImportPlan) =>
+  dotted(plural(count, { one: '# lot', other: '# lots' }), formatMoney(value));
 
 function NextStep() {
   const { data, isFetching } = useRead(ownerWarnings, {});
@@ -65,7 +60,8 @@ export function ProductPreview({ file }: { file: OpenFile<ProductField> }) {
   );
 
   const count = plan ? plan.new.length + plan.changed.length : 0;
-  const facts = plan && plan.lots > 0 && <OpeningStock plan={plan} />;
+  const hasOpeningStock = plan !== undefined && plan.lots > 0;
+  const facts = hasOpeningStock && <Fact label={t`Opening stock`} value={formatOpeningStock(plan)} />;
   const label = plural(count, { one: 'Import # product', other: 'Import # products' });
   return (
     <>
@@ -83,7 +79,13 @@ export function ProductPreview({ file }: { file: OpenFile<ProductField> }) {
             onChange={(medicines) => setChoices({ ...choices, medicines })}
           />
         )}
-        {facts && <Card>{facts}</Card>}
+        {hasOpeningStock && (
+          <Row
+            leading={<Tile icon="cube-outline" tone="info" />}
+            title={t`Opening stock`}
+            detail={formatOpeningStock(plan)}
+          />
+        )}
       </ImportPreview>
       {fractional && (
         <SmallerUnitSheet

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
+import { View } from 'react-native';
 
 import { Pill, Pills } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { Fact } from '@/components/ui/Totals';
 import { describeItem, describeMinimum } from '@/lib/describePack';
 import { dotted, formatChange, formatMoney, formatNumber } from '@/lib/format';
 import { fieldsOf } from '@/lib/sheets/layout';
@@ -29,7 +29,7 @@ export function ItemSummary({ item }: { item: ItemFields }) {
   );
 }
 
-function shown(item: ItemFields, field: Field) {
+function formatField(item: ItemFields, field: Field) {
   const cell = cellOf(item, field);
   if (typeof cell !== 'number') return cell || '–';
   return field === 'price' ? formatMoney(cell) : formatNumber(cell);
@@ -37,20 +37,27 @@ function shown(item: ItemFields, field: Field) {
 
 export function ItemChanges({ before, item }: MatchedRow) {
   const labels = fieldLabels();
-  const rise = before.price && Math.round((100 * (item.price - before.price)) / before.price);
+  const changedFields = fieldsOf(labels).filter((field) => cellOf(before, field) !== cellOf(item, field));
+  const priceChangePercent = before.price && Math.round((100 * (item.price - before.price)) / before.price);
   return (
     <>
       <About item={item} />
-      {fieldsOf(labels)
-        .filter((field) => cellOf(before, field) !== cellOf(item, field))
-        .map((field) => (
-          <Fact
-            key={field}
-            label={dotted(labels[field], field === 'price' && rise !== 0 && `${formatChange(rise)}%`)}
-            value={`${shown(before, field)} → ${shown(item, field)}`}
-            tone="info"
-          />
-        ))}
+      {changedFields.map((field) => (
+        <View key={field} className="gap-0.5 rounded-inset bg-inset px-3 py-2.5">
+          <Text variant="detail">
+            {dotted(
+              labels[field],
+              field === 'price' && priceChangePercent !== 0 && `${formatChange(priceChangePercent)}%`,
+            )}
+          </Text>
+          <Text variant="detail" figures>
+            {`${formatField(before, field)} → `}
+            <Text variant="label" tone="info" figures>
+              {formatField(item, field)}
+            </Text>
+          </Text>
+        </View>
+      ))}
       {before.archived && (
         <Pills>
           <Pill tone="info" icon="archive-outline" label={t`Back from the archive`} />

@@ -13,8 +13,8 @@ import { checkLines, type ConfirmedSizes, itemLines } from './previewLines';
 import { batchesOf, useWholeCatalog } from './queries';
 import type { Field } from './reading/fields';
 import { type Plan, planImport } from './reading/plan';
-import { readPriceList } from './reading/readPriceList';
-import { StockOptions } from './StockOptions';
+import { findNonStandardPriceHeading, readPriceList } from './reading/readPriceList';
+import { StockToggle } from './StockToggle';
 import { PLAN_PROBLEM_WORDS } from './words';
 
 function actionFor(plan: Plan) {
@@ -30,6 +30,21 @@ function actionFor(plan: Plan) {
 
 const outOfStock = ({ changed, unchanged }: Plan) =>
   [...changed, ...unchanged].map(({ before }) => before).filter(({ in_stock }) => !in_stock);
+
+const formatAbsentLabel = (count: number) =>
+  plural(count, {
+    one: 'Mark # item that the file lacks as out of stock',
+    other: 'Mark # items that the file lacks as out of stock',
+  });
+
+const formatReturningLabel = (count: number) =>
+  plural(count, {
+    one: 'Put # item in the file back in stock',
+    other: 'Put # items in the file back in stock',
+  });
+
+const formatPriceWarning = (heading: string) =>
+  t`The price column is headed “${heading}”. Its figures will be saved as they are, as đồng with VAT included.`;
 
 export function PriceListPreview({ file }: { file: OpenFile<Field> }) {
   const catalog = useWholeCatalog();
@@ -55,20 +70,33 @@ export function PriceListPreview({ file }: { file: OpenFile<Field> }) {
     [file, list, plan, sizes],
   );
 
+  const absentItems = plan?.absent ?? [];
+  const returningItems = plan && !('in_stock' in list.columns) ? outOfStock(plan) : [];
+  const priceHeading = findNonStandardPriceHeading(file.layout);
+
   return (
     <ImportPreview
       file={file}
       lines={lines}
       read={catalog}
+      warning={priceHeading && formatPriceWarning(priceHeading)}
       apply={plan ? actionFor(stock.markAbsent ? plan : { ...plan, absent: [] }) : null}
       next={<Button label={t`See the catalog`} onPress={() => router.dismissTo('/supplier/catalog')} />}
     >
-      {plan && (
-        <StockOptions
-          absent={plan.absent}
-          returning={'in_stock' in list.columns ? [] : outOfStock(plan)}
-          value={stock}
-          onChange={setStock}
+      {absentItems.length > 0 && (
+        <StockToggle
+          label={formatAbsentLabel(absentItems.length)}
+          items={absentItems}
+          value={stock.markAbsent}
+          onChange={(markAbsent) => setStock({ ...stock, markAbsent })}
+        />
+      )}
+      {returningItems.length > 0 && (
+        <StockToggle
+          label={formatReturningLabel(returningItems.length)}
+          items={returningItems}
+          value={stock.markReturning}
+          onChange={(markReturning) => setStock({ ...stock, markReturning })}
         />
       )}
     </ImportPreview>

@@ -1,9 +1,6 @@
 import { t } from '@lingui/core/macro';
 
 import { ImportFlow } from '@/components/importing/ImportFlow';
-import { ShareRow } from '@/components/importing/ShareRow';
-import { Card } from '@/components/ui/Card';
-import { Rows } from '@/components/ui/Rows';
 
 import { PriceListPreview } from './PriceListPreview';
 import { PRICE_LIST_FIELDS } from './reading/fields';
@@ -11,24 +8,6 @@ import { shareCatalog, shareTemplate } from './sharePriceList';
 import { fieldLabels } from './words';
 
 export function PriceListScreen() {
-  const files = (
-    <Card>
-      <Rows>
-        <ShareRow
-          icon="grid-outline"
-          title={t`Get a blank template`}
-          detail={t`Only the name and the price are required.`}
-          share={shareTemplate}
-        />
-        <ShareRow
-          icon="share-outline"
-          title={t`Export your catalog`}
-          detail={t`Change it in Excel, then import it again.`}
-          share={shareCatalog}
-        />
-      </Rows>
-    </Card>
-  );
   return (
     <ImportFlow
       title={t`Price list`}
@@ -38,7 +17,20 @@ export function PriceListScreen() {
       }}
       fields={PRICE_LIST_FIELDS}
       labels={fieldLabels()}
-      extras={files}
+      downloads={[
+        {
+          icon: 'download-outline',
+          title: t`Get a blank template`,
+          detail: t`Only the name and the price are required.`,
+          share: shareTemplate,
+        },
+        {
+          icon: 'share-outline',
+          title: t`Export your catalog`,
+          detail: t`Change it in Excel, then import it again.`,
+          share: shareCatalog,
+        },
+      ]}
     >
       {(file) => <PriceListPreview file={file} />}
     </ImportFlow>

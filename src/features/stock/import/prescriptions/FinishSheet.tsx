@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
+import { View } from 'react-native';
 
 import { goBack } from '@/components/navigation/goBack';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { Rows } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Fact } from '@/components/ui/Totals';
@@ -33,10 +33,10 @@ export function FinishSheet({ rx, rest, onClose }: Props) {
 
   return (
     <Sheet title={t`Have you ticked them all?`} onClose={onClose}>
-      <Rows>
+      <View className="gap-2 rounded-inset bg-inset p-3.5">
         <Fact label={t`Prescription required`} value={formatNumber(rx.length)} />
         <Fact label={t`Sold without a prescription`} value={formatNumber(rest.length)} />
-      </Rows>
+      </View>
       <Text tone="muted">{t`You can change any of them later by editing the product.`}</Text>
       <ErrorNotice error={finish.error ?? save.error} />
       <Button

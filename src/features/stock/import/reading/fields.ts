@@ -20,8 +20,8 @@ export const PRODUCT_FIELDS = {
   stock: named(
     'Số lượng tồn, Quantity, Tồn lô, SL tồn, Số lượng, SL, Tồn kho, Tồn, Tồn cuối, Stock, Qty, On hand',
   ),
-  lot_no: named('Số lô, Lot number, Lô, Lô sản xuất, Lô SX, Lot, Lot no, Batch'),
-  expiry: named('Hạn dùng, Expiry, Hạn sử dụng, HSD, Ngày hết hạn, Expiry date, Exp'),
+  lot_no: named('Số lô, Lot number, Lô, Lô sản xuất, Lô SX, Lot, Lot no, Batch, Lô 1'),
+  expiry: named('Hạn dùng, Expiry, Hạn sử dụng, HSD, Ngày hết hạn, Expiry date, Exp, Hạn sử dụng 1'),
   min_stock: named('Tồn tối thiểu, Minimum stock, Tồn nhỏ nhất, Min stock'),
   barcode: named('Mã vạch, Barcode, GTIN, EAN'),
   ingredient: named('Hoạt chất, Active ingredient, Thành phần, Ingredient'),

@@ -23,14 +23,15 @@ const readBooleanCell = createBooleanReader();
 /** Below this, a price with decimals (12,5) is more likely thousands than a divided pack price (333.33). */
 const LOWEST_FRACTIONAL_PRICE = 100;
 
-/** KiotViet's `Lô 1`, `Hạn sử dụng 1`, `Tồn 1`, `Lô 2`, ... */
-function numberedLotColumns(layout: Layout<ProductField>) {
-  const header = headerOf(layout).map((cell) => fold(String(cell)).replaceAll(' ', ''));
-  const columnOf = (key: string) => (header.includes(key) ? header.indexOf(key) : undefined);
-  return header.flatMap((key, stock) => {
-    const number = /^ton(\d+)$/.exec(key)?.[1];
-    const lot_no = columnOf(`lo${number}`);
-    return lot_no === undefined ? [] : [{ lot_no, expiry: columnOf(`hansudung${number}`), stock }];
+/** Finds KiotViet's `Lô 1`, `Hạn sử dụng 1`, `Tồn 1`, `Lô 2`, ... A missing expiry column is -1, which reads as blank. */
+function findNumberedLotColumns(layout: Layout<ProductField>) {
+  const headings = headerOf(layout).map((cell) => fold(String(cell)).replaceAll(' ', ''));
+  return headings.flatMap((heading, stock) => {
+    const suffix = /^ton(\d+)$/.exec(heading)?.[1];
+    if (!suffix || !headings.includes(`lo${suffix}`)) return [];
+    return [
+      { lot_no: headings.indexOf(`lo${suffix}`), expiry: headings.indexOf(`hansudung${suffix}`), stock },
+    ];
   });
 }
 
@@ -58,7 +59,7 @@ function readDescription(row: Row) {
 export function readRows(layout: Layout<ProductField>) {
   const { columns } = layout;
   const { rows, skipped } = rowsOf<ProductField, Fault>(layout, Math.min(2, fieldsOf(columns).length));
-  const numbered = numberedLotColumns(layout);
+  const numbered = findNumberedLotColumns(layout);
   const lotColumns = numbered.length ? numbered : [columns];
   const cellsOf = (...wanted: (number | undefined)[]) =>
     wanted.flatMap((column) => rows.map(({ cells }) => cells[column ?? -1] ?? null).filter(isFilled));

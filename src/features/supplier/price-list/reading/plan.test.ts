@@ -5,7 +5,7 @@ import { readCsv } from '@/lib/sheets/readCsv';
 
 import { BLANK_ITEM, PRICE_LIST_FIELDS } from './fields';
 import { planImport } from './plan';
-import { readPriceList } from './readPriceList';
+import { findNonStandardPriceHeading, readPriceList } from './readPriceList';
 
 const parseLayout = (lines) =>
   findLayout([{ name: '', rows: readCsv(Buffer.from(lines.join('\n'))) }], PRICE_LIST_FIELDS);
@@ -33,6 +33,17 @@ describe('reading', () => {
 
   test('prefers the price column that includes VAT', () => {
     expect(parseLayout(['Tên,Đơn giá (chưa VAT),Đơn giá (có VAT)']).columns.price).toBe(2);
+  });
+
+  test.each(['Đơn giá (chưa gồm VAT)', 'Giá (nghìn đồng)', 'Giá (x1.000đ)', 'Price (USD)'])(
+    'flags the price heading %s',
+    (heading) => {
+      expect(findNonStandardPriceHeading(parseLayout([`Tên,${heading}`]))).toBe(heading);
+    },
+  );
+
+  test.each(['Đơn giá (VNĐ)', 'Giá sau thuế'])('accepts the price heading %s', (heading) => {
+    expect(findNonStandardPriceHeading(parseLayout([`Tên,${heading}`]))).toBeUndefined();
   });
 
   test('reports two equally likely price columns', () => {

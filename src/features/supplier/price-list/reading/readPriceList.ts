@@ -10,8 +10,10 @@ import {
   readRegistrationCell,
   readTextCell,
 } from '@/lib/sheets/cells';
-import type { Layout } from '@/lib/sheets/layout';
+import { headerOf, type Layout } from '@/lib/sheets/layout';
 import { type Problem, rowsOf, type SheetRow, type SkippedRow } from '@/lib/sheets/rows';
+import { LIMITS } from '@contracts/limits';
+import { fold } from '@rules/text';
 
 import type { Field, ItemFields } from './fields';
 
@@ -29,6 +31,8 @@ export interface PriceList {
 }
 
 const STRENGTH = /\d ?(mg|mcg|ml|g|iu)\b/i;
+const EXCLUDES_VAT = /\b(chua|truoc|khong|ex|excl|excluding|before|without)\b.*\b(vat|thue|tax)\b/;
+const OTHER_CURRENCY_UNIT = /\b(nghin|ngan|1\.?000|thousand|usd)/;
 const WITH_OLD_NUMBER = /^([^()]*[^() ]) ?\((?:[^():]*: ?)?([^()]*\d[^()]*)\)$/;
 
 const readStockLabelCell = createBooleanReader(
@@ -72,6 +76,13 @@ function readRow(row: SheetRow<Field>): PriceRow {
   };
   const given = Object.fromEntries(Object.entries(read).filter(([, value]) => value !== undefined));
   return { row: row.number, given, problems: row.problems };
+}
+
+/** Returns the price column's heading if it states that prices exclude VAT or are not in đồng. */
+export function findNonStandardPriceHeading(layout: Layout<Field>) {
+  if (layout.columns.price === undefined) return undefined;
+  const heading = String(headerOf(layout)[layout.columns.price]).slice(0, LIMITS.nameLength);
+  return EXCLUDES_VAT.test(fold(heading)) || OTHER_CURRENCY_UNIT.test(fold(heading)) ? heading : undefined;
 }
 
 export function readPriceList(layout: Layout<Field>): PriceList {
