@@ -10,12 +10,11 @@ import type { ReadState } from './useRead';
 
 /** Keeps the phone's copy as fresh as any other read: on mount, focus and reconnect, and after every command. */
 export function useStockRefresh() {
-  const { error, isPaused, isFetching, refetch } = useQuery({
+  return useQuery({
     queryKey: ['stock copy'],
     queryFn: () => refreshStockCopy().then(() => null),
     subscribed: useIsFocused(),
   });
-  return { error, isPaused, isFetching, refetch };
 }
 
 // Several screens hold the list at once, and every sale changes it.
@@ -30,15 +29,17 @@ function listOf(products: ReadonlyMap<string, Product>) {
 /** Every product by name, archived ones included. Works offline. */
 export function useProducts(): ReadState<readonly Product[]> {
   const { products, complete } = useShelf();
-  return { ...useStockRefresh(), data: complete ? listOf(products) : undefined };
+  // Reading `isFetching` here would re-render the screen at the start and end of every refresh.
+  const { error, isPaused, refetch } = useStockRefresh();
+  return { error, isPaused, refetch, data: complete ? listOf(products) : undefined };
 }
 
 /** One product, or null once it is certain that there is none. */
 export function useProduct(id: string): ReadState<Product | null> {
-  const refresh = useStockRefresh();
+  const { error, isPaused, isFetching, refetch } = useStockRefresh();
   const product = useShelf(({ products }) => products.get(id));
   const complete = useShelf((copy) => copy.complete);
-  return { ...refresh, data: product ?? (complete && !refresh.isFetching ? null : undefined) };
+  return { error, isPaused, refetch, data: product ?? (complete && !isFetching ? null : undefined) };
 }
 
 /** For a command whose next screen reads its result from the copy. A failed refresh doesn't fail it. */

@@ -83,7 +83,7 @@ test('packs, discounts, a restart, change due and the printed receipt', async ({
   const counter = counterOn(page);
 
   await button(page, 'Bông').click();
-  await field(page, 'Name, ingredient, barcode').fill('VI-01');
+  await field(page, 'Name or barcode').fill('VI-01');
   await page.keyboard.press('Enter');
   await field(page, `Quantity: ${NAME}`).fill('6');
   await expect(counter.payButton).toBeDisabled();

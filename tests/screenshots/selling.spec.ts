@@ -54,7 +54,7 @@ test('the counter and past sales of a busy pharmacy', async ({ open, demo }) => 
   const page = await open(demo.owner, '/sell');
   await expect(text(page, say('Best sellers'))).toBeVisible();
   await capture(page, 'sell-best-sellers');
-  await field(page, say('Name, ingredient, barcode')).fill('500');
+  await field(page, say('Name or barcode')).fill('500');
   await capture(page, 'sell-search');
   await button(page, say('Sales history')).click();
   await capture(page, 'sales-history');
@@ -98,7 +98,7 @@ test('long names and large totals, offline', async ({ open }) => {
   await counter.complete();
   await button(page, say('View'), { exact: true }).click();
   await capture(page, 'queue');
-  await button(page, new RegExp(`${LONG_NAME} HD-`)).click();
+  await button(page, new RegExp(`${LONG_NAME}.*HD-`)).click();
   await capture(page, 'sales-receipt-queued');
   await page.goto('/sales');
   await capture(page, 'sales-history-offline');

@@ -8,7 +8,7 @@ export function counterOn(page, say = inEnglish) {
   const receipt = page.getByRole('group', { name: say('Sale receipt') });
   const payButton = button(page, new RegExp(`^${say('Pay')} `));
   const add = async (name) => {
-    await field(page, say('Name, ingredient, barcode')).fill(name);
+    await field(page, say('Name or barcode')).fill(name);
     await button(page, name).first().click();
   };
   const complete = () => button(sheet(page), say('Complete sale')).click();

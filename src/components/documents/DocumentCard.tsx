@@ -22,11 +22,11 @@ interface Props {
 export function DocumentCard({ href, title, amount, reference, postedAt, authorName, pill }: Props) {
   return (
     <Touch onPress={() => router.push(href)} className="gap-0.5 rounded-card bg-card p-4">
-      <View className="flex-row gap-3">
-        <Text variant="row" className="flex-1">
+      <View className="flex-row flex-wrap gap-x-3">
+        <Text variant="row" className="grow basis-[55%]">
           {title}
         </Text>
-        <Text variant="row" figures>
+        <Text variant="row" figures className="ml-auto">
           {formatMoney(amount)}
         </Text>
       </View>

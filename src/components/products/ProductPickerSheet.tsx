@@ -37,7 +37,7 @@ function Picker({ onPick, only, onCreate }: PickerProps) {
         scanner={scanner}
         value={query}
         onChangeText={setQuery}
-        placeholder={t`Name, ingredient, barcode`}
+        placeholder={t`Name or barcode`}
       />
       {onCreate && (
         <Button

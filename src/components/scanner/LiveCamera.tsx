@@ -57,10 +57,9 @@ export function LiveCamera({ tall, ...listener }: CameraProps) {
       />
       {/* Dims the preview, so that the white frame stays visible over a white box. */}
       <View className="absolute inset-0 items-center justify-center bg-shade">
-        <View className="h-2/3 w-3/5 items-center justify-end rounded-inset border-2 border-white p-1.5">
-          <View className="rounded-key bg-night px-2.5 py-1">
-            <Text variant="pill" tone="white" className="text-center">{t`Hold the code in the frame`}</Text>
-          </View>
+        <View className="h-2/3 w-3/5 rounded-inset border-2 border-white" />
+        <View className="absolute bottom-1.5 rounded-key bg-night px-2.5 py-1">
+          <Text variant="pill" tone="white" className="text-center">{t`Hold the code in the frame`}</Text>
         </View>
       </View>
       <Touch

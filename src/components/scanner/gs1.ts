@@ -4,7 +4,7 @@ import { DAY_FORMAT } from '@/lib/clock';
 import { isGtin } from '@rules/barcode';
 
 /** A GS1 message's values by application identifier: 01 is the GTIN, 10 the lot, 17 the expiry. */
-export type Gs1Values = Partial<Record<string, string>>;
+type Gs1Values = Partial<Record<string, string>>;
 type Element = [identifier: string, value: string];
 
 const SEPARATOR = '\u001d';

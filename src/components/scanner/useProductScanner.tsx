@@ -7,7 +7,7 @@ import { useShelf } from '@/store/shelf';
 import { readScan, type Scan } from './readScan';
 import { UnknownCodeSheet } from './UnknownCodeSheet';
 
-export interface ScannedProduct extends BarcodeMatch {
+interface ScannedProduct extends BarcodeMatch {
   scan: Scan;
 }
 

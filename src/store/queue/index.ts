@@ -1,4 +1,4 @@
 export { type QueueItem, useQueue, useWaitingCount } from './items';
-export { startQueue, whenQueueEmpty } from './lifecycle';
+export { startQueue } from './lifecycle';
 export { sendWaiting } from './sender';
 export { submitSale, submitStockCheck } from './submit';

@@ -30,19 +30,3 @@ export function startQueue() {
   followLogin();
   return whenQueueOpen();
 }
-
-/** Sends now. True as soon as nothing waits, false if something still does after `timeoutMs`. */
-export async function whenQueueEmpty(timeoutMs: number): Promise<boolean> {
-  await whenQueueOpen();
-  if (!useQueue.getState().waiting.length) return true;
-  return new Promise((resolve) => {
-    const finish = (empty: boolean) => {
-      clearTimeout(timer);
-      stop();
-      resolve(empty);
-    };
-    const timer = setTimeout(() => finish(false), timeoutMs);
-    const stop = useQueue.subscribe(({ waiting }) => waiting.length || finish(true));
-    void sendWaiting();
-  });
-}

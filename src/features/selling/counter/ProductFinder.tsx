@@ -54,7 +54,7 @@ export const ProductFinder = memo(function ProductFinder({ query, onQuery, onAdd
           scanner={scanner}
           value={query}
           onChangeText={onQuery}
-          placeholder={t`Name, ingredient, barcode`}
+          placeholder={t`Name or barcode`}
           trailing={
             <RoundButton
               icon={cameraOpen ? 'chevron-up' : 'barcode-outline'}

@@ -42,11 +42,11 @@ export function SoldCard({ sale, received }: { sale: Sale; received: number | nu
         <Button
           small
           look="secondary"
-          className="flex-1"
+          className="flex-auto"
           label={t`View receipt`}
           onPress={() => router.push(`/sales/${sale.id}`)}
         />
-        <Button small look="secondary" className="flex-1" label={t`New sale`} onPress={backToCart} />
+        <Button small look="secondary" className="flex-auto" label={t`New sale`} onPress={backToCart} />
       </View>
     </Card>
   );

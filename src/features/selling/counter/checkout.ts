@@ -14,7 +14,7 @@ import { putBack, startNewCart, useCart } from './cart';
 import type { PricedCart } from './pricing';
 import { receiptOf } from '../receipts/receiptOf';
 
-export interface Payment {
+interface Payment {
   /** The cash handed over, when the seller entered it. */
   received: number | null;
   rx_seen: boolean;

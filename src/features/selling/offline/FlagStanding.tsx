@@ -20,14 +20,14 @@ function StockAdvice() {
         <Button
           small
           look="secondary"
-          className="flex-1"
+          className="flex-auto"
           label={t`Stock check`}
           onPress={() => router.push('/stock-checks/new')}
         />
         <Button
           small
           look="secondary"
-          className="flex-1"
+          className="flex-auto"
           label={t`Goods In`}
           onPress={() => router.push('/goods-in/new')}
         />

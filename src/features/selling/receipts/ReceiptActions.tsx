@@ -23,7 +23,7 @@ export function ReceiptActions({ sale, received = null }: { sale: Sale; received
       showToast(t`Couldn't prepare the receipt. Try again.`),
     );
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-center gap-1.5">
       <View className="flex-1">
         <Segments
           choices={PAPER_WIDTHS_MM.map((value) => ({ value, label: `${value} mm` }))}

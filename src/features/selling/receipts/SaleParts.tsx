@@ -8,14 +8,7 @@ import { Fact, Totals } from '@/components/ui/Totals';
 import { formatMoney } from '@/lib/format';
 import type { Sale, SaleLine } from '@contracts/sales';
 
-import {
-  describeDiscount,
-  describeQty,
-  describeSoldLot,
-  discountFacts,
-  lineAmount,
-  saleFacts,
-} from './saleWords';
+import { describeDiscount, describeQty, describeSoldLot, lineAmount, saleFacts } from './saleWords';
 
 export const DiscountNote = ({ off }: { off: number }) =>
   off > 0 && (
@@ -24,20 +17,23 @@ export const DiscountNote = ({ off }: { off: number }) =>
     </Text>
   );
 
-const Facts = ({ facts }: { facts: [string, string][] }) => (
+export const SaleFacts = ({ sale }: { sale: Sale }) => (
   <View className="gap-2">
-    {facts.map(([label, value]) => (
+    {saleFacts(sale).map(([label, value]) => (
       <Fact key={label} label={label} value={value} />
     ))}
   </View>
 );
 
-export const SaleFacts = ({ sale }: { sale: Sale }) => <Facts facts={saleFacts(sale)} />;
-
-export function SaleTotals({ sale }: { sale: Pick<Sale, 'total' | 'discount'> }) {
+export function SaleTotals({ sale: { total, discount } }: { sale: Pick<Sale, 'total' | 'discount'> }) {
   return (
-    <Totals label={t`Total`} total={sale.total}>
-      {sale.discount > 0 && <Facts facts={discountFacts(sale)} />}
+    <Totals label={t`Total`} total={total}>
+      {discount > 0 && (
+        <>
+          <Fact label={t`Subtotal`} value={formatMoney(total + discount)} />
+          <Fact label={t`Cart discount`} value={formatMoney(-discount)} tone="deal" />
+        </>
+      )}
     </Totals>
   );
 }

@@ -64,7 +64,6 @@ export const newProduct = z.object({
     .object({ name: label, size: positiveQuantity, price: unitPrice, barcode: optionalLabel })
     .optional(),
 });
-export type NewProduct = z.input<typeof newProduct>;
 
 export const postGoodsIn = edge(
   'post_goods_in',
@@ -147,7 +146,6 @@ const delivery = deliveryHead.extend({
   goods_in_id: id.nullable(),
   lines: z.array(deliveredItem),
 });
-export type Delivery = z.infer<typeof delivery>;
 
 export const deliveryDetail = rpc('delivery_detail', z.object({ id }), delivery);
 

@@ -1,20 +1,15 @@
 import { t } from '@lingui/core/macro';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { describeLot } from '@/components/products/describeLot';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { describeLimit } from '@/lib/refusals/common';
 import { showToast } from '@/store/toast';
-import { LIMITS } from '@contracts/limits';
 
-import { NumberPad } from './NumberPad';
-import { TallyFields } from './TallyFields';
-import { usePad } from './usePad';
+import { CountPad } from './CountPad';
 import { ReservedNotice } from '../../lots/ReservedNotice';
 import type { ShelvedLot } from '../../lots/shelvedLots';
-import { CountFigures } from '../CountFigures';
 import { setCount, useCheck } from '../draft';
 
 interface Props {
@@ -26,49 +21,40 @@ interface Props {
 
 export function CountSheet({ shelved, onNext, onClose }: Props) {
   const { product, lot } = shelved;
-  const saved = useCheck(({ counts }) => counts[lot.id]);
-  const { count, tally, size, overLimit, press, activate } = usePad(shelved, saved);
+  const savedCount = useCheck(({ counts }) => counts[lot.id]);
+  // A ref and not state, so that a key re-renders only the pad and not the bottom sheet around it.
+  const padCount = useRef(savedCount);
 
-  const saveAnd = (leave: () => void) => () => {
-    if (count !== saved) setCount(lot.id, count);
-    leave();
+  const saveCount = (afterSave: () => void) => {
+    if (padCount.current !== savedCount) setCount(lot.id, padCount.current);
+    afterSave();
   };
-  // A stray tap beside the sheet must not lose a count, and one closed on purpose must not force it.
-  const dismiss = saveAnd(() => {
-    if (count !== saved) showToast(count ? t`Count kept` : t`Count removed`, () => setCount(lot.id, saved));
-    onClose();
-  });
+  // Dismissal may be accidental or deliberate, so it saves the count and offers undo.
+  const dismissSheet = () => {
+    if (padCount.current !== savedCount) {
+      showToast(padCount.current ? t`Count kept` : t`Count removed`, () => setCount(lot.id, savedCount));
+    }
+    saveCount(onClose);
+  };
 
   return (
-    <Sheet title={product.name} subtitle={describeLot(lot)} onClose={dismiss}>
+    <Sheet title={product.name} subtitle={describeLot(lot)} onClose={dismissSheet}>
       {lot.qty_reserved > 0 && <ReservedNotice {...shelved} advice={t`Count that too.`} />}
-      {count && count.tally !== tally && (
-        <Notice
-          tone="info"
-          icon="time-outline"
-          message={t`This lot has changed since. Its count still stands, and typing starts a new one.`}
-        />
-      )}
-      {overLimit && (
-        <Notice tone="danger" message={describeLimit({ limit: 'quantity', min: 0, max: LIMITS.quantity })} />
-      )}
-      <View aria-live="polite">
-        <CountFigures
-          system={count?.system ?? lot.qty_on_hand}
-          counted={count?.counted}
-          unit={product.unit}
-        />
-      </View>
-      <TallyFields product={product} tally={tally} active={size} onActivate={activate} />
-      <NumberPad onKey={press} />
+      <CountPad
+        shelved={shelved}
+        savedCount={savedCount}
+        onChange={(count) => {
+          padCount.current = count;
+        }}
+      />
       <View className="flex-row gap-1.5">
         <Button
           className="flex-1"
           look={onNext ? 'tinted' : 'primary'}
           label={t`Done`}
-          onPress={saveAnd(onClose)}
+          onPress={() => saveCount(onClose)}
         />
-        {onNext && <Button className="flex-1" label={t`Next lot`} onPress={saveAnd(onNext)} />}
+        {onNext && <Button className="flex-1" label={t`Next lot`} onPress={() => saveCount(onNext)} />}
       </View>
     </Sheet>
   );

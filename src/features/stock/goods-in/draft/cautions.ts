@@ -10,7 +10,7 @@ import { type ExpiryWindow, lotStatus } from '@rules/lots';
 import { EXPIRY, type Line } from './line';
 import { tally } from './tally';
 
-export interface Caution {
+interface Caution {
   message: string;
   tone: 'warning' | 'danger';
   /** Posting waits for her to confirm it. */

@@ -17,12 +17,15 @@ import type { Draft, DraftStore } from '../draft/store';
 import { withNewProducts } from '../linking/links';
 
 function CheckedLines({ draft }: { draft: DraftStore }) {
-  const all = useStore(draft, ({ lines }) => lines.length);
-  const ready = useStore(draft, ({ lines }) => lines.filter((line) => checkLine(line, false).isReady).length);
+  const lineCount = useStore(draft, ({ lines }) => lines.length);
+  const readyCount = useStore(
+    draft,
+    ({ lines }) => lines.filter((line) => checkLine(line, false).isReady).length,
+  );
   return (
-    <View className="min-h-[52px] flex-1 justify-center gap-0.5 rounded-inset bg-inset px-3">
+    <View className="min-h-[52px] w-[46%] justify-center gap-0.5 rounded-inset bg-inset px-3">
       <Text variant="detail">{t`Checked`}</Text>
-      <Text variant="row" figures>{`${formatNumber(ready)} / ${countLines(all)}`}</Text>
+      <Text variant="row" figures>{`${formatNumber(readyCount)} / ${countLines(lineCount)}`}</Text>
     </View>
   );
 }

@@ -32,7 +32,8 @@ export function ReceiptFacts({ receipt }: { receipt: GoodsIn }) {
       {number ? (
         <Row
           surface="inset"
-          title={t`Purchase order ${number}`}
+          title={number}
+          detail={t`Purchase order`}
           onPress={() => router.push(`/purchase-orders/${receipt.purchase_order_id}`)}
         />
       ) : null}

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
-import { describeLot } from '@/components/products/describeLot';
+import { describeExpiry, nameLot } from '@/components/products/describeLot';
 import { ProductPickerSheet } from '@/components/products/ProductPickerSheet';
 import { StockFigure } from '@/components/products/StockFigure';
 import { Empty } from '@/components/ui/Empty';
@@ -45,7 +45,8 @@ export function LotPicker({
         <Row
           key={lot.id}
           surface="inset"
-          title={describeLot(lot)}
+          title={nameLot(lot.lot_no)}
+          detail={lot.expiry ? describeExpiry(lot.expiry) : undefined}
           trailing={<StockFigure qty={lot.qty_on_hand} unit={product.unit} />}
           onPress={() => onPick({ product, lot })}
         >

@@ -31,7 +31,7 @@ function Shortcut({ label, href, icon, tone, count }: Props) {
         <Tile icon={icon} tone={tone} />
         <CountBadge count={count} />
       </View>
-      <Text variant="label" className="text-center" maxFontSizeMultiplier={1.1}>
+      <Text variant="pill" className="text-center" maxFontSizeMultiplier={1.1}>
         {label}
       </Text>
     </Touch>
