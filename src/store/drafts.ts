@@ -13,8 +13,8 @@ let folder: string | null = null;
 let drafts: Record<string, unknown> = {};
 const reloaders = new Set<() => void>();
 
-export async function openDrafts(profileId: string | undefined) {
-  const next = profileId ? `drafts/${profileId}` : null;
+export async function openDrafts(userId: string | undefined) {
+  const next = userId ? `drafts/${userId}` : null;
   drafts = next ? await readFolder(next) : {};
   // Nothing is saved while the stores take up their new content.
   folder = null;

@@ -40,17 +40,20 @@ export function stageOf({ login, pharmacy, supplier }: Session) {
 
 export const useIsOwner = () => useSession(({ profile }) => profile?.role === 'owner');
 
-async function show(session: Session) {
-  if (session.profile?.id !== useSession.getState().profile?.id) {
+/** Until the user has a profile, drafts and cached queries belong to the sign-in account. */
+const getUserId = ({ profile, login }: Session) => profile?.id ?? login?.auth_id;
+
+async function applySession(session: Session) {
+  if (getUserId(session) !== getUserId(useSession.getState())) {
     queryClient.clear();
-    await Promise.all([openDrafts(session.profile?.id), openStockCopy(session.pharmacy?.id)]);
+    await Promise.all([openDrafts(getUserId(session)), openStockCopy(session.pharmacy?.id)]);
   }
   setClockOffset(session.clock_offset_ms);
   useSession.setState(session, true);
 }
 
 async function adopt(session: Session) {
-  await show(session);
+  await applySession(session);
   await writeStored('session', session);
 }
 
@@ -82,7 +85,7 @@ export async function signOut() {
 }
 
 export async function restoreSession() {
-  await show((await readStored('session', storedSession)) ?? SIGNED_OUT);
+  await applySession((await readStored('session', storedSession)) ?? SIGNED_OUT);
   // Only the service's own word ends a session. A missing token may just mean no network.
   supabase().auth.onAuthStateChange((event) => {
     if (event === 'SIGNED_OUT') void adopt(SIGNED_OUT);

@@ -247,6 +247,24 @@ test("a supplier's unsaved company details survive a restart", async ({ open }) 
   await expect(field(page, 'Delivery days')).toHaveValue('5');
 });
 
+test('an unfinished pharmacy form survives a restart', async ({ open }) => {
+  const page = await open(await signUp(newLogin()), '/welcome/pharmacy');
+  await field(page, 'Pharmacy name').fill('Nhà thuốc Mới');
+  await page.reload();
+  await expect(field(page, 'Pharmacy name')).toHaveValue('Nhà thuốc Mới');
+});
+
+test('a password changed in More works for sign-in', async ({ open }) => {
+  const owner = await givenOwner();
+  const page = await open(owner, '/more');
+  await button(page, 'Change password').click();
+  await field(page, 'New password').fill('a new password');
+  await button(page, 'Save password').click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(signIn({ email: owner.email, password: 'a new password' })).resolves.toBeDefined();
+});
+
 test('an owner promotes a staff member to owner', async ({ open }) => {
   const owner = await givenOwner();
   const { profile } = await givenStaff(owner);

@@ -18,7 +18,7 @@ import {
 import type { InputOf, OutputOf } from '@contracts/contract';
 
 // The authority itself may take half a minute over one answer.
-const AUTHORITY_TIMEOUT_MS = 90_000;
+export const AUTHORITY_TIMEOUT_MS = 90_000;
 
 type Batch = OutputOf<typeof authorityExport>;
 

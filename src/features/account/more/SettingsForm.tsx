@@ -28,8 +28,7 @@ export function SettingsForm<Typed extends { id: string }, Parsed extends object
 }: Props<Typed, Parsed>) {
   // A session refresh replaces `record`, while the form keeps the values that it was mounted with.
   const [initialRecord] = useState(record);
-  const update = useAccountCommand(contract, () => {
-    form.discardDraft();
+  const update = useAccountCommand(contract, form, () => {
     showToast(t`Saved`);
     goBack();
   });

@@ -9,13 +9,14 @@ import { ProvinceField, UserNameField } from '../AccountFields';
 import { SetupForm } from './SetupForm';
 
 export function CreatePharmacyScreen() {
-  const { control, handleSubmit } = useZodForm(createPharmacy.input, {});
+  const form = useZodForm(createPharmacy.input, {}, 'create-pharmacy');
+  const { control } = form;
   return (
     <SetupForm
       title={t`Your pharmacy`}
       submitLabel={t`Create pharmacy`}
       contract={createPharmacy}
-      handleSubmit={handleSubmit}
+      form={form}
     >
       <Card>
         <UserNameField control={control} name="user_name" />

@@ -9,13 +9,14 @@ import { UserNameField } from '../AccountFields';
 import { SetupForm } from './SetupForm';
 
 export function JoinPharmacyScreen() {
-  const { control, handleSubmit } = useZodForm(joinPharmacy.input, {});
+  const form = useZodForm(joinPharmacy.input, {}, 'join-pharmacy');
+  const { control } = form;
   return (
     <SetupForm
       title={t`Join by invite code`}
       submitLabel={t`Join pharmacy`}
       contract={joinPharmacy}
-      handleSubmit={handleSubmit}
+      form={form}
     >
       <Card>
         <UserNameField control={control} name="user_name" />

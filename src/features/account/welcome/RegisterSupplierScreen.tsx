@@ -9,13 +9,14 @@ import { AddressField, PhoneField, UserNameField } from '../AccountFields';
 import { SetupForm } from './SetupForm';
 
 export function RegisterSupplierScreen() {
-  const { control, handleSubmit } = useZodForm(registerSupplier.input, {});
+  const form = useZodForm(registerSupplier.input, {}, 'register-supplier');
+  const { control } = form;
   return (
     <SetupForm
       title={t`Your company`}
       submitLabel={t`Register supplier`}
       contract={registerSupplier}
-      handleSubmit={handleSubmit}
+      form={form}
     >
       <Card>
         <UserNameField control={control} name="user_name" />

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import type { FieldValues, UseFormHandleSubmit } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
-import { Fields } from '@/components/forms/Fields';
-import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { EditorScreen } from '@/components/forms/EditorScreen';
+import type { useZodForm } from '@/components/forms/useZodForm';
+import { goBack } from '@/components/navigation/goBack';
 import type { Contract, InputOf } from '@contracts/contract';
 
 import { useAccountCommand } from '../useAccountCommand';
@@ -13,7 +12,10 @@ interface Props<C extends Contract, Typed extends FieldValues> {
   title: string;
   submitLabel: string;
   contract: C;
-  handleSubmit: UseFormHandleSubmit<Typed, InputOf<C>>;
+  form: Pick<
+    ReturnType<typeof useZodForm<Typed, InputOf<C>>>,
+    'handleSubmit' | 'discardDraft' | 'wasRestored'
+  >;
   children: ReactNode;
 }
 
@@ -22,22 +24,21 @@ export function SetupForm<C extends Contract, Typed extends FieldValues>({
   title,
   submitLabel,
   contract,
-  handleSubmit,
+  form,
   children,
 }: Props<C, Typed>) {
-  const save = useAccountCommand(contract);
-  const submit = handleSubmit((input) => save.mutate(input));
+  const create = useAccountCommand(contract, form);
   return (
-    <Screen
+    <EditorScreen
       title={title}
-      footer={
-        <>
-          <ErrorNotice error={save.error} />
-          <Button label={submitLabel} busy={save.isPending} onPress={submit} />
-        </>
-      }
+      form={form}
+      saveLabel={submitLabel}
+      saving={create.isPending}
+      error={create.error}
+      onSave={form.handleSubmit((input) => create.mutate(input))}
+      onDiscarded={goBack}
     >
-      <Fields onSubmit={submit}>{children}</Fields>
-    </Screen>
+      {children}
+    </EditorScreen>
   );
 }

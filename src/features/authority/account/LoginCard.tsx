@@ -16,17 +16,19 @@ import { showToast } from '@/store/toast';
 import { authorityConnect, authorityLogin, type ReportingSettings } from '@contracts/authority';
 import { Refusal } from '@contracts/refusal';
 
+import { AUTHORITY_TIMEOUT_MS } from '../queries';
+
 interface Props {
   settings: ReportingSettings;
   onConnected: () => void;
 }
 
-const sayConnected = () => showToast(t`The authority accepts this account`);
+const showConnectedToast = () => showToast(t`The authority accepts this account`);
 
 // Unlike other forms it keeps no draft: that would store the password on the phone.
 function LoginForm({ settings: { username, password_refused }, onConnected }: Props) {
   const { control, handleSubmit } = useZodForm(authorityLogin, { username: username ?? '', password: '' });
-  const connect = useCommand(authorityConnect, { onSuccess: onConnected });
+  const connect = useCommand(authorityConnect, { timeoutMs: AUTHORITY_TIMEOUT_MS, onSuccess: onConnected });
   const submit = handleSubmit((login) => connect.mutate({ login }));
   return (
     <Fields onSubmit={submit}>
@@ -52,11 +54,14 @@ function LoginForm({ settings: { username, password_refused }, onConnected }: Pr
 
 export function LoginCard({ settings, onConnected }: Props) {
   const [replacing, setReplacing] = useState(false);
-  const test = useCommand(authorityConnect, { onSuccess: sayConnected });
+  const test = useCommand(authorityConnect, {
+    timeoutMs: AUTHORITY_TIMEOUT_MS,
+    onSuccess: showConnectedToast,
+  });
   const finish = () => {
     test.reset();
     setReplacing(false);
-    sayConnected();
+    showConnectedToast();
     onConnected();
   };
 

@@ -35,7 +35,7 @@ export function RevenueCard({ week, saleCount }: { week: number[]; saleCount: nu
         <Text variant="detail" tone="accent-tint">
           {isOwner ? t`Today's revenue` : t`Your revenue today`}
         </Text>
-        <Text variant="hero" tone="white">
+        <Text variant="hero" tone="white" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(week.at(-1) ?? 0)}
         </Text>
         <Text variant="detail" tone="accent-tint">

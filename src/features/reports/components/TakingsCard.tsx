@@ -46,7 +46,9 @@ export function TakingsCard({ report, measure }: { report: Report; measure: Meas
           </Text>
           <ChangePill now={total[measure]} before={before[measure]} />
         </View>
-        <Text variant="hero">{formatMeasure(measure, total)}</Text>
+        <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMeasure(measure, total)}
+        </Text>
         <Text variant="detail">{t`Before: ${earlierFigure} (${earlierDays})`}</Text>
       </View>
       <PeriodChart report={report} grouping={grouping} measure={measure} />
