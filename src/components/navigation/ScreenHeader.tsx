@@ -18,13 +18,21 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
+// The header does not scroll, and at a larger scale its title breaks mid-word on a narrow phone.
+const MAX_TITLE_FONT_SCALE = 1.15;
+
 export function ScreenHeader({ title, subtitle, kind = 'pushed', actions }: HeaderProps) {
   const hasHome = useSession(({ pharmacy }) => pharmacy !== null);
   return (
     <View className="flex-row items-center gap-2">
       {kind === 'pushed' && <RoundButton icon="arrow-back" label={t`Back`} onPress={goBack} />}
       <View className={kind === 'pushed' ? 'flex-1 pl-1' : 'flex-1'}>
-        <Text role="heading" variant={kind === 'pushed' ? 'title' : 'hero'} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={kind === 'pushed' ? 'title' : 'hero'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (

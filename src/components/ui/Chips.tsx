@@ -15,7 +15,12 @@ export function Chip({
   onPress: () => void;
 }) {
   return (
-    <Touch role="radio" aria-checked={selected} onPress={onPress} className="min-h-11 justify-center">
+    <Touch
+      role="radio"
+      aria-checked={selected}
+      onPress={onPress}
+      className="min-h-11 min-w-11 justify-center"
+    >
       <View className={`rounded-full px-3.5 py-2.5 ${selected ? 'bg-accent' : 'bg-card'}`}>
         <Text variant="label" tone={selected ? 'white' : 'ink'}>
           {label}
