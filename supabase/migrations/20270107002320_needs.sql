@@ -11,7 +11,7 @@ create index on stock_movements (product_id, at) include (qty) where type in ('s
 create function private.calculate_outlooks(pharmacy uuid) returns setof private.outlook
 language sql stable as $$
   with ordered as materialized (select * from private.sum_on_order(pharmacy))
-  select product.id, archived, min_stock::integer, pace.used, pace.days, estimated,
+  select product.id, archived, min_stock::integer, rate.used, rate.days, estimated,
          (stock.total - stock.expiring)::bigint, stock.expiring::bigint, coalesce(ordered.units, 0)
   from products as product
   left join ordered on ordered.product_id = product.id,
@@ -22,14 +22,14 @@ language sql stable as $$
            from stock_movements where product_id = product.id) as history,
   lateral (select age < 14 and estimated_daily_use is not null as estimated) as source,
   lateral (select case when estimated then estimated_daily_use else greatest(sold, 0) end as used,
-                  case when estimated then 1 else least(greatest(age, 7), 90) end as days) as pace,
-  -- Lots sell in order of expiry, so what spoils is the most by which stock outruns sales at any lot's last day.
+                  case when estimated then 1 else least(greatest(age, 7), 90) end as days) as rate,
+  -- Lots sell in expiry order, so `expiring` is the largest excess of cumulative stock over sales on any expiry day.
   lateral (select coalesce(max(running), 0) as total,
                   greatest(max(running - div(used * (expiry - private.vietnam_day() + 1), days))
                            filter (where used > 0), 0) as expiring
            from (select expiry, sum(qty_on_hand - qty_reserved) over (order by expiry) as running
                  from lots where product_id = product.id and private.lot_available(lots, private.vietnam_day()) > 0
-           ) as shelf) as stock
+           ) as cumulative_lots) as stock
   where product.pharmacy_id = pharmacy
 $$;
 

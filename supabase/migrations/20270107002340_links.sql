@@ -39,7 +39,8 @@ begin
        where not archived and (barcode_key = any (barcodes) or reg_no = private.telling_reg_no(product.reg_no))
        order by unit, pack_size, in_stock desc, private.net_price(price, percent) * min_order_qty, id)
       union all
-      select * from jsonb_array_elements(private.likely_offers(me.pharmacy_id, phrase, 1)) with ordinality
+      select offer - 'bought', match_rank
+      from jsonb_array_elements(private.likely_offers(me.pharmacy_id, phrase, 1)) with ordinality as by_name (offer, match_rank)
       where phrase <> ''
     ) as found
     where not exists (select from catalog_items as item, private.product_of_item(me.pharmacy_id, item)

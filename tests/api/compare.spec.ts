@@ -106,6 +106,16 @@ test("likely items lead with her product's own number, and leave out other produ
   expect((await owner.send(compareOffers, { product_id: product.id })).offers).toEqual([]);
 });
 
+test('an item that matches by both registration number and name is listed once', async () => {
+  const medicine = { name: uniqueWord(), reg_no: uniqueRegNo() };
+  const [owner] = await Promise.all([givenOwner(), givenWholesaler([medicine])]);
+  const product = await givenProduct(owner, medicine);
+
+  expect(await owner.send(likelyItems, { product_id: product.id })).toMatchObject([
+    { ...medicine, same_code: true },
+  ]);
+});
+
 test('undoing a link takes back the details it filled in, and keeps her own', async () => {
   const listed = {
     reg_no: uniqueRegNo(),

@@ -39,12 +39,11 @@ test('a first item survives bad input, a restart and a lost reply, and is then o
   });
   await page.getByRole('switch', { name: 'Prescription required' }).click();
   await button(page, 'Save item').click();
-  await expect(page.getByRole('alert')).toHaveText([
-    /Fill this in/,
-    /Is that thousands/,
-    /from 1 to 1,000,000/,
-  ]);
-  await fillIn(page, { 'Base unit': 'viên', 'Price per hộp': '120k', 'Minimum order': '5' });
+  await expect(page.getByRole('alert')).toHaveText([/Is that thousands/, /from 1 to 1,000,000/]);
+  await field(page, 'Minimum order').fill('5');
+  await button(page, 'Save item').click();
+  await expect(page.getByRole('alert')).toHaveText([/Fill this in/, /Is that thousands/]);
+  await fillIn(page, { 'Base unit': 'viên', 'Price per hộp': '120k' });
 
   await page.reload();
   await expect(text(page, '1,200 ₫/viên')).toBeVisible();

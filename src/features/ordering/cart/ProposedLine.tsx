@@ -13,7 +13,7 @@ import { formatMoney, formatQty } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
 import type { Offer } from '@contracts/marketplace';
 
-import { combined, costOf, type Wanted } from './cart';
+import { combined, calculateSelectionTotal, type OfferSelection } from './cart';
 import { setCartQuantities, useCartQty } from './store';
 import { openComparison } from '../compare/navigation';
 import { OfferTitle } from '../marketplace/OfferTitle';
@@ -21,7 +21,7 @@ import { PriceLine } from '../marketplace/PriceLine';
 
 // What a pasted list or a past order would put in the cart, for her to review first.
 
-interface Props extends Wanted {
+interface Props extends OfferSelection {
   onQty: (qty: number) => void;
   withSupplier?: boolean;
   /** Notices about the line, shown while it can be ordered. */
@@ -54,15 +54,15 @@ export function ProposedLine({ offer, qty, onQty, withSupplier, children }: Prop
   );
 }
 
-export function RaisedToMinimum({ offer, wanted }: { offer: Offer; wanted: number }) {
+export function RaisedToMinimum({ offer, requestedQty }: { offer: Offer; requestedQty: number }) {
   const minimum = formatQty(offer.min_order_qty, offer.unit);
-  return wanted < offer.min_order_qty ? (
+  return requestedQty < offer.min_order_qty ? (
     <Notice message={t`Raised to the minimum order of ${minimum}`} />
   ) : null;
 }
 
 interface AddProps {
-  proposed: readonly Wanted[];
+  proposed: readonly OfferSelection[];
   label?: string;
   busy?: boolean;
   onAdded?: () => void;
@@ -70,11 +70,11 @@ interface AddProps {
 
 /** The main button: puts the lines that are in stock and above zero in the carts, and opens them. */
 export function AddProposed({ proposed, label, busy, onAdded }: AddProps) {
-  const wanted = combined(proposed.filter(({ offer, qty }) => offer.in_stock && qty > 0));
-  const items = countItems(wanted.length);
+  const selections = combined(proposed.filter(({ offer, qty }) => offer.in_stock && qty > 0));
+  const items = countItems(selections.length);
   const add = () => {
     haptics.tap();
-    setCartQuantities(wanted);
+    setCartQuantities(selections);
     onAdded?.();
     router.replace('/cart');
   };
@@ -82,8 +82,8 @@ export function AddProposed({ proposed, label, busy, onAdded }: AddProps) {
     <Button
       label={label ?? t`Add ${items}`}
       busy={busy}
-      value={formatMoney(costOf(wanted))}
-      disabled={wanted.length === 0}
+      value={formatMoney(calculateSelectionTotal(selections))}
+      disabled={selections.length === 0}
       onPress={add}
     />
   );

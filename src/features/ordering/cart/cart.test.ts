@@ -1,4 +1,13 @@
-import { combined, lessOrdered, oldTotalOf, repriced, totalOf, withQuantities, withRestored } from './cart';
+import {
+  calculateSelectionTotal,
+  combined,
+  lessOrdered,
+  oldTotalOf,
+  repriced,
+  totalOf,
+  withQuantities,
+  withRestored,
+} from './cart';
 
 const offer = (id, changes = {}) => ({
   id,
@@ -20,9 +29,10 @@ const offer = (id, changes = {}) => ({
   ...changes,
 });
 
-const wanting = (quantities) => Object.entries(quantities).map(([id, qty]) => ({ offer: offer(id), qty }));
+const buildSelections = (quantities) =>
+  Object.entries(quantities).map(([id, qty]) => ({ offer: offer(id), qty }));
 const cartsOf = (quantities, carts = []) =>
-  withQuantities(carts, wanting(quantities), () => `order ${carts.length}`);
+  withQuantities(carts, buildSelections(quantities), () => `order ${carts.length}`);
 const contents = ({ lines }) => lines.map(({ id, qty }) => `${qty} ${id}`);
 const onTerms = (cart, ...offers) =>
   repriced(cart, new Map(offers.map((today) => [today.id, today])), new Set(['a']));
@@ -38,8 +48,15 @@ test('each supplier has a cart of its own', () => {
   expect(carts.map((cart) => totalOf([cart]))).toEqual([950_000, 10_258]);
 });
 
-test('an item listed twice is wanted once, with both quantities', () => {
-  expect(combined([...wanting({ a: 2, b: 1 }), ...wanting({ a: 3 })])).toEqual(wanting({ a: 5, b: 1 }));
+test("a selection's total applies each supplier's discount to that supplier's lines", () => {
+  const other = { offer: offer('c', { supplier_id: 'second', percent: 2.3, price: 10_500 }), qty: 1 };
+  expect(calculateSelectionTotal([...buildSelections({ a: 4, b: 6 }), other])).toBe(950_000 + 10_258);
+});
+
+test('an item listed twice is selected once, with both quantities', () => {
+  expect(combined([...buildSelections({ a: 2, b: 1 }), ...buildSelections({ a: 3 })])).toEqual(
+    buildSelections({ a: 5, b: 1 }),
+  );
 });
 
 test('the terms she chose on show through several changes, until they are true again', () => {

@@ -34,15 +34,15 @@ export const supplierCart = seller.extend({
 });
 export type Cart = z.infer<typeof supplierCart>;
 
-export interface Wanted {
+export interface OfferSelection {
   offer: Offer;
   qty: number;
 }
 
-/** Adds up the quantities of an item that is wanted more than once. */
-export function combined(wanted: readonly Wanted[]): Wanted[] {
-  const byItem = new Map<string, Wanted>();
-  for (const { offer, qty } of wanted)
+/** Adds up the quantities of an item that is selected more than once. */
+export function combined(selections: readonly OfferSelection[]): OfferSelection[] {
+  const byItem = new Map<string, OfferSelection>();
+  for (const { offer, qty } of selections)
     byItem.set(offer.id, { offer, qty: qty + (byItem.get(offer.id)?.qty ?? 0) });
   return [...byItem.values()];
 }
@@ -57,13 +57,17 @@ const withSeller = (cart: Cart, terms: Seller): Cart => ({
 });
 
 /** Sets quantities, on the terms of the offers given. Zero removes a line, and a cart goes with its last line. */
-export function withQuantities(carts: readonly Cart[], wanted: readonly Wanted[], newId: () => string) {
+export function withQuantities(
+  carts: readonly Cart[],
+  selections: readonly OfferSelection[],
+  newId: () => string,
+) {
   const bySupplier = new Map(carts.map((cart) => [cart.supplier_id, cart]));
-  for (const [supplierId, latest] of new Map(wanted.map(({ offer }) => [offer.supplier_id, offer]))) {
+  for (const [supplierId, latest] of new Map(selections.map(({ offer }) => [offer.supplier_id, offer]))) {
     const terms = seller.parse(latest);
     const cart = bySupplier.get(supplierId) ?? { ...terms, order_id: newId(), note: '', lines: [] };
     const lines = new Map(cart.lines.map((kept) => [kept.id, kept]));
-    for (const { offer, qty } of wanted) {
+    for (const { offer, qty } of selections) {
       if (offer.supplier_id !== supplierId) continue;
       if (qty > 0) lines.set(offer.id, line.parse({ ...offer, qty }));
       else lines.delete(offer.id);
@@ -118,8 +122,17 @@ export function problemOf({ withdrawn, in_stock, qty, min_order_qty }: CartLine)
 export const totalOf = (carts: readonly Cart[]) =>
   sum(carts.map(({ lines, percent }) => orderTotals(lines, percent).total));
 
-/** What these would come to in carts of their own. */
-export const costOf = (wanted: readonly Wanted[]) => totalOf(withQuantities([], wanted, () => ''));
+/** The total of `selections` as one order per supplier, each with its own tier discount. */
+export function calculateSelectionTotal(selections: readonly OfferSelection[]): number {
+  const percentBySupplier = new Map(selections.map(({ offer }) => [offer.supplier_id, offer.percent]));
+  const totals = [...percentBySupplier].map(([supplierId, percent]) => {
+    const lines = selections
+      .filter(({ offer }) => offer.supplier_id === supplierId)
+      .map(({ offer, qty }) => ({ price: offer.price, qty }));
+    return orderTotals(lines, percent).total;
+  });
+  return sum(totals);
+}
 
 export const lineCountOf = (carts: readonly Cart[]) => sum(carts.map(({ lines }) => lines.length));
 

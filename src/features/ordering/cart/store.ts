@@ -10,7 +10,7 @@ import {
   type CartLine,
   lessOrdered,
   supplierCart,
-  type Wanted,
+  type OfferSelection,
   withQuantities,
   withRestored,
 } from './cart';
@@ -40,8 +40,8 @@ const changeLines = (change: (lines: CartLine[]) => CartLine[]) =>
   changeCarts((carts) => carts.map((cart) => ({ ...cart, lines: change(cart.lines) })));
 
 /** Sets each offer's quantity in its supplier's cart, so doing it twice doubles nothing. Zero removes. */
-export const setCartQuantities = (wanted: readonly Wanted[]) =>
-  changeCarts((carts) => withQuantities(carts, wanted, randomUUID));
+export const setCartQuantities = (selections: readonly OfferSelection[]) =>
+  changeCarts((carts) => withQuantities(carts, selections, randomUUID));
 
 export const setLineQty = (itemId: string, qty: number) =>
   changeLines((lines) => lines.map((line) => (line.id === itemId ? { ...line, qty } : line)));

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import { TierPill } from '@/components/orders/TierPill';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { Pill, Pills } from '@/components/ui/Pill';
 import { Divider } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
-import { formatMoney, formatPercent } from '@/lib/format';
+import { dotted, formatMoney, formatPercent } from '@/lib/format';
 import type { ComparedOffer, Comparison } from '@contracts/restock';
 
 import { describeDelivery } from '../cart/cartWords';
@@ -28,7 +29,7 @@ interface Props {
   children: ReactNode;
 }
 
-function isCheapest({ offer, unit_price }: ComparedOffer, { offers }: Comparison) {
+function hasLowestPrice({ offer, unit_price }: ComparedOffer, { offers }: Comparison) {
   const comparableOffers = offers.filter((other) => other.offer.in_stock && other.unit_price !== null);
   return offer.in_stock && comparableOffers.length > 1 && unit_price === comparableOffers[0]?.unit_price;
 }
@@ -36,6 +37,7 @@ function isCheapest({ offer, unit_price }: ComparedOffer, { offers }: Comparison
 export function ComparedCard({ compared, comparison, children }: Props) {
   const { offer, unit_price } = compared;
   const { unit, last_paid } = comparison;
+  const isCheapest = hasLowestPrice(compared, comparison);
   return (
     <Card role="group" aria-label={offer.supplier_name} className="!gap-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -49,23 +51,26 @@ export function ComparedCard({ compared, comparison, children }: Props) {
           </Text>
         )}
       </View>
-      <Pills>
-        {isCheapest(compared, comparison) && (
-          <Pill tone="accent" icon="pricetag-outline" label={t`Cheapest`} />
+      <Text variant="detail">
+        {dotted(
+          unit_price !== null && last_paid && describeChange(unit_price, last_paid.unit_price),
+          describeDelivery(offer.delivery_days),
         )}
-        <TierPill name={offer.tier_name} percent={offer.percent} />
-        <Pill label={describeDelivery(offer.delivery_days)} />
-      </Pills>
-      {unit_price === null ? (
-        <Text variant="detail">{t`Pack size unknown, so its price can't be compared.`}</Text>
-      ) : (
-        last_paid && <Text variant="detail">{describeChange(unit_price, last_paid.unit_price)}</Text>
+      </Text>
+      {(isCheapest || offer.tier_name !== null) && (
+        <Pills>
+          {isCheapest && <Pill tone="accent" icon="pricetag-outline" label={t`Cheapest`} />}
+          <TierPill name={offer.tier_name} percent={offer.percent} />
+        </Pills>
+      )}
+      {unit_price === null && (
+        <Notice tone="muted" message={t`Pack size unknown, so its price can't be compared.`} />
       )}
       <Divider />
       <View className="gap-0.5">
         <OfferTitle offer={offer} />
-        <PriceLine offer={offer}>{children}</PriceLine>
       </View>
+      <PriceLine offer={offer}>{children}</PriceLine>
     </Card>
   );
 }

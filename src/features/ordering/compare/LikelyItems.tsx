@@ -76,7 +76,7 @@ export function LikelyItems({ product, maxCount }: { product: Outlook; maxCount:
       />
       {searching && (
         <ChooseItemSheet
-          wanted={product.name}
+          subtitle={product.name}
           options={items}
           onClose={() => setSearching(false)}
           onChoose={(offer) => {

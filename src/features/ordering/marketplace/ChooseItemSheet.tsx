@@ -41,14 +41,14 @@ function Finder({ options, onChoose }: Props) {
   );
 }
 
-/** The likely items for what is `wanted`, and a search for any other item. */
+/** The likely items in `options`, and a search for any other item. */
 export function ChooseItemSheet({
-  wanted,
+  subtitle,
   onClose,
   ...finder
-}: Props & { wanted: string; onClose: () => void }) {
+}: Props & { subtitle: string; onClose: () => void }) {
   return (
-    <Sheet title={t`Choose the item`} subtitle={wanted} onClose={onClose}>
+    <Sheet title={t`Choose the item`} subtitle={subtitle} onClose={onClose}>
       <Finder {...finder} />
     </Sheet>
   );

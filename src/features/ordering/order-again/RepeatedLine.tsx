@@ -46,7 +46,7 @@ export const RepeatedLine = memo(function RepeatedLine({ line, offer, qty, onQty
       {offer ? (
         <ProposedLine offer={offer} qty={qty} onQty={(newQty) => onQty(offer.id, newQty)}>
           <PriceChange from={line.price} to={offer.price} />
-          {qty === offer.min_order_qty && <RaisedToMinimum offer={offer} wanted={line.qty} />}
+          {qty === offer.min_order_qty && <RaisedToMinimum offer={offer} requestedQty={line.qty} />}
           <CutLastTime line={line} />
         </ProposedLine>
       ) : (

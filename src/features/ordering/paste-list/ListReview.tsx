@@ -65,7 +65,7 @@ export function ListReview({ matched, onEdit, onAdded }: Props) {
       />
       {searching && (
         <ChooseItemSheet
-          wanted={searching.text}
+          subtitle={searching.text}
           options={searching.options}
           onClose={() => setSearching(undefined)}
           onChoose={(offer) => {

@@ -42,7 +42,7 @@ export function ReadingNotes({ line, offer, onQty }: Props) {
       {packs !== line.qty && (
         <Notice tone="info" icon="calculator-outline" message={t`${written} takes ${converted}`} />
       )}
-      <RaisedToMinimum offer={offer} wanted={packs} />
+      <RaisedToMinimum offer={offer} requestedQty={packs} />
     </>
   );
 }

@@ -11,21 +11,23 @@ import { dotted, formatMoney } from '@/lib/format';
 import type { Seller } from '@contracts/marketplace';
 import type { Suggestion } from '@contracts/restock';
 
-import type { PlannedLine, PlanRow } from './plan';
+import { type OfferedSuggestion, type PlanRow } from './plan';
 import { Reason, UrgencyPill } from './Reason';
+import { usePlannedSelections } from './store';
 import { SuggestedLine } from './SuggestedLine';
-import { costOf } from '../cart/cart';
+import { calculateSelectionTotal } from '../cart/cart';
 import { describeDelivery } from '../cart/cartWords';
 import { LikelyItems } from '../compare/LikelyItems';
 import { openComparison } from '../compare/navigation';
 
-function SupplierTop({ seller, lines }: { seller: Seller; lines: PlannedLine[] }) {
+function SupplierHeader({ seller, suggestions }: { seller: Seller; suggestions: OfferedSuggestion[] }) {
+  const total = calculateSelectionTotal(usePlannedSelections(suggestions));
   return (
     <View className="-mb-3 rounded-t-card bg-card px-4 pb-3 pt-4">
       <Row
         leading={<Monogram name={seller.supplier_name} />}
         title={seller.supplier_name}
-        detail={dotted(formatMoney(costOf(lines)), describeDelivery(seller.delivery_days))}
+        detail={dotted(formatMoney(total), describeDelivery(seller.delivery_days))}
       />
     </View>
   );
@@ -75,9 +77,9 @@ const UnofferedCard = memo(function UnofferedCard({ product, need, linked }: Sug
 export function PlanPiece({ row }: { row: PlanRow }) {
   switch (row.kind) {
     case 'supplier':
-      return <SupplierTop seller={row.seller} lines={row.lines} />;
+      return <SupplierHeader seller={row.seller} suggestions={row.suggestions} />;
     case 'line':
-      return <SuggestedLine {...row.line} last={row.last} />;
+      return <SuggestedLine suggestion={row.suggestion} isLast={row.isLast} />;
     case 'heading':
       return <UnofferedHeading linked={row.linked} />;
     case 'unoffered':

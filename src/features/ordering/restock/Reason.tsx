@@ -22,11 +22,11 @@ export function UrgencyPill({ product: { available, days_left, min_stock } }: { 
 }
 
 function describeDailyUse({ daily_use, estimated, unit }: Outlook) {
-  const amount = formatQty(
+  const quantity = formatQty(
     daily_use >= 1 ? Number(daily_use.toPrecision(2)) : Math.max(1, Math.round(daily_use * MONTH_DAYS)),
     unit,
   );
-  const rate = daily_use >= 1 ? t`${amount} a day` : t`${amount} a month`;
+  const rate = daily_use >= 1 ? t`${quantity} a day` : t`${quantity} a month`;
   return estimated ? t`Your import estimates ${rate}` : t`Sells ${rate}`;
 }
 

@@ -12,9 +12,9 @@ import { useRead } from '@/hooks/useRead';
 import { formatNumber } from '@/lib/format';
 import { type Cover, COVERS, restockSuggestions } from '@contracts/restock';
 
-import { displacedItems, plannedLines, planRows } from './plan';
+import { buildPlanRows, hasOffer, listReplacedItemIds, type OfferedSuggestion } from './plan';
 import { PlanPiece } from './PlanPiece';
-import { forgetEarlierDays, setCover, useRestock } from './store';
+import { forgetEarlierDays, setCover, usePlannedSelections, useRestock } from './store';
 import { CartShortcut } from '../cart/CartShortcut';
 import { countProductsToRestock } from '../cart/cartWords';
 import { AddProposed } from '../cart/ProposedLine';
@@ -64,14 +64,23 @@ function NothingNeeded() {
   );
 }
 
+function AddAllButton({ suggestions, busy }: { suggestions: readonly OfferedSuggestion[]; busy: boolean }) {
+  const selections = usePlannedSelections(suggestions);
+  const removeReplacedItems = () =>
+    removeFromCarts(listReplacedItemIds(suggestions, useRestock.getState().edits));
+  return <AddProposed label={t`Add all`} proposed={selections} busy={busy} onAdded={removeReplacedItems} />;
+}
+
 export function RestockScreen() {
   useFocusEffect(forgetEarlierDays);
-  const { cover, chosen, edits } = useRestock();
+  // The screen doesn't subscribe to `edits`, so that a quantity change renders only its line and the totals.
+  const cover = useRestock((state) => state.cover);
+  const chosen = useRestock((state) => state.chosen);
   const read = useRead(restockSuggestions, { cover, chosen: Object.values(chosen) }, { keepPrevious: true });
   // The last list may stand in while the next loads, but not for as long as the phone is offline.
   const shown = read.isPlaceholderData && read.isPaused ? undefined : read.data;
   const { lines = [], overdue_order_ids: overdueIds = [], total: toRestock = 0 } = shown ?? {};
-  const planned = plannedLines(lines, edits);
+  const offered = lines.filter(hasOffer);
   const listed = formatNumber(lines.length);
 
   return (
@@ -82,19 +91,10 @@ export function RestockScreen() {
       actions={<CartShortcut />}
       pinned={<CoverPicker cover={cover} />}
       scroll={false}
-      footer={
-        planned.length > 0 && (
-          <AddProposed
-            label={t`Add all`}
-            proposed={planned}
-            busy={read.isPlaceholderData}
-            onAdded={() => removeFromCarts(displacedItems(planned))}
-          />
-        )
-      }
+      footer={offered.length > 0 && <AddAllButton suggestions={offered} busy={read.isPlaceholderData} />}
     >
       <RowList
-        rows={shown && planRows(lines, planned)}
+        rows={shown && buildPlanRows(lines)}
         read={read}
         keyOf={({ key }) => key}
         renderRow={(row) => <PlanPiece row={row} />}

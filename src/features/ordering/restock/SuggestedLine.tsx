@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Pill, Pills } from '@/components/ui/Pill';
+import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Divider } from '@/components/ui/Rows';
 import { Stepper } from '@/components/ui/Stepper';
@@ -13,16 +13,16 @@ import { Touch } from '@/components/ui/Touch';
 import { formatQty } from '@/lib/format';
 import { fold } from '@rules/text';
 
-import type { PlannedLine } from './plan';
+import { getPlannedQty, type OfferedSuggestion } from './plan';
 import { Reason, UrgencyPill } from './Reason';
-import { editLine } from './store';
+import { editLine, useRestock } from './store';
 import { useCarts } from '../cart/store';
 import { openComparison } from '../compare/navigation';
 import { OfferTitle } from '../marketplace/OfferTitle';
 import { PriceLine } from '../marketplace/PriceLine';
 
 /** What the carts already hold of a line's product: "3 hộp (Dược Sông Mây)". */
-const useAlreadyInCart = (itemIds: readonly string[] = []) =>
+const useAlreadyInCart = (itemIds: readonly string[]) =>
   useCarts(({ carts }) =>
     carts
       .flatMap(({ lines, supplier_name }) =>
@@ -33,8 +33,9 @@ const useAlreadyInCart = (itemIds: readonly string[] = []) =>
       .join(', '),
   );
 
-function Skipped({ suggestion: { product, buy }, offer: { name } }: PlannedLine) {
-  const inCart = useAlreadyInCart(buy?.item_ids);
+function SkippedLine({ product, buy }: OfferedSuggestion) {
+  const { name } = buy.offer;
+  const inCart = useAlreadyInCart(buy.item_ids);
   return (
     <View className="pt-3">
       <Row
@@ -53,13 +54,14 @@ function Skipped({ suggestion: { product, buy }, offer: { name } }: PlannedLine)
   );
 }
 
-function CompareOffersLink({ suggestion: { product, buy }, offer: { id, name } }: PlannedLine) {
-  const offerCount = buy?.item_ids.length ?? 1;
+function CompareOffersLink({ product, buy }: OfferedSuggestion) {
+  const { id, name } = buy.offer;
+  const offerCount = buy.item_ids.length;
   return (
     <Touch
       aria-label={t`Other offers: ${name}`}
       onPress={() => openComparison({ product: product.id, suggested: id })}
-      className="-my-2.5 min-h-11 justify-center"
+      className="min-h-11 justify-center"
     >
       <Pill
         tone="accent"
@@ -70,14 +72,14 @@ function CompareOffersLink({ suggestion: { product, buy }, offer: { id, name } }
   );
 }
 
-function ToBuy(line: PlannedLine) {
-  const { suggestion, offer, qty } = line;
+function ActiveLine({ suggestion, qty }: { suggestion: OfferedSuggestion; qty: number }) {
   const { product, need, buy } = suggestion;
+  const { offer } = buy;
   const { name, unit, min_order_qty } = offer;
   const ownName = product.name;
-  const inCart = useAlreadyInCart(buy?.item_ids);
+  const inCart = useAlreadyInCart(buy.item_ids);
   return (
-    <View className="gap-2.5 pt-3">
+    <View className="gap-1.5 pt-3">
       <View className="gap-0.5">
         <View className="flex-row items-start">
           <View className="flex-1 gap-0.5">
@@ -92,12 +94,12 @@ function ToBuy(line: PlannedLine) {
           </Touch>
         </View>
         {fold(ownName) !== fold(name) && <Text variant="detail">{t`Your product: ${ownName}`}</Text>}
-        <Reason product={product} need={need} />
       </View>
-      <Pills>
+      <View className="-my-2 flex-row flex-wrap items-center gap-x-1.5">
         <UrgencyPill product={product} />
-        <CompareOffersLink {...line} />
-      </Pills>
+        <CompareOffersLink {...suggestion} />
+      </View>
+      <Reason product={product} need={need} />
       <PriceLine offer={offer}>
         <Stepper
           name={name}
@@ -112,16 +114,22 @@ function ToBuy(line: PlannedLine) {
   );
 }
 
-export const SuggestedLine = memo(function SuggestedLine({ last, ...line }: PlannedLine & { last: boolean }) {
+interface Props {
+  suggestion: OfferedSuggestion;
+  isLast: boolean;
+}
+
+export const SuggestedLine = memo(function SuggestedLine({ suggestion, isLast }: Props) {
+  const qty = useRestock(({ edits }) => getPlannedQty(suggestion, edits));
   return (
     <View
       role="group"
-      aria-label={line.suggestion.product.name}
+      aria-label={suggestion.product.name}
       // Takes back the list's gap between rows, so that a supplier's lines join into one card.
-      className={`bg-card px-4 ${last ? 'rounded-b-card pb-4' : '-mb-3 pb-3'}`}
+      className={`bg-card px-4 ${isLast ? 'rounded-b-card pb-4' : '-mb-3 pb-3'}`}
     >
       <Divider />
-      {line.qty ? <ToBuy {...line} /> : <Skipped {...line} />}
+      {qty > 0 ? <ActiveLine suggestion={suggestion} qty={qty} /> : <SkippedLine {...suggestion} />}
     </View>
   );
 });

@@ -3,8 +3,6 @@ import { z } from 'zod';
 import type { Seller } from '@contracts/marketplace';
 import type { Suggestion } from '@contracts/restock';
 
-import type { Wanted } from '../cart/cart';
-
 /** What she has changed about one product's suggestion. */
 export const lineEdit = z.object({
   /** What was on order when she made it. Once that changes, the edit was about another need. */
@@ -14,58 +12,59 @@ export const lineEdit = z.object({
 });
 export type LineEdit = z.infer<typeof lineEdit>;
 
-/** A skipped line has a `qty` of 0. */
-export interface PlannedLine extends Wanted {
-  suggestion: Suggestion;
-}
+export type OfferedSuggestion = Suggestion & { buy: NonNullable<Suggestion['buy']> };
+
+export const hasOffer = (suggestion: Suggestion): suggestion is OfferedSuggestion => suggestion.buy !== null;
 
 export type PlanRow = { key: string } & (
-  | { kind: 'supplier'; seller: Seller; lines: PlannedLine[] }
-  | { kind: 'line'; line: PlannedLine; last: boolean }
+  | { kind: 'supplier'; seller: Seller; suggestions: OfferedSuggestion[] }
+  | { kind: 'line'; suggestion: OfferedSuggestion; isLast: boolean }
   | { kind: 'heading'; linked: boolean }
   | { kind: 'unoffered'; suggestion: Suggestion }
 );
 
-export function plannedLines(suggestions: readonly Suggestion[], edits: Record<string, LineEdit>) {
-  return suggestions.flatMap((suggestion): PlannedLine[] => {
-    const { product, buy } = suggestion;
-    const edit = edits[product.id]?.on_order === product.on_order ? edits[product.id] : undefined;
-    return buy ? [{ suggestion, offer: buy.offer, qty: edit?.skipped ? 0 : (edit?.qty ?? buy.qty) }] : [];
-  });
+/** The suggested quantity after the owner's edit, or 0 if the line is skipped. `edits` is keyed by product id. */
+export function getPlannedQty({ product, buy }: OfferedSuggestion, edits: Record<string, LineEdit>): number {
+  const edit = edits[product.id];
+  if (edit?.on_order !== product.on_order) return buy.qty;
+  return edit.skipped ? 0 : (edit.qty ?? buy.qty);
 }
 
-/** Other suppliers' items for the products being bought. Left in a cart, they would order a product twice. */
-export const displacedItems = (lines: readonly PlannedLine[]) =>
-  lines.flatMap(({ suggestion: { buy }, offer, qty }) =>
-    buy && qty > 0 ? buy.item_ids.filter((id) => id !== offer.id) : [],
-  );
+/** The other items of each product that is being bought. Left in a cart, they would order the product twice. */
+export const listReplacedItemIds = (
+  suggestions: readonly OfferedSuggestion[],
+  edits: Record<string, LineEdit>,
+) =>
+  suggestions
+    .filter((suggestion) => getPlannedQty(suggestion, edits) > 0)
+    .flatMap(({ buy }) => buy.item_ids.filter((id) => id !== buy.offer.id));
 
-/** Suggestions come most urgent first, so each supplier takes the place of its most urgent line. */
-function supplierRows(planned: readonly PlannedLine[]) {
-  const sellers = new Map(planned.map(({ offer }) => [offer.supplier_id, offer]));
-  return [...sellers].flatMap(([key, seller]): PlanRow[] => {
-    const lines = planned.filter(({ offer }) => offer.supplier_id === key);
+/** `offered` is sorted by urgency, so suppliers are ordered by their most urgent line. */
+function buildSupplierRows(offered: readonly OfferedSuggestion[]) {
+  const sellers = new Map(offered.map(({ buy: { offer } }) => [offer.supplier_id, offer]));
+  return [...sellers].flatMap(([supplierId, seller]): PlanRow[] => {
+    const suggestions = offered.filter(({ buy }) => buy.offer.supplier_id === supplierId);
     return [
-      { kind: 'supplier', key, seller, lines },
-      ...lines.map((line): PlanRow => ({
+      { kind: 'supplier', key: supplierId, seller, suggestions },
+      ...suggestions.map((suggestion): PlanRow => ({
         kind: 'line',
-        key: line.suggestion.product.id,
-        line,
-        last: line === lines.at(-1),
+        key: suggestion.product.id,
+        suggestion,
+        isLast: suggestion === suggestions.at(-1),
       })),
     ];
   });
 }
 
-function unofferedRows(suggestions: readonly Suggestion[], linked: boolean): PlanRow[] {
+function buildUnofferedRows(suggestions: readonly Suggestion[], linked: boolean): PlanRow[] {
   const rows = suggestions
     .filter((suggestion) => !suggestion.buy && suggestion.linked === linked)
     .map((suggestion): PlanRow => ({ kind: 'unoffered', key: suggestion.product.id, suggestion }));
   return rows.length ? [{ kind: 'heading', key: `linked ${linked}`, linked }, ...rows] : [];
 }
 
-export const planRows = (suggestions: readonly Suggestion[], planned: readonly PlannedLine[]) => [
-  ...supplierRows(planned),
-  ...unofferedRows(suggestions, false),
-  ...unofferedRows(suggestions, true),
+export const buildPlanRows = (suggestions: readonly Suggestion[]) => [
+  ...buildSupplierRows(suggestions.filter(hasOffer)),
+  ...buildUnofferedRows(suggestions, false),
+  ...buildUnofferedRows(suggestions, true),
 ];

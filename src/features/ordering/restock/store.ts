@@ -4,7 +4,8 @@ import { today } from '@/lib/clock';
 import { createSavedStore } from '@/store/drafts';
 import { type Cover, cover, DEFAULT_COVER, type Outlook } from '@contracts/restock';
 
-import { type LineEdit, lineEdit } from './plan';
+import { getPlannedQty, lineEdit, type LineEdit, type OfferedSuggestion } from './plan';
+import { type OfferSelection } from '../cart/cart';
 
 /** Her cover, and by product the item she chose and what she changed on `day`. */
 const saved = z.object({
@@ -39,4 +40,12 @@ export const editLine = ({ id, on_order }: Outlook, edit: Omit<LineEdit, 'on_ord
 export function chooseItem(product: Outlook, itemId: string) {
   useRestock.setState(({ chosen }) => ({ chosen: { ...chosen, [product.id]: itemId } }));
   editLine(product, {});
+}
+
+export function usePlannedSelections(suggestions: readonly OfferedSuggestion[]): OfferSelection[] {
+  const edits = useRestock((state) => state.edits);
+  return suggestions.map((suggestion) => ({
+    offer: suggestion.buy.offer,
+    qty: getPlannedQty(suggestion, edits),
+  }));
 }

@@ -18,7 +18,7 @@ export const itemForm = itemFields
   })
   .refine((item) => !item.pack_size || item.base_unit, {
     path: ['base_unit'],
-    // Also while other fields fail, so that all errors show at once.
+    // Runs even if other fields are invalid, unless one exceeds a limit: that check aborts validation.
     when: () => true,
     error: () => t`Fill this in.`,
   });
