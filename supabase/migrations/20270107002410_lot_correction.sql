@@ -1,5 +1,22 @@
 -- A lot's number and expiry never change. Correcting them moves its stock, at its cost, to the right lot.
 
+create index on stock_movements (lot_id, id) where source = 'lot_correction';
+
+-- Where the stock of a movement is now, after any later corrections of its lot's number or expiry.
+create function private.corrected_lot(lot uuid, movement bigint) returns uuid
+language plpgsql stable as $$
+declare
+  arrival stock_movements;
+begin
+  select moved_in.* into arrival
+  from stock_movements as moved_out
+  join stock_movements as moved_in on moved_in.ref_id = moved_out.ref_id and moved_in.qty > 0
+  where moved_out.source = 'lot_correction' and moved_out.lot_id = lot and moved_out.id > movement
+    and moved_out.qty < 0
+  order by moved_out.id limit 1;
+  return case when found then private.corrected_lot(arrival.lot_id, arrival.id) else lot end;
+end $$;
+
 create function private.correction_json(correction uuid) returns jsonb
 language sql stable as $$
   select jsonb_build_object('id', ref_id, 'lot_id', lot_id, 'qty', qty)

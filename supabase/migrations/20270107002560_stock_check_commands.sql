@@ -13,6 +13,18 @@ begin
     from stock_check_lines where stock_check_id = stock_check.id);
 end $$;
 
+-- Whether a document that preceded a count was voided after it, moving stock in the direction of the count's `gap`.
+-- The void and the gap may then be the same units, and posting both would apply them twice.
+create function private.has_overlapping_void(lot uuid, counted_at timestamptz, gap numeric) returns boolean
+language plpgsql stable as $$
+begin
+  return exists (
+    select from stock_movements
+    where lot_id = lot and at > counted_at and sign(qty) = sign(gap)
+      and counted_at >= case when source = 'goods_in' and qty < 0 then (select at from goods_in where id = ref_id)
+                             when source = 'sale' and qty > 0 then (select at from sales where id = ref_id) end);
+end $$;
+
 create function private.write_counts(stock_check stock_checks, lines jsonb) returns void
 language plpgsql as $$
 begin
@@ -37,6 +49,8 @@ begin
                             where lot_id = lot.id and result = 'posted' and counted_at >= moment.at) then 'later_count'
                when asked.counted + since.lowest < 0 then 'more_has_left'
                when asked.counted + since.change < lot.qty_reserved then 'reserved'
+               when private.has_overlapping_void(lot.id, moment.at, asked.counted + since.change - lot.qty_on_hand)
+                 then 'overlapping_void'
              end as obstacle) as verdict
     returning *
   )

@@ -33,6 +33,7 @@ begin
   return greatest(0, case
     when lot.expiry < private.vietnam_day(sold_at) then 0
     when later_count.lot_id is not null and approved then any_quantity
+    when later_count.lot_id is not null and named then later_count.system_qty
     when later_count.lot_id is not null
       then least(later_count.system_qty, private.lowest_stock(lot, sold_at, later_count.counted_at))
     when named or approved then available_now

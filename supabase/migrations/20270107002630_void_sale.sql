@@ -1,21 +1,23 @@
 -- Voiding puts the goods back into the lots they came from, at the value they left with.
 
--- What a sale took, each with the latest count of its lot since then, if there has been one.
-create function private.sold_goods(sale sales)
-returns table (lot_id uuid, type movement_type, qty bigint, value bigint, line_no integer, stock_check_id uuid,
-               counted_at timestamptz)
+-- What a sale took, each with the latest count since then, if there has been one. `lot_id` is the lot that was counted;
+-- `current_lot_id` follows any correction of the lot's number or expiry since the sale.
+create function private.list_sold_goods(sale sales)
+returns table (current_lot_id uuid, type movement_type, qty bigint, value bigint, line_no integer, lot_id uuid,
+               stock_check_id uuid, counted_at timestamptz)
 language sql stable as $$
-  select lot_id, type, -qty, -value, line_no, latest.*
+  select current_lot_id, type, -qty, -value, line_no, latest.*
   from stock_movements as sold
-  left join lateral (select stock_check_id, counted_at from stock_check_lines
-                     where lot_id = sold.lot_id and result = 'posted' and counted_at >= sold.at
+  cross join private.corrected_lot(sold.lot_id, sold.id) as current_lot_id
+  left join lateral (select lot_id, stock_check_id, counted_at from stock_check_lines
+                     where lot_id in (sold.lot_id, current_lot_id) and result = 'posted' and counted_at >= sold.at
                      order by counted_at desc limit 1) as latest on true
   where ref_id = sale.id and source = 'sale' and qty < 0
 $$;
 
 create function private.counted_since(sale sales) returns boolean
 language sql stable as $$
-  select exists (select from private.sold_goods(sale) where counted_at is not null)
+  select exists (select from private.list_sold_goods(sale) where counted_at is not null)
 $$;
 
 create function public.void_sale(input jsonb) returns jsonb
@@ -45,11 +47,11 @@ begin
 
   -- Goods that were on the shelf for a count had come back by then, and are in stock already.
   insert into stock_movements (pharmacy_id, lot_id, type, qty, value, source, ref_id, line_no, user_id, at, reason)
-  select sale.pharmacy_id, lot_id, type, qty, value, 'sale', sale.id, line_no, me.id,
-         coalesce(case when in_count then counted_at end, sale.voided_at), why
-  from private.sold_goods(sale);
+  select sale.pharmacy_id, coalesce(case when in_count then lot_id end, current_lot_id), type, qty, value,
+         'sale', sale.id, line_no, me.id, coalesce(case when in_count then counted_at end, sale.voided_at), why
+  from private.list_sold_goods(sale);
   if in_count then
-    perform private.keep_counts_true(jsonb_agg(goods)) from private.sold_goods(sale) as goods;
+    perform private.keep_counts_true(jsonb_agg(goods)) from private.list_sold_goods(sale) as goods;
   end if;
   return private.sale_json(sale, me.role);
 end $$;

@@ -1,22 +1,5 @@
 -- What a record says. It is built from the ledger until it leaves, so that a retry carries every correction.
 
-create index on stock_movements (lot_id, id) where source = 'lot_correction';
-
--- Where the stock of a movement is now, after any later corrections of its lot's number or expiry.
-create function private.corrected_lot(lot uuid, movement bigint) returns uuid
-language plpgsql stable as $$
-declare
-  arrival stock_movements;
-begin
-  select moved_in.* into arrival
-  from stock_movements as moved_out
-  join stock_movements as moved_in on moved_in.ref_id = moved_out.ref_id and moved_in.qty > 0
-  where moved_out.source = 'lot_correction' and moved_out.lot_id = lot and moved_out.id > movement
-    and moved_out.qty < 0
-  order by moved_out.id limit 1;
-  return case when found then private.corrected_lot(arrival.lot_id, arrival.id) else lot end;
-end $$;
-
 -- Medicines in stock at the start, with opening Goods In, without voided documents and those with their own record.
 create function private.opening_lots(pharmacy uuid)
 returns table (lot_id uuid, qty numeric, value numeric, last_movement bigint)

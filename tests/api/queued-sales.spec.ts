@@ -238,3 +238,13 @@ test("a sale saved under one login is neither posted nor flagged under another's
   expect(await outcomeOf(owner.send(postSale, others))).toBe('signed_out');
   expect(await openFlags(owner)).toEqual([]);
 });
+
+test('a queued sale dated before the receipt of its named lot is posted after that lot is counted', async () => {
+  const owner = await givenOwner();
+  const product = await givenProduct(owner, { lots: [{ qty: 10, at: minutesAgo(10) }] });
+  await owner.send(postStockCheck, countOf([[product.lots[0], 8]]));
+  const line = lineOf(product, 2, { lots: [{ lot_id: product.lots[0].id, qty: 2 }] });
+
+  expect(await sync(owner, 20, [line])).toMatchObject({ outcome: 'posted' });
+  expect(await onHand(product)).toEqual({ L01: 8 });
+});

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '@playwright/test';
 
-import { postGoodsIn } from '@contracts/goods';
+import { postGoodsIn, voidGoodsIn } from '@contracts/goods';
 import { reservingOrders } from '@contracts/goodsOut';
+import { voidSale } from '@contracts/sales';
 import {
   countedLots,
   lotsToRecount,
@@ -16,6 +17,7 @@ import { reserve } from '../support/counting';
 import { givenOwner, givenProduct, givenStaff, givenSupplier, onHand, sql } from '../support/given';
 import { countOf, receiptOf, takeOut } from '../support/goods';
 import { directly, outcomeOf, times } from '../support/outcomes';
+import { lineOf, sell } from '../support/sales';
 
 async function givenLotsOf20(count) {
   const owner = await givenOwner();
@@ -164,4 +166,34 @@ test('outsiders can neither count our lots nor read our counts', async () => {
   expect(
     (await owner.client.from('stock_check_lines').update({ counted: 1 }).eq('stock_check_id', id)).status,
   ).toBe(403);
+});
+
+test('a shortage needs a recount when a Goods In is voided between the count and its posting', async () => {
+  const { owner, product, lots } = await givenLotsOf20(1);
+  const duplicate = await owner.send(postGoodsIn, receiptOf([{ product_id: product.id, qty: 10 }]));
+  const count = countOf([[lots[0], 20]]);
+  await owner.send(voidGoodsIn, { id: duplicate.id, reason: 'Nhập trùng' });
+
+  expect(await owner.send(postStockCheck, count)).toMatchObject({ recount: [lots[0].id] });
+  expect(await onHand(product)).toEqual({ L01: 20 });
+});
+
+test('a surplus needs a recount when a sale is voided between the count and its posting', async () => {
+  const { owner, product, lots } = await givenLotsOf20(1);
+  const sale = await sell(owner, [lineOf(product, 2)]);
+  const count = countOf([[lots[0], 20]]);
+  await owner.send(voidSale, { id: sale.id, reason: 'Bấm nhầm' });
+
+  expect(await owner.send(postStockCheck, count)).toMatchObject({ recount: [lots[0].id] });
+  expect(await onHand(product)).toEqual({ L01: 20 });
+});
+
+test('a shortage is posted although a sale is voided between the count and its posting', async () => {
+  const { owner, product, lots } = await givenLotsOf20(1);
+  const sale = await sell(owner, [lineOf(product, 2)]);
+  const count = countOf([[lots[0], 17]]);
+  await owner.send(voidSale, { id: sale.id, reason: 'Khách trả lại' });
+  await owner.send(postStockCheck, count);
+
+  expect(await onHand(product)).toEqual({ L01: 19 });
 });

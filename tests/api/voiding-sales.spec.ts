@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from '@playwright/test';
 
+import { correctLot } from '@contracts/products';
 import { saleDetail, voidSale } from '@contracts/sales';
 import { postStockCheck, stockCheckDetail } from '@contracts/stockChecks';
 
@@ -61,3 +64,32 @@ for (const [in_count, counted] of [
     expect(await owner.send(stockCheckDetail, { id: check.id })).toMatchObject({ gap_count: 0, value: 0 });
   });
 }
+
+const correctLotNumber = (owner, lot, lot_no) =>
+  owner.send(correctLot, { id: randomUUID(), lot_id: lot.id, lot_no, expiry: inDays(365) });
+
+test('a void returns goods to the corrected lot, not to the mistyped one', async () => {
+  const { owner, product, undo } = await givenSale();
+  await correctLotNumber(owner, product.lots[1], 'C');
+  await undo();
+
+  expect(await onHand(product)).toEqual({ A: 2, B: 0, C: 9 });
+});
+
+test('a void adds nothing for goods that were in a count before their lot was corrected', async () => {
+  const { owner, product, undo } = await givenSale();
+  await owner.send(postStockCheck, countOf([[product.lots[1], 9]]));
+  await correctLotNumber(owner, product.lots[1], 'C');
+  await undo({ in_count: true });
+
+  expect(await onHand(product)).toEqual({ A: 2, B: 0, C: 9 });
+});
+
+test('a void adds nothing for goods that were in a count of the corrected lot', async () => {
+  const { owner, product, undo } = await givenSale();
+  const { lot_id } = await correctLotNumber(owner, product.lots[1], 'C');
+  await owner.send(postStockCheck, countOf([[{ id: lot_id }, 9]]));
+  await undo({ in_count: true });
+
+  expect(await onHand(product)).toEqual({ A: 2, B: 0, C: 9 });
+});

@@ -116,7 +116,7 @@ test('a count made offline syncs on reconnect, against the stock of its own mome
   await expect(button(page, 'KK-000001')).toBeVisible({ timeout: 30_000 });
   expect(await onHand(product)).toEqual({ L01: 15, L02: 17 });
   await button(page, 'Recount').click();
-  await expect(row(page, 'L02')).toContainText('More has left this lot since than the 2 viên counted.');
+  await expect(row(page, 'L02')).toContainText('The count of 2 viên conflicts with later changes');
 });
 
 test("a barcode shows its product's lots, and a GS1 code opens its own, even an empty one", async ({

@@ -13,10 +13,10 @@ export function gapTone(gap: number): Tone {
 
 export const formatGapValue = (dong: number) => `${dong > 0 ? '+' : ''}${formatMoney(dong)}`;
 
-export function whyRecount({ reserved_for, ...count }: JudgedCount, unit: string) {
+export function formatRecountReason({ reserved_for, ...count }: JudgedCount, unit: string) {
   const counted = formatQty(count.counted, unit);
   const orders = reserved_for.join(', ');
   return orders
     ? t`The count of ${counted} doesn't cover online order ${orders}. Count its goods too, or reject it, then count again.`
-    : t`More has left this lot since than the ${counted} counted. Count it again.`;
+    : t`The count of ${counted} conflicts with later changes to this lot. Count it again.`;
 }

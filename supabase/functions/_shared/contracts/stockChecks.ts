@@ -28,7 +28,7 @@ export const stockCheckHistory = pagedRpc('stock_check_history', {}, stockCheck)
 
 export const stockCheckDetail = rpc('stock_check_detail', z.object({ id }), stockCheck);
 
-/** A count comes back when it is below what `reserved_for` holds, or else below what has left the lot since. */
+/** A recount is needed when `counted` is below what `reserved_for` holds, or conflicts with later movements. */
 const judgedCount = z.object({ counted: z.number(), reserved_for: z.array(z.string()) });
 export type JudgedCount = z.infer<typeof judgedCount>;
 

@@ -10,7 +10,7 @@ import { Touch } from '@/components/ui/Touch';
 import type { JudgedCount } from '@contracts/stockChecks';
 
 import type { ShelvedLot } from '../../lots/shelvedLots';
-import { whyRecount } from '../checkWords';
+import { formatRecountReason } from '../checkWords';
 import { CountFigures } from '../CountFigures';
 import type { Count } from '../draft';
 
@@ -42,7 +42,9 @@ export const LotToCount = memo(function LotToCount({ shelved, count, cameBack, o
         />
       </View>
       <CountFigures system={count?.system ?? lot.qty_on_hand} counted={count?.counted} unit={product.unit} />
-      {cameBack && !count && <Notice icon="refresh-outline" message={whyRecount(cameBack, product.unit)} />}
+      {cameBack && !count && (
+        <Notice icon="refresh-outline" message={formatRecountReason(cameBack, product.unit)} />
+      )}
     </Touch>
   );
 });

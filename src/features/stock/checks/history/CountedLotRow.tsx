@@ -6,7 +6,7 @@ import type { CountedLot } from '@contracts/stockChecks';
 
 import { openProduct } from '../../products/links';
 import { CheckedLine } from '../CheckedLine';
-import { whyRecount } from '../checkWords';
+import { formatRecountReason } from '../checkWords';
 
 function pillOf({ result, counted, system_qty }: CountedLot) {
   if (result !== 'posted')
@@ -27,7 +27,7 @@ export function CountedLotRow({ line }: { line: CountedLot }) {
       {result === 'superseded' && <Text variant="detail">{t`A later count of this lot stands.`}</Text>}
       {result === 'recount' && (
         <Text variant="detail" tone="warning">
-          {whyRecount(line, unit)}
+          {formatRecountReason(line, unit)}
         </Text>
       )}
     </CheckedLine>
