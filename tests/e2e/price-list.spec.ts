@@ -33,6 +33,15 @@ test('a supplier previews and saves a typed price list', async ({ open }) => {
   ]);
 });
 
+test('the result screen links to the rejected rows', async ({ open }) => {
+  const page = await open(await givenSupplier(), '/supplier/import');
+  await chooseFile(page, TYPED_PRICE_LIST);
+  await getPreviewFilter(page, 'New: 4').click();
+  await button(page, 'Save 4 items').click();
+  await button(page, 'See the rows').click();
+  await expect(getPreviewFilter(page, 'Problems: 2')).toBeChecked();
+});
+
 test('an unreadable file shows the cause', async ({ open }) => {
   const page = await open(await givenSupplier(), '/supplier/import');
   await chooseFile(page, buildCsvFile('gia.csv', ['Tên,Giá', 'Oresol,1000', '"Bông,2000']));

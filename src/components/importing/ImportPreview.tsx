@@ -79,12 +79,19 @@ export function ImportPreview<Field extends string>({
   if (run?.status === 'success') return <ResultScreen header={header} run={run} next={next} />;
   if (run) return <ProgressScreen header={header} run={run} />;
 
+  function startImport() {
+    if (!apply || !lines) return;
+    // Resets the filter, so that "See the rows" on the result screen opens the problem rows.
+    setChosenKind(undefined);
+    start({ lines, batches: apply.batches(), facts: apply.facts });
+  }
+
   const footer = lines && (
     <Button
       label={apply?.label ?? t`Nothing to import`}
       disabled={!apply || !online || Boolean(read?.error)}
       busy={read?.isFetching}
-      onPress={() => apply && start({ lines, batches: apply.batches(), facts: apply.facts })}
+      onPress={startImport}
     />
   );
   const count = fieldsOf(file.layout.columns).length;

@@ -10,6 +10,6 @@ export async function pickSheets() {
   if (!file) return null;
   checkFileSize(file.size ?? 0);
 
-  const { readSheets } = await import('@/lib/sheets/readSheets');
+  const { readSheets } = await import('@/lib/sheets/fileFormats');
   return { name: file.name, sheets: await readSheets(await readPickedFile(file)) };
 }

@@ -43,3 +43,14 @@ test('no spelling of a day is read as another day', () => {
     { seed: 3, numRuns: 1_000 },
   );
 });
+
+test('any text gives a valid calendar date or a problem', () => {
+  const tokenArbitrary = fc.constantFrom('0', '2', '12', '29', '31', '2028', ...'/.- ,x');
+  fc.assert(
+    fc.property(fc.string({ unit: tokenArbitrary, maxLength: 7 }), (text) => {
+      const { value, problem } = readDay(text);
+      expect(problem !== undefined || moment.utc(value, 'YYYY-MM-DD', true).isValid()).toBe(true);
+    }),
+    { seed: 4, numRuns: 2_000 },
+  );
+});

@@ -56,3 +56,25 @@ test('any text gives whole đồng or a problem', () => {
     { seed: 2, numRuns: 2_000 },
   );
 });
+
+test('"k" and "tr" shorthand scales exactly', () => {
+  const scaleArbitrary = fc.constantFrom(['k', 1_000], ['tr', 1_000_000]);
+  fc.assert(
+    fc.property(fc.nat(999), fc.nat(9), scaleArbitrary, (integerPart, tenths, [suffix, multiplier]) => {
+      const expected = { value: integerPart * multiplier + (tenths * multiplier) / 10 };
+      expect(readMoney(`${integerPart}${suffix}${tenths}`)).toEqual(expected);
+      expect(readMoney(`${integerPart},${tenths}${suffix}`)).toEqual(expected);
+    }),
+    { seed: 3 },
+  );
+});
+
+test('any percent with two decimals round-trips in both locales', () => {
+  fc.assert(
+    fc.property(fc.nat(10_000), fc.constantFrom('vi', 'en'), (hundredths, locale) => {
+      const value = hundredths / 100;
+      expect(readPercent(`${value.toLocaleString(locale)}%`)).toEqual({ value });
+    }),
+    { seed: 4 },
+  );
+});

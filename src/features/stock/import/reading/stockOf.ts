@@ -5,7 +5,7 @@ import type { Gathered } from './gatherRows';
 import type { ProductRow } from './readRows';
 
 /** As the sheet has it: `qty` and the `cost` of one unit may both have decimals. */
-export type SheetLot = ProductRow['lots'][number] & { cost: number };
+type SheetLot = ProductRow['lots'][number] & { cost: number };
 
 /** Programs that keep fractions of a pack leave 249.98 where the shelf holds 250. */
 export const TOLERANCE = 0.05;
