@@ -55,6 +55,7 @@ test('Acceptance 1: New pharmacy', async ({ open }) => {
 
   await expect(button(page, /^Today's revenue 0\s₫/)).toBeVisible();
   await expect(button(page, 'Warnings', { exact: true })).toBeVisible();
+  await expect(text(page, '0 open online orders')).toBeVisible();
   await expect(text(page, 'First steps')).toBeVisible();
   await tab(page, 'Stock').click();
   await expect(text(page, 'Add your first product or receive goods.')).toBeVisible();
@@ -100,7 +101,9 @@ test("sign-in shows the service's refusal text", async ({ open }) => {
   const page = await open(null);
   await fillIn(page, { 'E-mail': newLogin().email, Password: 'not the password' });
   await button(page, 'Sign in').click();
-  await expect(page.getByRole('alert')).toContainText('Invalid login credentials');
+  await expect(page.getByRole('alert')).toContainText(
+    'The e-mail or the password is wrong. (Invalid login credentials)',
+  );
 });
 
 test('sign-in can be retried after a network failure', async ({ open }) => {

@@ -1,8 +1,7 @@
-import { type AuthError, isAuthError, isAuthRetryableFetchError } from '@supabase/supabase-js';
+import type { AuthError } from '@supabase/supabase-js';
 import { z } from 'zod';
 
 import { withDeadline } from '@/lib/deadline';
-import { describeError } from '@/lib/refusals/describeError';
 import { ANSWER_TIMEOUT_MS } from '@/lib/send';
 import { supabase } from '@/lib/supabase';
 import { beginSession } from '@/store/session';
@@ -22,12 +21,6 @@ async function answerOf<Reply extends { data: unknown; error: AuthError | null }
   if (error) throw error;
   return data;
 }
-
-/** A refusal in the service's own words; anything else as a reason to try again. */
-export const describeAuthError = (error: unknown) =>
-  isAuthError(error) && !isAuthRetryableFetchError(error)
-    ? (error as AuthError).message
-    : describeError(error);
 
 export async function signInWithPassword(credentials: Credentials) {
   const { user } = await answerOf(supabase().auth.signInWithPassword(credentials));

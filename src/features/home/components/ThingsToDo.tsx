@@ -10,6 +10,7 @@ import type { HomeSummary } from '@contracts/home';
 export function ThingsToDo({ summary }: { summary: HomeSummary }) {
   const { flagged, to_restock: toRestock, to_receive: toReceive } = summary;
   const online = summary.online_orders.count;
+  const onlineOrdersTitle = plural(online, { one: '# open online order', other: '# open online orders' });
   const timeLeft = useTimeLeft(summary.online_orders.next_deadline);
 
   const tasks = [
@@ -30,7 +31,7 @@ export function ThingsToDo({ summary }: { summary: HomeSummary }) {
     {
       count: online,
       tile: <Tile icon="bag-handle-outline" tone="warning" />,
-      title: plural(online, { one: '# open online order', other: '# open online orders' }),
+      title: onlineOrdersTitle,
       detail: timeLeft ? t`Answer within ${timeLeft}` : t`To prepare and hand over`,
       href: '/orders?segment=online',
     },
@@ -59,8 +60,8 @@ export function ThingsToDo({ summary }: { summary: HomeSummary }) {
         <Row
           surface="inset"
           leading={<Tile icon="checkmark-done-outline" tone="success" />}
-          title={t`Nothing is waiting`}
-          detail={t`No restocking, deliveries or open online orders`}
+          title={onlineOrdersTitle}
+          detail={t`Nothing to restock or receive`}
         />
       )}
     </Card>

@@ -6,31 +6,31 @@ import { Bar, CartesianChart, type ChartBounds } from 'victory-native';
 
 import { color, typeScale } from '@/theme/tokens';
 
+import { selectTickIndexes } from './selectTickIndexes';
 import { formatCompact } from '../reportWords';
 
 export interface BarChartProps {
   bars: { name: string; value: number }[];
   selected: number;
-  onSelect: (place: number) => void;
+  onSelect: (index: number) => void;
 }
 
 const BAR = { widest: 44, shareOfSlot: 0.72, shortest: 2, corners: { topLeft: 8, topRight: 8 } };
-const LETTER_WIDTH = 8.5;
+const CHARACTER_WIDTH = 8.5;
 const DRAG_SLOP = 8;
 
 /** Only `LazyBarChart` imports this, because Skia is large. */
 export default function BarChart({ bars, selected, onSelect }: BarChartProps) {
   const font = useFont(Inter_400Regular, typeScale.caption.fontSize);
   const [plot, setPlot] = useState<Pick<ChartBounds, 'left' | 'right'>>({ left: 0, right: 0 });
-  const slot = Math.max(1, plot.right - plot.left) / bars.length;
+  const slotWidth = Math.max(1, plot.right - plot.left) / bars.length;
 
-  const data = bars.map(({ value }, place) => ({ place, value }));
-  const nameWidth = LETTER_WIDTH * Math.max(...bars.map(({ name }) => name.length));
-  const step = Math.min(bars.length, Math.ceil(nameWidth / slot));
-  const named = data.map(({ place }) => place).filter((place) => place % step === Math.floor(step / 2));
+  const data = bars.map(({ value }, index) => ({ index, value }));
+  const labelWidth = CHARACTER_WIDTH * Math.max(...bars.map(({ name }) => name.length));
+  const tickIndexes = selectTickIndexes(bars.length, Math.ceil(labelWidth / slotWidth));
 
   const selectAt = ({ x }: { x: number }) =>
-    onSelect(Math.min(bars.length - 1, Math.max(0, Math.floor((x - plot.left) / slot))));
+    onSelect(Math.min(bars.length - 1, Math.max(0, Math.floor((x - plot.left) / slotWidth))));
   // Only a sideways drag is the chart's, so that the screen still scrolls from here.
   const touch = Gesture.Race(
     Gesture.Tap().runOnJS(true).onStart(selectAt),
@@ -46,16 +46,16 @@ export default function BarChart({ bars, selected, onSelect }: BarChartProps) {
   return (
     <CartesianChart
       data={data}
-      xKey="place"
+      xKey="index"
       yKeys={['value']}
       domain={{ x: [-0.5, bars.length - 0.5], y: [0, Math.max(4, ...data.map(({ value }) => value))] }}
       padding={{ top: 12 }}
       xAxis={{
         ...axis,
         lineWidth: 0,
-        tickValues: named,
-        tickCount: named.length,
-        formatXLabel: (place) => bars[place]?.name ?? '',
+        tickValues: tickIndexes,
+        tickCount: tickIndexes.length,
+        formatXLabel: (index) => bars[index]?.name ?? '',
       }}
       yAxis={[{ ...axis, lineWidth: 1, tickCount: 4, formatYLabel: formatCompact }]}
       customGestures={touch}
@@ -70,7 +70,7 @@ export default function BarChart({ bars, selected, onSelect }: BarChartProps) {
         }));
         const shape = {
           chartBounds,
-          barWidth: Math.min(BAR.widest, slot * BAR.shareOfSlot),
+          barWidth: Math.min(BAR.widest, slotWidth * BAR.shareOfSlot),
           roundedCorners: BAR.corners,
         };
         return (
