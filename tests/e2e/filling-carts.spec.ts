@@ -102,7 +102,7 @@ test('a catalog is filtered and scanned, and its cart line says where it is chea
 
   const page = await open(owner, `/suppliers/${seller.supplier.id}`, { on: await camera(barcode) });
   await button(page, 'Scan a code').click();
-  await expect(field(page, 'Name, ingredient, barcode')).toHaveValue(barcode);
+  await expect(field(page, 'Name, ingredient, code')).toHaveValue(barcode);
   await expect(button(page, 'Add Loratadin')).toHaveCount(0);
   await expect(button(page, 'Add Oresol')).toBeVisible();
 

@@ -47,9 +47,9 @@ test('lines say why and can be changed or skipped, and adding all twice doubles 
 
   await expect(text(page, '1 overdue order no longer counts')).toBeVisible();
   await expect(getCard(page, 'Loratadin')).toContainText(
-    /Needs 130\sviên · You have 30\sviên · Sells 10\sviên a day.*Lasts 3 days.*Compare 2 offers/,
+    /Lasts 3 days.*2 offers.*Needs 130\sviên · You have 30\sviên · Sells 10\sviên\/day/,
   );
-  await expect(getCard(page, 'Oresol')).toContainText(/Your import estimates 2\sviên a day/);
+  await expect(getCard(page, 'Oresol')).toContainText(/Your import estimates 2\sviên\/day/);
   await button(page, 'Skip <b>=1+1').click();
   await tab(page, '30 days').click();
   await expect(field(page, 'Quantity: Loratadin')).toHaveValue('3');

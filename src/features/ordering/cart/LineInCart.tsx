@@ -10,7 +10,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { describeMinimum } from '@/lib/describePack';
+import { describeMinimum, formatItemTitle } from '@/lib/describePack';
 import { formatMoney, formatNumber, formatPercent } from '@/lib/format';
 import { showToast } from '@/store/toast';
 import type { Saving } from '@contracts/restock';
@@ -56,7 +56,8 @@ function describeSaving({ supplier_name: supplier, saving_percent }: Saving) {
 export const LineInCart = memo(function LineInCart({ itemId, cheaper }: Props) {
   const line = useCartLine(itemId);
   if (!line) return null;
-  const { id, name, unit, price, qty } = line;
+  const { id, unit, price, qty } = line;
+  const name = formatItemTitle(line);
   const compare = () => openComparison({ item: id, qty });
   return (
     <View className="bg-card px-4">

@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 import { Stepper } from '@/components/ui/Stepper';
+import { formatItemTitle } from '@/lib/describePack';
 import { haptics } from '@/lib/haptics';
 import type { Offer } from '@contracts/marketplace';
 
@@ -10,7 +11,8 @@ import { setCartQuantities, useCartQty } from './store';
 
 /** Add, which turns into a stepper over the cart's line. It starts at `startAt` or the minimum order. */
 export function OfferStepper({ offer, startAt = 1 }: { offer: Offer; startAt?: number }) {
-  const { name, unit, min_order_qty } = offer;
+  const { unit, min_order_qty } = offer;
+  const name = formatItemTitle(offer);
   const inCart = useCartQty(offer.id);
   const setQty = (qty: number) => setCartQuantities([{ offer, qty }]);
   const add = () => {

@@ -40,8 +40,8 @@ export function ComparedCard({ compared, comparison, children }: Props) {
   const isCheapest = hasLowestPrice(compared, comparison);
   return (
     <Card role="group" aria-label={offer.supplier_name} className="!gap-2">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text variant="heading" className="shrink">
+      <View className="flex-row flex-wrap items-baseline justify-end gap-x-3">
+        <Text variant="heading" className="min-w-28 flex-1">
           {offer.supplier_name}
         </Text>
         {unit_price !== null && (

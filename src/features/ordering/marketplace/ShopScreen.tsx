@@ -47,11 +47,7 @@ export function ShopScreen() {
       ) : (
         <>
           <View className="px-5 pb-2">
-            <BarcodeSearchBox
-              value={typed}
-              onChangeText={setTyped}
-              placeholder={t`Name, ingredient, barcode`}
-            />
+            <BarcodeSearchBox value={typed} onChangeText={setTyped} placeholder={t`Name, ingredient, code`} />
           </View>
           <OfferResults
             supplierId={id}

@@ -26,7 +26,7 @@ function describeDailyUse({ daily_use, estimated, unit }: Outlook) {
     daily_use >= 1 ? Number(daily_use.toPrecision(2)) : Math.max(1, Math.round(daily_use * MONTH_DAYS)),
     unit,
   );
-  const rate = daily_use >= 1 ? t`${quantity} a day` : t`${quantity} a month`;
+  const rate = daily_use >= 1 ? t`${quantity}/day` : t`${quantity}/month`;
   return estimated ? t`Your import estimates ${rate}` : t`Sells ${rate}`;
 }
 

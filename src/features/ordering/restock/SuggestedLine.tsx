@@ -66,7 +66,7 @@ function CompareOffersLink({ product, buy }: OfferedSuggestion) {
       <Pill
         tone="accent"
         icon="swap-horizontal"
-        label={plural(offerCount, { one: 'Only # offer', other: 'Compare # offers' })}
+        label={plural(offerCount, { one: '# offer', other: '# offers' })}
       />
     </Touch>
   );
@@ -96,7 +96,9 @@ function ActiveLine({ suggestion, qty }: { suggestion: OfferedSuggestion; qty: n
         {fold(ownName) !== fold(name) && <Text variant="detail">{t`Your product: ${ownName}`}</Text>}
       </View>
       <View className="-my-2 flex-row flex-wrap items-center gap-x-1.5">
-        <UrgencyPill product={product} />
+        <View className="py-2">
+          <UrgencyPill product={product} />
+        </View>
         <CompareOffersLink {...suggestion} />
       </View>
       <Reason product={product} need={need} />
