@@ -6,9 +6,18 @@ import type { ShelvedLot } from '../../lots/shelvedLots';
 import { type Check, gapOf } from '../draft';
 import type { Recounts } from '../queries';
 
-export type LotFilter = 'all' | 'recount' | 'blank' | 'counted' | 'gaps';
+type LotFilter = 'all' | 'recount' | 'blank' | 'counted' | 'gaps';
 
-type LotGroups = Record<LotFilter, ShelvedLot[]>;
+export type LotGroups = Record<LotFilter, ShelvedLot[]>;
+
+/** Exactly one field is set. `query` and `scannedId` also match empty lots, which may hold unrecorded stock. */
+export interface LotSelection {
+  filter?: LotFilter;
+  query?: string;
+  scannedId?: string;
+}
+
+export const ALL_LOTS: LotSelection = { filter: 'all' };
 
 /** An empty lot is part of a check only once it has been counted, or has come back for a recount. */
 export function groupLots(
