@@ -12,7 +12,9 @@ const queueItem = z.discriminatedUnion('command', [
   common.extend({ command: z.literal('post_sale'), input, receipt: sale }),
   common.extend({
     command: z.literal('post_stock_check'),
-    input: input.extend({ lines: z.array(z.looseObject({ lot_id: z.string(), counted: z.number() })) }),
+    input: input.extend({
+      lines: z.array(z.looseObject({ lot_id: z.string(), counted: z.number(), counted_at: z.string() })),
+    }),
   }),
 ]);
 export type QueueItem = z.infer<typeof queueItem>;
