@@ -42,6 +42,12 @@ language sql stable security definer set search_path = public, pg_temp as $$
   ) as open_request
 $$;
 
+-- The digits of a phone number without its 0 or +84 prefix, so that different spellings compare equal.
+create function private.normalize_phone(phone text) returns text
+language sql immutable as $$
+  select regexp_replace(regexp_replace(phone, '[^0-9+]', '', 'g'), '^(\+84)?0?', '')
+$$;
+
 -- Records name people only through `user_id`, which the cascade from the sign-in account sets to null.
 create function public.delete_request(input jsonb) returns jsonb
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -63,8 +69,10 @@ begin
       update suppliers set approved = false where id = person.supplier_id;
     end if;
     -- A small business often gives its owner's own number as its phone.
-    update pharmacies set phone = null where id = person.pharmacy_id and phone = person.phone;
-    update suppliers set phone = null where id = person.supplier_id and phone = person.phone;
+    update pharmacies set phone = null
+    where id = person.pharmacy_id and private.normalize_phone(phone) = private.normalize_phone(person.phone);
+    update suppliers set phone = null
+    where id = person.supplier_id and private.normalize_phone(phone) = private.normalize_phone(person.phone);
   end loop;
 
   delete from auth.users where id = request.auth_id;

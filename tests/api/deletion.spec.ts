@@ -93,3 +93,14 @@ test('the operator sees and completes the request of a user without a profile', 
   await deleteDataOf(user);
   expect(await tablesHolding([user.email])).toEqual([]);
 });
+
+test("deletion removes the owner's phone number from her pharmacy, however it is formatted", async () => {
+  const owner = await givenOwner({ phone: '+84 90 123 4567' });
+  await owner.send(updateProfile, { phone: '0901234567' });
+  await deleteDataOf(owner);
+
+  expect([...(await sql`select phone from pharmacies where id = ${owner.pharmacy.id}`)]).toEqual([
+    { phone: null },
+  ]);
+  await removeTenants([owner.pharmacy.id]);
+});
