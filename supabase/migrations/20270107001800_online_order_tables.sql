@@ -1,13 +1,12 @@
 create type public.online_order_status as enum ('new', 'accepted', 'ready', 'completed', 'rejected', 'expired');
 
-create table public.online_orders (
+create table private.online_orders (
   id uuid primary key default gen_random_uuid(),
   pharmacy_id uuid not null references pharmacies,
   external_ref label not null,
   contact_name label not null,
   distance_km numeric not null check (private.within(distance_km, 0, 20000, 'distance')),
   deadline timestamptz not null,
-  -- No timer writes `expired`: a new order's deadline is judged whenever it is read or changed.
   status online_order_status not null default 'new',
   reason prose,
   delivered boolean not null default false,
@@ -18,8 +17,15 @@ create table public.online_orders (
   unique (pharmacy_id, external_ref),
   foreign key (pharmacy_id, sale_id) references sales (pharmacy_id, id)
 );
-create index on online_orders (pharmacy_id, created_at desc, id desc);
-create index on online_orders (pharmacy_id, status, deadline);
+create index on private.online_orders (pharmacy_id, created_at desc, id desc);
+create index on private.online_orders (pharmacy_id, status, deadline);
+
+-- The table's columns, in order. No timer writes `expired`: every read derives it from the deadline.
+create view public.online_orders with (security_invoker = true) as
+  select id, pharmacy_id, external_ref, contact_name, distance_km, deadline,
+         case when status = 'new' and deadline <= now() then 'expired' else status end as status,
+         reason, delivered, sale_id, created_at, updated_at
+  from private.online_orders;
 
 create table public.online_order_items (
   online_order_id uuid,
@@ -35,7 +41,7 @@ create table public.online_order_items (
   unit_size integer,
   price unit_price,
   primary key (online_order_id, line_no),
-  foreign key (pharmacy_id, online_order_id) references online_orders (pharmacy_id, id),
+  foreign key (pharmacy_id, online_order_id) references private.online_orders (pharmacy_id, id),
   foreign key (pharmacy_id, product_id) references products (pharmacy_id, id) on delete set null (product_id)
 );
 create index on online_order_items (product_id);
@@ -49,7 +55,7 @@ create table public.lot_reservations (
   pharmacy_id uuid not null,
   qty bigint not null check (qty > 0),
   primary key (online_order_id, line_no, lot_id),
-  foreign key (pharmacy_id, online_order_id) references online_orders (pharmacy_id, id),
+  foreign key (pharmacy_id, online_order_id) references private.online_orders (pharmacy_id, id),
   foreign key (pharmacy_id, lot_id) references lots (pharmacy_id, id)
 );
 create index on lot_reservations (lot_id);
@@ -72,13 +78,13 @@ language sql stable as $$
                join online_orders on online_orders.id = online_order_id where lot_id = lot order by 1)
 $$;
 
-alter table online_orders enable row level security;
+alter table private.online_orders enable row level security;
 alter table online_order_items enable row level security;
 alter table lot_reservations enable row level security;
 
-grant select on online_orders, online_order_items, lot_reservations to authenticated;
+grant select on private.online_orders, online_orders, online_order_items, lot_reservations to authenticated;
 
-create policy "members read online orders" on online_orders for select to authenticated
+create policy "members read online orders" on private.online_orders for select to authenticated
   using (pharmacy_id = (select private.my_pharmacy()));
 
 create policy "members read their items" on online_order_items for select to authenticated

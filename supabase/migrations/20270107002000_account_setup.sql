@@ -12,6 +12,23 @@ $$;
 
 alter table pharmacies add constraint pharmacies_province check (province = any (private.provinces()));
 
+-- The province that `typed_name` means, ignoring accents, spaces and a title such as "TP." or "City".
+create function private.find_province(typed_name text) returns text
+language plpgsql immutable as $$
+declare
+  aliases constant jsonb := '{"hcm": "hochiminh", "hcmc": "hochiminh", "saigon": "hochiminh", "thuathienhue": "hue"}';
+  name_key text := regexp_replace(replace(private.fold(typed_name), ' ', ''),
+                                  '^(tp|thanhpho|tinh)|(city|province)$', '', 'g');
+  province text;
+begin
+  select name into province from unnest(private.provinces()) as name
+  where replace(private.fold(name), ' ', '') = coalesce(aliases ->> name_key, name_key);
+  if not found then
+    perform private.refuse('invalid_input', '{"field": "province"}');
+  end if;
+  return province;
+end $$;
+
 -- Twelve of 32 characters (60 bits), without the look-alikes 0, O, 1 and I.
 create function private.new_invite_code() returns text
 language sql as $$
@@ -43,8 +60,7 @@ declare
 begin
   insert into pharmacies (name, license_no, province, district, address, phone)
   values (btrim(input ->> 'name'), btrim(input ->> 'license_no'),
-          (select known from unnest(private.provinces()) as known
-           where private.fold(known) = regexp_replace(private.fold(input ->> 'province'), '^(tp|thanh pho|tinh) ', '')),
+          private.find_province(input ->> 'province'),
           btrim(input ->> 'district'), coalesce(input ->> 'address', ''), input ->> 'phone')
   returning * into pharmacy;
   insert into pharmacy_invites values (pharmacy.id, code);

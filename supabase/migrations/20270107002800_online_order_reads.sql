@@ -9,11 +9,6 @@ insert into private.online_order_moves values
   ('new', 'accepted'), ('accepted', 'ready'), ('ready', 'completed'),
   ('new', 'rejected'), ('accepted', 'rejected'), ('ready', 'rejected');
 
-create function private.online_status(placed online_orders) returns online_order_status
-language sql stable as $$
-  select case when placed.status = 'new' and placed.deadline <= now() then 'expired' else placed.status end
-$$;
-
 -- A new order's lines as they would be accepted now, each with what stands in its way.
 create function private.matched_online_lines(placed online_orders)
 returns table (line_no integer, name text, product_id uuid, pack_id uuid, unit text, unit_size integer,
@@ -44,23 +39,20 @@ language sql stable as $$
   lateral (select coalesce(pack.size, 1) as size, coalesce(pack.price, product.sell_price) as price) as sold,
   lateral (select coalesce(sum(private.lot_available(lots, private.vietnam_day())), 0)::bigint as units
            from lots where lots.product_id = product.id) as stock
-  where item.online_order_id = placed.id and private.online_status(placed) = 'new'
+  where item.online_order_id = placed.id and placed.status = 'new'
 $$;
 
 create function private.online_order_json(placed online_orders) returns jsonb
 language plpgsql stable as $$
-declare
-  state online_order_status := private.online_status(placed);
 begin
   return to_jsonb(placed) || (
     select jsonb_build_object(
-      'status', state,
-      'actions', array(select to_status from private.online_order_moves where from_status = state),
+      'actions', array(select to_status from private.online_order_moves where from_status = placed.status),
       'items', jsonb_agg(line order by line_no),
       'total', coalesce(sum(qty * price), 0))
     from (
       select line_no, item.barcode, item.name, item.qty, matched.available, matched.obstacle,
-             state = 'new' and item.product_id is not null as matched_by_hand,
+             placed.status = 'new' and item.product_id is not null as matched_by_hand,
              coalesce(item.unit, matched.unit) as unit, coalesce(item.price, matched.price) as price,
              (select name from products where id = coalesce(matched.product_id, item.product_id)) as product_name,
              array(select jsonb_build_object('lot_no', lot_no, 'expiry', expiry, 'qty', held.qty, 'unit', products.unit)
@@ -89,7 +81,7 @@ begin
                   order by created_at, id limit page_size);
   else
     page := array(select placed from online_orders as placed
-                  where pharmacy_id = me.pharmacy_id and private.online_status(placed) > 'ready'
+                  where pharmacy_id = me.pharmacy_id and status > 'ready'
                     and (created_at, id) < (coalesce(after_at, 'infinity'), after_id)
                   order by created_at desc, id desc limit page_size);
   end if;
@@ -98,9 +90,10 @@ begin
     'next', (select jsonb_build_object('created_at', created_at, 'id', id) from unnest(page[page_size:])));
 end $$;
 
+-- Reads the table, because the view's derived status can't use the index.
 create function private.open_online_orders(pharmacy uuid) returns setof online_orders
 language sql stable as $$
-  select * from online_orders
+  select * from private.online_orders
   where pharmacy_id = pharmacy and (status in ('accepted', 'ready') or (status = 'new' and deadline > now()))
 $$;
 

@@ -6,6 +6,10 @@ declare
   pharmacy pharmacies;
   placed online_orders;
 begin
+  -- Postgres would read a deadline without a UTC offset as UTC, and 09/01/2027 as 1 September.
+  if input ->> 'deadline' !~ '^\d{4}-\d\d-\d\d[T ][0-9:.]+(Z|[+-][0-9:]+)$' then
+    perform private.refuse('invalid_input', '{"field": "deadline"}');
+  end if;
   select * into pharmacy from pharmacies where id = (input ->> 'pharmacy_id')::uuid;
   if not found then
     perform private.refuse('not_found');
@@ -25,8 +29,8 @@ begin
   end if;
   perform private.check_lines(input -> 'items');
   insert into online_order_items (online_order_id, pharmacy_id, barcode, name, qty, line_no)
-  select placed.id, pharmacy.id, item.*
-  from rows from (jsonb_to_recordset(input -> 'items') as (barcode label, name label, qty positive_quantity))
+  select placed.id, pharmacy.id, nullif(btrim(item.barcode), ''), item.name, item.qty, item.ordinality
+  from rows from (jsonb_to_recordset(input -> 'items') as (barcode text, name label, qty positive_quantity))
     with ordinality as item;
   return private.online_order_json(placed);
 end $$;
@@ -41,7 +45,6 @@ begin
   if not found then
     perform private.refuse('not_found');
   end if;
-  placed.status := private.online_status(placed);
   return placed;
 end $$;
 
@@ -160,7 +163,7 @@ begin
     placed.delivered := coalesce((input ->> 'delivered')::boolean, false);
   end if;
 
-  update online_orders
+  update private.online_orders
   set status = target, reason = placed.reason, sale_id = placed.sale_id, delivered = placed.delivered, updated_at = now()
   where id = placed.id returning * into placed;
   return private.online_order_json(placed)

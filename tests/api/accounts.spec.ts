@@ -8,6 +8,14 @@ import { givenOwner, givenProduct, givenStaff, givenSupplier, newLogin, sql } fr
 import { directly, outcomeOf } from '../support/outcomes';
 
 const join = (person, invite_code) => outcomeOf(person.send(joinPharmacy, { user_name: 'An', invite_code }));
+const createPharmacyDirectly = (user, province) =>
+  directly(user, 'create_pharmacy', {
+    user_name: 'An',
+    name: 'An Khang',
+    license_no: 'GP-1',
+    district: 'Phường 1',
+    province,
+  });
 const profileOf = async (person) => (await person.send(myAccount, {})).profile;
 
 test('an invite code works however it is typed, until it is renewed', async () => {
@@ -72,4 +80,23 @@ test('saving some settings leaves the others alone', async () => {
   const owner = await givenOwner({ phone: '0234 000 111' });
   const saved = await owner.send(updatePharmacy, { expiry_window_days: 30 });
   expect(saved).toMatchObject({ expiry_window_days: 30, phone: '0234 000 111', online_orders_on: true });
+});
+
+for (const [province, expected] of Object.entries({
+  Hanoi: 'Hà Nội',
+  'TP.HCM': 'Hồ Chí Minh',
+  'Ho Chi Minh City': 'Hồ Chí Minh',
+  'Tỉnh Hà Tĩnh': 'Hà Tĩnh',
+})) {
+  test(`the province "${province}" is stored as ${expected}`, async () => {
+    const user = await signUp(newLogin());
+    expect(await createPharmacyDirectly(user, province)).toMatchObject({ province: expected });
+  });
+}
+
+test('an unknown province is refused with the name of the field', async () => {
+  await expect(createPharmacyDirectly(await signUp(newLogin()), 'Paris')).rejects.toMatchObject({
+    code: 'invalid_input',
+    details: { field: 'province' },
+  });
 });

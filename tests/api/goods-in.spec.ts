@@ -179,3 +179,10 @@ test('the history pages newest first, and is searched by supplier, invoice or nu
   for (const query of ['ab77 dong', 'NK-000001'])
     expect(await owner.send(goodsInHistory, { query })).toMatchObject(oldest);
 });
+
+test('a Goods In accepts null in its optional fields', async () => {
+  const { receive } = await givenShelf();
+  const nullFields = { supplier_name: null, tax_code: null, opening: null, purchase_order_id: null };
+
+  expect(await receive({}, nullFields)).toMatchObject({ opening: false, total: 20_000 });
+});

@@ -8,9 +8,10 @@ import {
 } from '@contracts/onlineOrders';
 import { updatePharmacy } from '@contracts/settings';
 
+import { asOperator } from '../../dev/localSupabase';
 import { minutesFromNow, orderOnline } from '../../dev/onlineOrders';
 import { givenOwner, givenProduct, givenStaff, inDays, sql } from '../support/given';
-import { outcomeOf } from '../support/outcomes';
+import { directly, outcomeOf } from '../support/outcomes';
 import { lineOf, sell } from '../support/sales';
 
 const barcode = '8931234567897';
@@ -153,4 +154,39 @@ test("another pharmacy can't move an order, nor its product be matched to one", 
   expect(await outcomeOf(move(theirs.owner, placed, 'rejected'))).toBe('not_found');
   const match = { id: placed.id, line_no: 1, product_id: theirs.product.id };
   expect(await outcomeOf(ours.owner.send(matchOnlineItem, match))).toBe('invalid_input');
+});
+
+const receiveOrderDirectly = (owner, fields) =>
+  directly(asOperator(), 'receive_online_order', {
+    pharmacy_id: owner.pharmacy.id,
+    external_ref: 'WEB-1042',
+    contact_name: 'Chị Lan',
+    distance_km: 1.2,
+    deadline: minutesFromNow(30),
+    items: [{ barcode, name: 'Para', qty: 1 }],
+    ...fields,
+  });
+
+test('a plain read shows a new order past its deadline as expired', async () => {
+  const owner = await givenOwner();
+  await receiveOrderDirectly(owner, { deadline: minutesFromNow(-1) });
+
+  expect((await owner.client.from('online_orders').select('status')).data).toEqual([{ status: 'expired' }]);
+});
+
+for (const deadline of ['2027-01-09T10:30:00', '09/01/2027 10:30+07', 'infinity']) {
+  test(`the deadline ${deadline} is refused`, async () => {
+    await expect(receiveOrderDirectly(await givenOwner(), { deadline })).rejects.toMatchObject({
+      code: 'invalid_input',
+      details: { field: 'deadline' },
+    });
+  });
+}
+
+test('an item with a blank barcode is received as unmatched', async () => {
+  const order = await receiveOrderDirectly(await givenOwner(), {
+    items: [{ barcode: '', name: 'Para', qty: 1 }],
+  });
+
+  expect(order.items).toMatchObject([{ barcode: null, obstacle: 'unknown' }]);
 });

@@ -175,3 +175,10 @@ test('a bad answer is refused by the database and changes nothing', async () => 
   expect(await answer('lost', {})).toBe('invalid_input');
   expect(await stepsOf(owner, order)).toEqual(['sent']);
 });
+
+test('a confirmation with an empty list of lines confirms the order in full', async () => {
+  const { seller, order } = await givenDelivery([{}], [10], 'sent');
+  const confirmed = await seller.send(purchaseOrderTransition, { id: order.id, to: 'confirmed', lines: [] });
+
+  expect(confirmed).toMatchObject({ status: 'confirmed', total: 950_000 });
+});

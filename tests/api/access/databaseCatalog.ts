@@ -17,6 +17,7 @@ export async function listRelations(dataset) {
            array_agg(column_name::text order by ordinal_position) as columns
     from information_schema.columns
     where table_schema in ('public', 'private') and is_generated = 'NEVER' and is_identity = 'NO'
+      and is_updatable = 'YES'
     group by table_schema, table_name`;
   return relations.map((relation) => ({ ...relation, rowFilter: buildRowFilter(relation.columns, dataset) }));
 }

@@ -6,6 +6,7 @@ const assignAccess = (names, access) => Object.fromEntries(names.map((name) => [
 export const EXPECTED_TABLES = {
   ...assignAccess(
     [
+      'private.online_orders',
       'public.goods_in',
       'public.goods_in_lines',
       'public.goods_out',

@@ -72,7 +72,7 @@ export const postGoodsIn = edge(
     invoice_no: optionalLabel,
     supplier_name: optionalLabel,
     tax_code: taxCode.nullish(),
-    opening: z.boolean().optional(),
+    opening: z.boolean().nullish(),
     purchase_order_id: id.nullish(),
     lines: linesOf(
       z.object({

@@ -54,7 +54,7 @@ export const purchaseOrderTransition = edge(
     id,
     to: purchaseOrderStatus,
     reason: prose.nullish(),
-    lines: linesOf(z.object({ catalog_item_id: id, qty: quantity })).nullish(),
+    lines: z.array(z.object({ catalog_item_id: id, qty: quantity })).nullish(),
   }),
   purchaseOrder,
 );
