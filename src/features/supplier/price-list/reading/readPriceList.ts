@@ -32,7 +32,7 @@ export interface PriceList {
 
 const STRENGTH = /\d ?(mg|mcg|ml|g|iu)\b/i;
 const EXCLUDES_VAT = /\b(chua|truoc|khong|ex|excl|excluding|before|without)\b.*\b(vat|thue|tax)\b/;
-const OTHER_CURRENCY_UNIT = /\b(nghin|ngan|1\.?000|thousand|usd)/;
+const OTHER_CURRENCY_UNIT = /\b(nghin|ngan|thousand|usd)|1\.?000/;
 const WITH_OLD_NUMBER = /^([^()]*[^() ]) ?\((?:[^():]*: ?)?([^()]*\d[^()]*)\)$/;
 
 const readStockLabelCell = createBooleanReader(
