@@ -57,10 +57,13 @@ export const describeItem = (item: DescribedItem) =>
 export const formatItemSubtitle = (item: DescribedItem) =>
   describeItem({ ...item, name: formatItemTitle(item) });
 
-/** The registration number, and the ingredient where the name lacks it. */
-export function describeMedicine(item: { name: string; ingredient: string; reg_no: string | null }): string {
-  const { name, ingredient, reg_no: regNo } = item;
-  return dotted(regNo && t`Reg. no. ${regNo}`, !fold(name).includes(fold(ingredient)) && ingredient);
+/** The registration number, and the ingredient unless the name or the strength contains it. */
+export function describeMedicine(
+  item: DescribedItem & { ingredient: string; reg_no: string | null },
+): string {
+  const { name, strength, ingredient, reg_no: regNo } = item;
+  const isIngredientShown = fold(`${name} ${strength}`).includes(fold(ingredient));
+  return dotted(regNo && t`Reg. no. ${regNo}`, !isIngredientShown && ingredient);
 }
 
 export function describeMinimum({ min_order_qty, unit }: { min_order_qty: number; unit: string }): string {
