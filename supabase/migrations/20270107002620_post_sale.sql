@@ -81,14 +81,28 @@ begin
   from corrected join stock_checks on id = stock_check_id;
 end $$;
 
+-- Redirects `claims` ([{lot_id, qty}]) through the lot corrections made after `sold_at`, which moved the sold units too.
+-- A lot counted since `sold_at` is kept, because its count has already removed those units.
+create function private.follow_lot_corrections(claims jsonb, sold_at timestamptz) returns jsonb
+language plpgsql stable strict as $$
+begin
+  return (
+    select jsonb_agg(jsonb_build_object('qty', qty, 'lot_id', coalesce(
+             (private.first_count_since(lot_id, sold_at)).lot_id, private.corrected_lot(lot_id, last_correction_id))))
+    from jsonb_to_recordset(claims) as claim (lot_id uuid, qty bigint),
+    lateral (select coalesce(max(id), 0) as last_correction_id from stock_movements
+             where lot_id = claim.lot_id and source = 'lot_correction' and at <= sold_at) as before_sale);
+end $$;
+
 -- Takes the goods from stock and writes the lines.
 create function private.write_sale_lines(sale sales, lines private.asked_sale_line[], queued boolean, approved boolean)
 returns void
 language plpgsql as $$
 declare
   late_at timestamptz := case when queued then sale.at end;
-  wanted jsonb := (
-    select jsonb_agg(jsonb_build_object('product_id', product_id, 'qty', qty::bigint * unit_size, 'lots', lots)
+  requested_lines jsonb := (
+    select jsonb_agg(jsonb_build_object('product_id', product_id, 'qty', qty::bigint * unit_size,
+                       'lots', case when queued then private.follow_lot_corrections(lots, sale.at) else lots end)
                      order by line_no)
     from unnest(lines));
   movements jsonb;
@@ -98,7 +112,7 @@ begin
   select jsonb_agg(movement), jsonb_agg(movement) filter (where stock_check_id is not null)
   into movements, before_counts
   from (select line_no, lot_id, -qty as qty, (private.first_count_since(lot_id, late_at)).stock_check_id
-        from private.pick_lots(sale.pharmacy_id, wanted, late_at, approved)) as movement;
+        from private.pick_lots(sale.pharmacy_id, requested_lines, late_at, approved)) as movement;
   -- First, so that a lot counted down to nothing never dips below it on the way.
   perform private.keep_counts_true(before_counts);
   if sale.discount > 0 then

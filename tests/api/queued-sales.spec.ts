@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 
 import { postGoodsIn } from '@contracts/goods';
+import { correctLot } from '@contracts/products';
 import { flaggedDetail, flaggedWork, resolveFlagged } from '@contracts/queue';
 import { postSale, saleDetail } from '@contracts/sales';
 import { updateMember } from '@contracts/settings';
@@ -247,4 +248,28 @@ test('a queued sale dated before the receipt of its named lot is posted after th
 
   expect(await sync(owner, 20, [line])).toMatchObject({ outcome: 'posted' });
   expect(await onHand(product)).toEqual({ L01: 8 });
+});
+
+/** Corrects the product's first lot to the number FIXED, then syncs an earlier sale of 2 that names the original lot. */
+async function syncSaleAfterCorrection(owner, product) {
+  const lot_id = product.lots[0].id;
+  await owner.send(correctLot, { id: randomUUID(), lot_id, lot_no: 'FIXED', expiry: inDays(365) });
+  return sync(owner, 20, [lineOf(product, 2, { lots: [{ lot_id, qty: 2 }] })]);
+}
+
+test('a queued sale takes its units from the lot that replaced its named lot', async () => {
+  const owner = await givenOwner();
+  const product = await givenProduct(owner, { lots: [{ qty: 10 }, { qty: 10 }] });
+  await syncSaleAfterCorrection(owner, product);
+
+  expect(await onHand(product)).toEqual({ L01: 0, FIXED: 8, L02: 10 });
+});
+
+test('a queued sale leaves the counted quantity when its lot was counted and then corrected', async () => {
+  const owner = await givenOwner();
+  const product = await givenProduct(owner, { lots: [{ qty: 10 }] });
+  await owner.send(postStockCheck, countOf([[product.lots[0], 8, 10]]));
+
+  expect(await syncSaleAfterCorrection(owner, product)).toMatchObject({ outcome: 'posted' });
+  expect(await onHand(product)).toEqual({ L01: 0, FIXED: 8 });
 });
