@@ -66,7 +66,8 @@ alter table tier_assignments enable row level security;
 
 grant select, insert, update on catalog_items to authenticated;
 grant select, insert, update, delete on discount_tiers to authenticated;
-grant select on tier_assignments to authenticated;
+grant select on catalog_items, discount_tiers to service_role;
+grant select on tier_assignments to authenticated, service_role;
 
 create policy "a supplier keeps its catalog" on catalog_items to authenticated
   using (supplier_id = (select private.my_supplier()));

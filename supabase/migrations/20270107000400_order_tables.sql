@@ -75,7 +75,7 @@ alter table purchase_orders enable row level security;
 alter table purchase_order_lines enable row level security;
 alter table purchase_order_events enable row level security;
 
-grant select on purchase_orders, purchase_order_lines, purchase_order_events to authenticated;
+grant select on purchase_orders, purchase_order_lines, purchase_order_events to authenticated, service_role;
 
 create policy "owner and supplier read an order, staff its delivery" on purchase_orders for select to authenticated
   using (supplier_id = (select private.my_supplier())

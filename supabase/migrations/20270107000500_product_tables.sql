@@ -92,7 +92,8 @@ alter table product_packs enable row level security;
 alter table product_links enable row level security;
 
 grant select, insert, update on products to authenticated;
-grant select on product_packs, product_links to authenticated;
+grant select on products to service_role;
+grant select on product_packs, product_links to authenticated, service_role;
 
 create policy "members read products" on products for select to authenticated
   using (pharmacy_id = (select private.my_pharmacy()));

@@ -118,7 +118,7 @@ $$;
 alter table lots enable row level security;
 alter table stock_movements enable row level security;
 
-grant select on lots, stock_movements to authenticated;
+grant select on lots, stock_movements to authenticated, service_role;
 
 create policy "members read lots" on lots for select to authenticated
   using (pharmacy_id = (select private.my_pharmacy()));

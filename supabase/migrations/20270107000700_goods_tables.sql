@@ -77,7 +77,7 @@ alter table goods_in_lines enable row level security;
 alter table goods_out enable row level security;
 alter table goods_out_lines enable row level security;
 
-grant select on goods_in, goods_in_lines, goods_out, goods_out_lines to authenticated;
+grant select on goods_in, goods_in_lines, goods_out, goods_out_lines to authenticated, service_role;
 
 create policy "members read goods in" on goods_in for select to authenticated
   using (pharmacy_id = (select private.my_pharmacy()));

@@ -35,7 +35,7 @@ create index on stock_check_lines (pharmacy_id) where result = 'recount';
 alter table stock_checks enable row level security;
 alter table stock_check_lines enable row level security;
 
-grant select on stock_checks, stock_check_lines to authenticated;
+grant select on stock_checks, stock_check_lines to authenticated, service_role;
 
 create policy "members read stock checks" on stock_checks for select to authenticated
   using (pharmacy_id = (select private.my_pharmacy()));

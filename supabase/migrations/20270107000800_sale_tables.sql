@@ -56,7 +56,7 @@ create index on sale_lines (product_id, pack_id);
 alter table sales enable row level security;
 alter table sale_lines enable row level security;
 
-grant select on sales, sale_lines to authenticated;
+grant select on sales, sale_lines to authenticated, service_role;
 
 create policy "owners read all sales, staff their own" on sales for select to authenticated
   using (pharmacy_id = (select private.my_pharmacy())

@@ -19,7 +19,7 @@ create index on flagged_commands (pharmacy_id, status, flagged_at desc, id desc)
 
 alter table flagged_commands enable row level security;
 
-grant select on flagged_commands to authenticated;
+grant select on flagged_commands to authenticated, service_role;
 
 create policy "owners read all flagged work, staff their own" on flagged_commands for select to authenticated
   using (pharmacy_id = (select private.my_pharmacy())

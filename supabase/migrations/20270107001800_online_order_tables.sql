@@ -82,7 +82,8 @@ alter table private.online_orders enable row level security;
 alter table online_order_items enable row level security;
 alter table lot_reservations enable row level security;
 
-grant select on private.online_orders, online_orders, online_order_items, lot_reservations to authenticated;
+grant select on private.online_orders, online_orders, online_order_items, lot_reservations
+  to authenticated, service_role;
 
 create policy "members read online orders" on private.online_orders for select to authenticated
   using (pharmacy_id = (select private.my_pharmacy()));

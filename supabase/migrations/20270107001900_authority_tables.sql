@@ -80,7 +80,7 @@ alter table private.authority_starts enable row level security;
 alter table private.authority_accounts enable row level security;
 alter table private.authority_units enable row level security;
 
-grant select on authority_records to authenticated;
+grant select on authority_records to authenticated, service_role;
 
 -- Payloads hold prices, so staff read records only through functions that take those out.
 create policy "owners read authority records" on authority_records for select to authenticated

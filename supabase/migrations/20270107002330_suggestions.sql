@@ -27,35 +27,20 @@ language sql stable as $$
   order by id <> all (chosen), row_number() over ranking limit 1
 $$;
 
--- The products that would need restocking from the slowest supplier, and so possibly from any other.
-create function private.list_restock_candidates(pharmacy uuid, cover integer) returns setof private.outlook
-language plpgsql stable as $$
+-- A product without an offer counts with 0 delivery days. Offers are ranked only where delivery days decide the result.
+create function private.list_products_to_restock(pharmacy uuid, cover integer) returns setof private.outlook
+language plpgsql as $$
 declare
-  horizon integer := cover + private.get_max_delivery_days();
+  max_horizon constant integer := cover + private.get_max_delivery_days();
 begin
-  return query select * from private.calculate_outlooks(pharmacy) as outlook
-               where not archived and private.calculate_need(outlook, horizon) > 0;
-end $$;
-
--- A product without an offer is included, with 0 delivery days.
-create function private.list_suggestions(pharmacy uuid, cover integer, chosen uuid[])
-returns table (outlook private.outlook, need bigint, catalog_item_id uuid, qty integer, item_ids uuid[])
-language sql stable as $$
-  select outlook, coalesce(buy.need, private.calculate_need(outlook, cover)), catalog_item_id, qty, item_ids
-  from private.list_restock_candidates(pharmacy, cover) as outlook
-  left join private.best_buy(pharmacy, outlook, cover, chosen) as buy on true
-  where coalesce(needed, private.calculate_need(outlook, cover) > 0)
-$$;
-
--- The row count of `list_suggestions`. Offers are ranked only where their delivery days decide the result.
-create function private.restock_count(pharmacy uuid) returns integer
-language plpgsql stable as $$
-declare
-  cover constant integer := private.get_default_cover();
-begin
-  return (select count(*) from private.list_restock_candidates(pharmacy, cover) as outlook
-          where private.calculate_need(outlook, cover) > 0
-             or (select needed from private.best_buy(pharmacy, outlook, cover, '{}')));
+  perform private.refresh_outlook_cache(pharmacy);
+  return query
+    select * from private.read_cached_outlooks(pharmacy) as outlook
+    where case
+      when archived or private.calculate_need(outlook, max_horizon) = 0 then false
+      when private.calculate_need(outlook, cover) > 0 then true
+      else (select needed from private.best_buy(pharmacy, outlook, cover, '{}'))
+    end;
 end $$;
 
 create function private.cover_days(input jsonb) returns integer
@@ -77,7 +62,7 @@ language sql stable as $$
 $$;
 
 create function public.restock_suggestions(input jsonb default '{}') returns jsonb
-language plpgsql stable security definer set search_path = public, pg_temp set jit = off as $$
+language plpgsql security definer set search_path = public, pg_temp set jit = off as $$
 declare
   me profiles := private.caller('owner');
   cover integer := private.cover_days(input);
@@ -87,25 +72,27 @@ begin
   return (
     with urgent as (
       -- Without a rate, the share of the minimum that is left stands for the share of the cover.
-      select *, count(*) over () as total, row_number() over (order by
+      select outlook, count(*) over () as total, row_number() over (order by
         coalesce((outlook).available * (outlook).days / nullif((outlook).used, 0),
                  (outlook).available * cover::numeric / (outlook).min_stock),
-        (outlook).used / (outlook).days desc, (outlook).product_id) as place
-      from private.list_suggestions(me.pharmacy_id, cover, chosen)
-      order by place limit 500
+        (outlook).used / (outlook).days desc, (outlook).product_id) as urgency_rank
+      from private.list_products_to_restock(me.pharmacy_id, cover) as outlook
+      order by urgency_rank limit 500
     )
     select jsonb_build_object(
       'total', coalesce((select max(total) from urgent), 0),
       'lines', array(
         select jsonb_build_object(
-          'product', private.outlook_json(outlook, product), 'need', need,
+          'product', private.outlook_json(outlook, product),
+          'need', coalesce(buy.need, private.calculate_need(outlook, cover)),
           'linked', exists (select from product_links where product_id = product.id),
           'buy', case when item.id is not null then
             jsonb_build_object('offer', private.offer_json(item, seller), 'qty', qty, 'item_ids', item_ids) end)
         from urgent join products as product on product.id = (outlook).product_id
+        left join private.best_buy(me.pharmacy_id, outlook, cover, chosen) as buy on true
         left join catalog_items as item on item.id = catalog_item_id
         left join private.sellers(me.pharmacy_id) as seller using (supplier_id)
-        order by place),
+        order by urgency_rank),
       'overdue_order_ids', array(
         select id from purchase_orders as po where pharmacy_id = me.pharmacy_id and private.is_overdue(po))));
 end $$;

@@ -36,11 +36,12 @@ begin
 end $$;
 
 create function private.list_low_stock_items(pharmacy uuid) returns uuid[]
-language plpgsql stable as $$
+language plpgsql as $$
 begin
+  perform private.refresh_outlook_cache(pharmacy);
   return array(
     with candidates as materialized (
-      select outlook from private.calculate_outlooks(pharmacy) as outlook
+      select outlook from private.read_cached_outlooks(pharmacy) as outlook
       where private.is_running_low(outlook, (select private.get_max_delivery_days()))
     )
     select item.id
@@ -51,7 +52,7 @@ begin
 end $$;
 
 create function public.search_offers(input jsonb) returns jsonb
-language plpgsql stable security definer set search_path = public, pg_temp set jit = off as $$
+language plpgsql security definer set search_path = public, pg_temp set jit = off as $$
 declare
   me profiles := private.caller('owner');
   filter text := coalesce(input ->> 'filter', 'all');

@@ -1,5 +1,5 @@
 create function public.home_summary(input jsonb default '{}') returns jsonb
-language plpgsql stable security definer set search_path = public, pg_temp set jit = off as $$
+language plpgsql security definer set search_path = public, pg_temp set jit = off as $$
 declare
   me profiles := private.caller('owner', 'staff');
   today date := private.vietnam_day();
@@ -14,7 +14,8 @@ begin
   ) || jsonb_build_object(
     'has_products', exists (select from products where pharmacy_id = me.pharmacy_id),
     'warnings', private.warning_count(me),
-    'to_restock', case me.role when 'owner' then private.restock_count(me.pharmacy_id) else 0 end,
+    'to_restock', case me.role when 'staff' then 0 else (
+      select count(*) from private.list_products_to_restock(me.pharmacy_id, private.get_default_cover())) end,
     'to_receive', (select count(*) from purchase_orders as po
                    where pharmacy_id = me.pharmacy_id and private.awaits_receipt(po)),
     'flagged', (select count(*) from flagged_commands
