@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
 import { QueueBanner } from '@/components/queue/QueueBanner';
@@ -47,7 +47,10 @@ export function SellScreen() {
   const { lines, discount, openKey } = useCart();
   const checkout = useCheckout();
   const shortcuts = useShortcuts(products.data, today);
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
+  // A keyboard-wedge scanner types faster than results render, so they are deferred. Clearing is immediate.
+  const deferredSearchText = useDeferredValue(searchText);
+  const query = searchText ? deferredSearchText : '';
   const [discounting, setDiscounting] = useState<string>();
   const list = useRef<FlashListRef<CounterRow>>(null);
 
@@ -65,7 +68,7 @@ export function SellScreen() {
       return showToast(describeLimit({ limit: 'lines', min: 1, max: LIMITS.documentLines }));
     }
     haptics.tap();
-    setQuery('');
+    setSearchText('');
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, []);
 
@@ -91,8 +94,8 @@ export function SellScreen() {
         header={
           <>
             <ProductFinder
-              query={query}
-              onQuery={setQuery}
+              query={searchText}
+              onQuery={setSearchText}
               onAdd={add}
               paused={Boolean(discounting) || checkout.step === 'paying' || checkout.step === 'sending'}
             />
