@@ -20,7 +20,7 @@ export interface DescribedItem extends Packed {
 const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** "Hộp 100 viên" where the size is known, else the supplier's own words for it. */
-export function describePack({ unit, pack_size, base_unit, packing }: Packed): string {
+function describePack({ unit, pack_size, base_unit, packing }: Packed): string {
   const container = capitalize(unit);
   const holdsOthers = pack_size !== null && base_unit !== null && (pack_size > 1 || base_unit !== unit);
   return holdsOthers ? `${container} ${formatQty(pack_size, base_unit)}` : packing || container;

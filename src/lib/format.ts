@@ -21,7 +21,7 @@ export const formatQty = (qty: number, unit: string) => `${formatNumber(qty)}\u0
 // Day first in both languages: that is how packs and invoices in Vietnam are printed.
 export const formatDay = (when: string) => inVietnam(when).format('DD/MM/YYYY');
 
-export const formatTime = (instant: string) => inVietnam(instant).format('HH:mm');
+const formatTime = (instant: string) => inVietnam(instant).format('HH:mm');
 
 export const formatInstant = (instant: string) => `${formatDay(instant)} ${formatTime(instant)}`;
 

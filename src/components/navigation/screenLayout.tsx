@@ -8,7 +8,7 @@ interface Props {
 }
 
 /** Text is translated as it is drawn, so a change of language draws the screen afresh. */
-export function InCurrentLanguage({ children }: Props) {
+function InCurrentLanguage({ children }: Props) {
   return <Fragment key={useLingui().i18n.locale}>{children}</Fragment>;
 }
 

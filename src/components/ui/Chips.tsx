@@ -5,15 +5,7 @@ import { type ChoiceProps, choiceText } from './choice';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-export function Chip({
-  label,
-  selected,
-  onPress,
-}: {
-  label: string;
-  selected: boolean;
-  onPress: () => void;
-}) {
+function Chip({ label, selected, onPress }: { label: string; selected: boolean; onPress: () => void }) {
   return (
     <Touch
       role="radio"

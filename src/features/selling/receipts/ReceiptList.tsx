@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { CardPart } from '@/components/ui/CardPart';
 import { RowList } from '@/components/ui/RowList';
 import type { ReadState } from '@/hooks/useRead';
 import type { Sale, SaleLine } from '@contracts/sales';
 
 import { SaleFacts, SaleTotals, SoldLine } from './SaleParts';
-import { CardPart } from '@/components/ui/CardPart';
 
 interface Props {
   sale: Sale | undefined;
