@@ -1,6 +1,6 @@
 -- A person asks for their data to be deleted, and the operator completes the request.
 
--- Every signed-in user may ask, including one whose profile is inactive or missing (the result is then null).
+-- Any signed-in user may request deletion, so this includes inactive profiles. Returns null if there is no profile.
 create function private.find_latest_profile(auth_user_id uuid) returns profiles
 language sql stable as $$
   select * from profiles where auth_id = auth_user_id order by active desc, created_at desc limit 1

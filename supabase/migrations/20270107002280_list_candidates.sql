@@ -2,7 +2,7 @@
 
 create index on catalog_items using gin (folded_name extensions.gin_trgm_ops);
 
-create function private.bought_items(pharmacy uuid) returns table (catalog_item_id uuid)
+create function private.list_purchased_items(pharmacy uuid) returns table (catalog_item_id uuid)
 language sql stable as $$
   select line.catalog_item_id
   from purchase_orders as po join purchase_order_lines as line on line.purchase_order_id = po.id
@@ -38,7 +38,7 @@ begin
     ), medicines as (
       select distinct on (folded_name, strength, maker, reg_no, unit, pack_size) id, seller,
              score + extensions.similarity(phrase, folded_name) / 2 as score,
-             bool_or(exists (select from private.bought_items(pharmacy) where catalog_item_id = near.id))
+             bool_or(exists (select from private.list_purchased_items(pharmacy) where catalog_item_id = near.id))
                over (partition by folded_name, strength, maker) as bought
       from near join private.sellers(pharmacy) as seller using (supplier_id)
       order by folded_name, strength, maker, reg_no, unit, pack_size,

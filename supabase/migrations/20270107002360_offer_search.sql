@@ -62,7 +62,7 @@ declare
 begin
   case filter
     when 'bought' then
-      only_ids := array(select distinct catalog_item_id from private.bought_items(me.pharmacy_id));
+      only_ids := array(select distinct catalog_item_id from private.list_purchased_items(me.pharmacy_id));
     when 'low' then
       only_ids := private.list_low_stock_items(me.pharmacy_id);
     when 'all', 'in_stock' then

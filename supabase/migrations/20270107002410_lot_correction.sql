@@ -2,19 +2,19 @@
 
 create index on stock_movements (lot_id, id) where source = 'lot_correction';
 
--- Where the stock of a movement is now, after any later corrections of its lot's number or expiry.
-create function private.corrected_lot(lot uuid, movement bigint) returns uuid
+-- The id of the lot that holds the stock of `lot`, following the corrections made after `after_movement_id`.
+create function private.resolve_corrected_lot(lot uuid, after_movement_id bigint) returns uuid
 language plpgsql stable as $$
 declare
-  arrival stock_movements;
+  inbound stock_movements;
 begin
-  select moved_in.* into arrival
+  select moved_in.* into inbound
   from stock_movements as moved_out
   join stock_movements as moved_in on moved_in.ref_id = moved_out.ref_id and moved_in.qty > 0
-  where moved_out.source = 'lot_correction' and moved_out.lot_id = lot and moved_out.id > movement
+  where moved_out.source = 'lot_correction' and moved_out.lot_id = lot and moved_out.id > after_movement_id
     and moved_out.qty < 0
   order by moved_out.id limit 1;
-  return case when found then private.corrected_lot(arrival.lot_id, arrival.id) else lot end;
+  return case when found then private.resolve_corrected_lot(inbound.lot_id, inbound.id) else lot end;
 end $$;
 
 create function private.correction_json(correction uuid) returns jsonb

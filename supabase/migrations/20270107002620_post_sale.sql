@@ -88,7 +88,8 @@ language plpgsql stable strict as $$
 begin
   return (
     select jsonb_agg(jsonb_build_object('qty', qty, 'lot_id', coalesce(
-             (private.first_count_since(lot_id, sold_at)).lot_id, private.corrected_lot(lot_id, last_correction_id))))
+             (private.first_count_since(lot_id, sold_at)).lot_id,
+             private.resolve_corrected_lot(lot_id, last_correction_id))))
     from jsonb_to_recordset(claims) as claim (lot_id uuid, qty bigint),
     lateral (select coalesce(max(id), 0) as last_correction_id from stock_movements
              where lot_id = claim.lot_id and source = 'lot_correction' and at <= sold_at) as before_sale);

@@ -1,6 +1,6 @@
 -- Voiding puts the goods back into the lots they came from, at the value they left with.
 
--- What a sale took, each with the latest count since then, if there has been one. `lot_id` is the lot that was counted;
+-- The stock movements of `sale`, each with its lot's latest later count, if any. `lot_id` is the lot that was counted;
 -- `current_lot_id` follows any correction of the lot's number or expiry since the sale.
 create function private.list_sold_goods(sale sales)
 returns table (current_lot_id uuid, type movement_type, qty bigint, value bigint, line_no integer, lot_id uuid,
@@ -8,7 +8,7 @@ returns table (current_lot_id uuid, type movement_type, qty bigint, value bigint
 language sql stable as $$
   select current_lot_id, type, -qty, -value, line_no, latest.*
   from stock_movements as sold
-  cross join private.corrected_lot(sold.lot_id, sold.id) as current_lot_id
+  cross join private.resolve_corrected_lot(sold.lot_id, sold.id) as current_lot_id
   left join lateral (select lot_id, stock_check_id, counted_at from stock_check_lines
                      where lot_id in (sold.lot_id, current_lot_id) and result = 'posted' and counted_at >= sold.at
                      order by counted_at desc limit 1) as latest on true

@@ -59,7 +59,7 @@ begin
                            where pharmacy_id = entry.pharmacy_id and name = private.authority_unit_name(unit)), unit),
       'quantity', qty, 'batch_no', lot_no, 'expiry_date', expiry, 'price', round(value / qty, 2)
     ) order by products.name, expiry, lot_no), '[]')
-    from (select private.corrected_lot(lot_id, last_movement) as id, sum(qty) as qty, sum(value) as value
+    from (select private.resolve_corrected_lot(lot_id, last_movement) as id, sum(qty) as qty, sum(value) as value
           from private.reported_lots(entry) group by 1) as reported
     join lots using (id) join products on products.id = product_id
     where is_medicine);

@@ -94,7 +94,7 @@ begin
       where exists (select from lacking)
         and exists (select from private.unsent_opening(me.pharmacy_id) where not private.has_left(stage))
     ), corrected as materialized (
-      select private.corrected_lot(lot_id, last_movement) as id from reported where last_movement is not null
+      select private.resolve_corrected_lot(lot_id, last_movement) as id from reported where last_movement is not null
     ), gaps as (
       select products.id, name, ingredient, maker, unit, bool_or(lacks_reg_no) as lacks_reg_no,
              bool_or(lacks_unit) as lacks_unit, bool_or(lacks_lot) as lacks_lot

@@ -1,4 +1,4 @@
--- What the schema itself guarantees, even against the database's owner.
+-- Invariants that the schema enforces for every role, including the database owner.
 begin;
 create extension if not exists pgtap with schema extensions;
 select plan(9);
@@ -22,33 +22,34 @@ execute insert_movement('in', 30, 36000);
 execute insert_movement('sale', -4, null);
 
 select results_eq('select qty_on_hand, cost from lots, ids where id = lot', 'values (36::bigint, 1150::bigint)',
-  'a lot is the sum of its movements, at the weighted average of its receipts');
+  'qty_on_hand sums the movements, at the weighted average cost of the receipts');
 
 select results_eq('select value from stock_movements, ids where lot_id = lot and qty < 0', 'values (-4600::bigint)',
-  'stock leaves at that average');
+  'an outgoing movement is valued at the average cost');
 
-select throws_like($$ execute insert_movement('sale', -37, null) $$, '%lots_never_short%', 'a lot never goes below zero');
+select throws_like($$ execute insert_movement('sale', -37, null) $$, '%lots_never_short%',
+  'qty_on_hand cannot be negative');
 
 select throws_like('update lots set qty_reserved = 37 from ids where id = lot', '%lots_never_short%',
-  'no more is reserved than is on hand');
+  'qty_reserved cannot exceed qty_on_hand');
 
 select throws_ok('update stock_movements set qty = 1 from ids where lot_id = lot', 'forbidden',
-  'a movement cannot be altered');
+  'a movement cannot be updated');
 
 select throws_ok('delete from stock_movements using ids where lot_id = lot', 'forbidden',
-  'a movement cannot be removed');
+  'a movement cannot be deleted');
 
 select throws_ok($$ update products set unit = 'vỉ' from ids where id = product $$, 'unit_fixed',
-  'the base unit is fixed once stock has moved');
+  'the unit of a product with movements cannot be updated');
 
 select throws_like($$ insert into lots (pharmacy_id, product_id, lot_no) select other_pharmacy, product, 'L02' from ids $$,
-  '%foreign key%', 'a row cannot point into another pharmacy');
+  '%foreign key%', 'a lot cannot reference a product of another pharmacy');
 
 select results_eq(
   $$ select private.lot_available(lots, private.vietnam_day(instant))
      from lots, ids, unnest(array['2030-03-31 23:59+07', '2030-04-01 00:00+07']::timestamptz[]) as instant
      where id = lot order by instant $$,
-  array[36, 0]::bigint[], 'a lot is good until midnight of its expiry day in Vietnam');
+  array[36, 0]::bigint[], 'a lot is available until midnight of its expiry day in Vietnam');
 
 select * from finish();
 rollback;
