@@ -25,6 +25,12 @@ function writeArticle(slug, markdown) {
   return path;
 }
 
+async function insertArticle() {
+  const slug = uniqueWord();
+  await sql`insert into news_items ${sql({ slug, title: 'Thu hồi', body: 'Lô A' })}`;
+  return slug;
+}
+
 const readArticles = async (slug) => [
   ...(await sql`select title, body from news_items where slug = ${slug}`),
 ];
@@ -56,11 +62,14 @@ test('news publish updates the article with the same file name', async () => {
   await sql`delete from news_items where slug = ${slug}`;
 });
 
-test('news withdraw removes an article that news list prints', async () => {
-  const slug = uniqueWord();
-  await sql`insert into news_items ${sql({ slug, title: 'Thu hồi', body: 'Lô A' })}`;
+test('news list prints an article', async () => {
+  const slug = await insertArticle();
   expect(await runOperator('news', 'list')).toContain(slug);
+  await sql`delete from news_items where slug = ${slug}`;
+});
 
+test('news withdraw deletes an article', async () => {
+  const slug = await insertArticle();
   await runOperator('news', 'withdraw', slug);
   expect(await readArticles(slug)).toEqual([]);
 });
@@ -70,10 +79,15 @@ test('news publish rejects a file without a title', async () => {
   await expect(runOperator('news', 'publish', path)).rejects.toThrow('needs a "# Title" line');
 });
 
-test('deletions complete deletes the profile of a request that deletions list prints', async () => {
+test('deletions list prints an open request', async () => {
   const staff = await givenStaff(await givenOwner());
   const { id } = await staff.send(requestDeletion, {});
   expect(await runOperator('deletions', 'list')).toContain(id);
+});
+
+test("deletions complete deletes the requester's profile", async () => {
+  const staff = await givenStaff(await givenOwner());
+  const { id } = await staff.send(requestDeletion, {});
 
   await runOperator('deletions', 'complete', id);
   expect(await sql`select id from profiles where id = ${staff.profile.id}`).toHaveLength(0);

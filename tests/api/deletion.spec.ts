@@ -84,12 +84,15 @@ test("deleting a supplier's only representative stops new orders and keeps the o
   await removeTenants([seller.supplier.id]);
 });
 
-test('the operator sees and completes the request of a user without a profile', async () => {
+test('the operator can list the request of a user without a profile', async () => {
   const user = await signUp(newLogin());
   const { id } = await user.send(requestDeletion, {});
   const { requests } = await asOperator().send(openDeletionRequests, {});
   expect(requests).toContainEqual(expect.objectContaining({ id, name: null, closes_business: false }));
+});
 
+test('deletion removes a user without a profile from every table', async () => {
+  const user = await signUp(newLogin());
   await deleteDataOf(user);
   expect(await tablesHolding([user.email])).toEqual([]);
 });

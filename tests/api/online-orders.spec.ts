@@ -167,7 +167,7 @@ const receiveOrderDirectly = (owner, fields) =>
     ...fields,
   });
 
-test('a plain read shows a new order past its deadline as expired', async () => {
+test('a direct select returns a new order past its deadline as expired', async () => {
   const owner = await givenOwner();
   await receiveOrderDirectly(owner, { deadline: minutesFromNow(-1) });
 

@@ -101,7 +101,7 @@ test('an expired lot, and a known lot with another expiry, are taken after a con
   ]);
 });
 
-test('a cost above the sell price is pointed out', async ({ open }) => {
+test('a cost above the sell price shows a warning', async ({ open }) => {
   const { page } = await startedReceipt(open);
   const caution = text(page, 'It costs more than you sell it for, 1,000 ₫/viên.');
   await fillIn(page, { 'Cost per viên': '1001' });

@@ -4,14 +4,15 @@ import { voidSale } from '@contracts/sales';
 
 import { button, expect, field, fillIn, sheet, tab, test, text } from '../support/browser';
 import { givenOwner, givenProduct, givenStaff } from '../support/given';
+import { group } from '../support/orderScreens';
 import { givenSaleAt, lineOf, sell } from '../support/sales';
+import { downloadFile } from '../support/sheets';
 
 const OWNER_NAME = 'Lý Thanh Mai';
 const STAFF_NAME = 'Hồ Gia Huy';
 
-const findCard = (page, name) => page.getByRole('group', { name, exact: true });
 const findChart = (page) => page.getByRole('img', { name: 'Bar chart' });
-const findSelectedPeriod = (page) => findCard(page, 'Takings').getByRole('status');
+const findSelectedPeriod = (page) => group(page, 'Takings').getByRole('status');
 
 /** The product sells at 1,000 and costs 600. */
 async function givenPharmacy() {
@@ -37,14 +38,13 @@ async function openAprilReport(open) {
 
   const page = await open(owner, '/reports');
   await selectDateRange(page, '01/04/2026', '30/04/2026');
-  await expect(findCard(page, 'Takings')).toContainText('30,000 ₫');
+  await expect(group(page, 'Takings')).toContainText('30,000 ₫');
   return page;
 }
 
 async function downloadWorkbook(page) {
-  const download = page.waitForEvent('download');
-  await button(page, 'Export to Excel').click();
-  return (await download).path();
+  const { buffer } = await downloadFile(page, 'Export to Excel');
+  return buffer;
 }
 
 test('Acceptance 10: Staff permissions', async ({ open }) => {
@@ -54,14 +54,14 @@ test('Acceptance 10: Staff permissions', async ({ open }) => {
 
   const page = await open(staff);
   await tab(page, 'Reports').click();
-  await expect(findCard(page, 'Total')).toHaveText('Total2,000 ₫');
-  await expect(findCard(page, 'By employee')).toContainText(`${STAFF_NAME}2,000 ₫`);
+  await expect(group(page, 'Total')).toHaveText('Total2,000 ₫');
+  await expect(group(page, 'By employee')).toContainText(`${STAFF_NAME}2,000 ₫`);
   await expect(text(page, /[79],000/)).toHaveCount(0);
   await expect(text(page, OWNER_NAME)).toHaveCount(0);
   await expect(text(page, 'Gross profit')).toHaveCount(0);
   await expect(field(page, 'Whose sales?')).toHaveCount(0);
 
-  await button(findCard(page, 'Top products'), product.name).click();
+  await button(group(page, 'Top products'), product.name).click();
   await expect(button(page, 'Lot L01')).toBeVisible();
   await expect(button(page, 'Edit product')).toHaveCount(0);
   await page.goto(`/product-editor?id=${product.id}`);
@@ -70,8 +70,8 @@ test('Acceptance 10: Staff permissions', async ({ open }) => {
 
 test('a month is compared with the previous month', async ({ open }) => {
   const page = await openAprilReport(open);
-  await expect(findCard(page, 'Takings')).toContainText('+50%');
-  await expect(findCard(page, 'Takings')).toContainText('20,000 ₫ (01/03 – 31/03/2026)');
+  await expect(group(page, 'Takings')).toContainText('+50%');
+  await expect(group(page, 'Takings')).toContainText('20,000 ₫ (01/03 – 31/03/2026)');
 });
 
 test('the chart groups sales by day, week and month', async ({ open }) => {
@@ -105,11 +105,11 @@ test('the employee filter applies to every card', async ({ open }) => {
   const page = await openAprilReport(open);
   await field(page, 'Whose sales?').selectOption({ label: STAFF_NAME });
 
-  await expect(findCard(page, 'Total')).toHaveText('Total5,000 ₫');
-  await expect(findCard(page, 'Top products')).toContainText('Paracetamol 500mg5,000 ₫');
-  await expect(findCard(page, 'By payment type')).toContainText('Card5,000 ₫');
-  await expect(findCard(page, 'By employee')).not.toContainText(OWNER_NAME);
-  await expect(findCard(page, 'Gross profit')).toContainText('Gross profit2,000 ₫');
+  await expect(group(page, 'Total')).toHaveText('Total5,000 ₫');
+  await expect(group(page, 'Top products')).toContainText('Paracetamol 500mg5,000 ₫');
+  await expect(group(page, 'By payment type')).toContainText('Card5,000 ₫');
+  await expect(group(page, 'By employee')).not.toContainText(OWNER_NAME);
+  await expect(group(page, 'Gross profit')).toContainText('Gross profit2,000 ₫');
 });
 
 test('a date range over the limit is rejected beside its field', async ({ open }) => {
@@ -122,7 +122,7 @@ test('the report is refetched when its tab regains focus', async ({ open }) => {
   const { owner, product } = await givenPharmacy();
   const sale = await sell(owner, [lineOf(product, 3)]);
   const page = await open(owner, '/reports');
-  await expect(findCard(page, 'Takings')).toContainText('3,000 ₫');
+  await expect(group(page, 'Takings')).toContainText('3,000 ₫');
 
   await tab(page, 'More').click();
   await owner.send(voidSale, { id: sale.id, reason: 'Nhầm' });

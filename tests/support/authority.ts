@@ -86,7 +86,7 @@ export async function withStrictStandIn(work) {
 }
 
 /** The authority functions in this process, for settings other than the local ones. Takes a `Request`. */
-function functionsWith(settings) {
+function createAuthorityHandler(settings) {
   const dependencies = {
     publicDatabase: signedOut().client,
     secretDatabase: asOperator().client,
@@ -96,9 +96,9 @@ function functionsWith(settings) {
   return (request) => handlers[request.url.split('authority_')[1]](dependencies)(request);
 }
 
-/** `member`, with the authority functions answered by `functionsWith(settings)`. */
+/** `member`, with the authority functions answered by `createAuthorityHandler(settings)`. */
 export async function deployedWith(member, settings) {
-  const functions = functionsWith(settings);
+  const functions = createAuthorityHandler(settings);
   const connection = connect(local().url, local().publishableKey, (url, init) =>
     String(url).includes('/functions/v1/authority_') ? functions(new Request(url, init)) : fetch(url, init),
   );
@@ -108,7 +108,7 @@ export async function deployedWith(member, settings) {
 
 /** The same for a browser's page. */
 export async function deployOnPage(page, settings) {
-  const functions = functionsWith(settings);
+  const functions = createAuthorityHandler(settings);
   await page.route('**/functions/v1/authority_*', async (route) => {
     const sent = route.request();
     const reply = await functions(

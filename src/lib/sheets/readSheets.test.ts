@@ -19,11 +19,15 @@ const buildWorkbook = (rows) => writeWorkbook([{ name: 'Giá', rows }]);
 const readFirstSheet = async (bytes) => (await readSheets(bytes))[0].rows;
 
 /** Returns 'ok' or the `SheetError` code. Any other error fails the test. */
-const getReadStatus = (bytes) =>
-  readSheets(bytes).then(
-    () => 'ok',
-    (error) => (error instanceof SheetError ? error.code : Promise.reject(error)),
-  );
+async function getReadStatus(bytes) {
+  try {
+    await readSheets(bytes);
+    return 'ok';
+  } catch (error) {
+    if (error instanceof SheetError) return error.code;
+    throw error;
+  }
+}
 
 async function buildWorkbookWithXml(rowsXml) {
   const entries = unzipSync(await buildWorkbook(TABLE));

@@ -6,6 +6,15 @@ import { orderOf } from '../../support/given';
 import { countOf, receiptOf } from '../../support/goods';
 import { lineOf, minutesAgo, saleOf } from '../../support/sales';
 
+const SIGNED_IN_CALLERS = [
+  'owner',
+  'staff',
+  'supplier',
+  'unapprovedSupplier',
+  'deactivatedStaff',
+  'userWithoutProfile',
+];
+
 const allowCallers = (allowedCallers, inputsByName) =>
   Object.entries(inputsByName).map(([name, input]) => ({ name, allowedCallers, input }));
 const pickId = ({ id }) => ({ id });
@@ -124,29 +133,15 @@ export function listExpectedFunctions(dataset) {
       purchase_order_detail: pickId(dataset.shippedOrder),
       update_profile: { id: callers.staff.profile.id, name },
     }),
-    ...allowCallers(
-      ['owner', 'staff', 'supplier', 'unapprovedSupplier', 'deactivatedStaff', 'userWithoutProfile'],
-      {
-        create_pharmacy: { user_name: name, name, license_no: name, province: 'Huế', district: name },
-        deletion_outlook: {},
-        join_pharmacy: { user_name: name, invite_code: callers.owner.pharmacy.invite_code },
-        my_account: {},
-        request_deletion: {},
-        register_supplier: { user_name: name, name, tax_code: '0312345678' },
-      },
-    ),
-    ...allowCallers(
-      [
-        'owner',
-        'staff',
-        'supplier',
-        'unapprovedSupplier',
-        'deactivatedStaff',
-        'userWithoutProfile',
-        'operator',
-      ],
-      { ping: {} },
-    ),
+    ...allowCallers(SIGNED_IN_CALLERS, {
+      create_pharmacy: { user_name: name, name, license_no: name, province: 'Huế', district: name },
+      deletion_outlook: {},
+      join_pharmacy: { user_name: name, invite_code: callers.owner.pharmacy.invite_code },
+      my_account: {},
+      request_deletion: {},
+      register_supplier: { user_name: name, name, tax_code: '0312345678' },
+    }),
+    ...allowCallers([...SIGNED_IN_CALLERS, 'operator'], { ping: {} }),
     ...allowCallers(['operator'], {
       approve_supplier: { supplier_id },
       authority_awaited: { pharmacy_id, ...dateRange },
