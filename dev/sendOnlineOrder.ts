@@ -8,7 +8,8 @@ async function findPharmacyId(idOrEmail: string) {
   const [member] = await database()<{ pharmacy_id: string }[]>`
     select pharmacy_id from profiles join auth.users on users.id = auth_id
     where active and pharmacy_id is not null and ${idOrEmail} in (pharmacy_id::text, email)`;
-  if (!member) throw new Error(`The local Supabase has no pharmacy for ${idOrEmail}.`);
+  if (!member)
+    throw new Error(`The local Supabase has no pharmacy with the id or member email "${idOrEmail}".`);
   return member.pharmacy_id;
 }
 

@@ -44,7 +44,7 @@ function findEagerPackages({ platform, fileName, modulePaths }: Bundle) {
   ).map((packageName) => `loads ${packageName} at startup`);
 }
 
-/** Returns one message for each thing in `bundle` that a release must not contain. */
+/** Returns one message for each module, credential or key in `bundle` that a release must not contain. */
 export function findViolations(bundle: Bundle): string[] {
   return [
     ...findNonAppModules(bundle),

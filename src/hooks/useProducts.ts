@@ -8,7 +8,7 @@ import type { Product } from '@contracts/stockCopy';
 
 import type { ReadState } from './useRead';
 
-/** Keeps the phone's copy as fresh as any other read: on mount, focus and reconnect, and after every command. */
+/** Refetches the local stock copy on mount, focus and reconnect, and after every command. */
 export function useStockRefresh() {
   return useQuery({
     queryKey: ['stock copy'],

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import { fold } from '@rules/text';
+import { fold, foldWithoutSpaces } from '@rules/text';
 
 import { dotted, formatQty } from './format';
 
@@ -25,8 +25,6 @@ function describePack({ unit, pack_size, base_unit, packing }: Packed): string {
   const holdsOthers = pack_size !== null && base_unit !== null && (pack_size > 1 || base_unit !== unit);
   return holdsOthers ? `${container} ${formatQty(pack_size, base_unit)}` : packing || container;
 }
-
-const foldWithoutSpaces = (text: string) => fold(text).replaceAll(' ', '');
 
 /** `strength`, or an empty string if `name` already contains it. */
 export const describeStrength = ({ name, strength }: { name: string; strength: string }) =>

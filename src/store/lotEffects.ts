@@ -16,7 +16,7 @@ function listLotEvents(item: QueueItem) {
       .flatMap(({ lots }) => lots)
       .map(({ lot_id, qty }) => ({ ...NO_EFFECT, lot_id, at: item.made_at, soldQty: qty }));
   }
-  // A count never raises stock here: only the server knows all that has left the lot since it was made.
+  // A count never raises stock here: only the server has every movement of the lot after `counted_at`.
   return item.input.lines.map(({ lot_id, counted, counted_at }) => ({
     ...NO_EFFECT,
     lot_id,

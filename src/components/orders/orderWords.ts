@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 
 import { addDays } from '@/lib/clock';
-import { formatDay, formatPercent } from '@/lib/format';
+import { formatAuthor, formatDay, formatPercent } from '@/lib/format';
 import type { Tone } from '@/theme/tokens';
 import type { FullOrder, PurchaseOrder, PurchaseOrderStatus, TrailStep } from '@contracts/orders';
 
@@ -27,13 +27,16 @@ export const describeStatus = (status: PurchaseOrderStatus) =>
 export function describeStep({ step, user_name, reason }: TrailStep) {
   return {
     what: step === 'received' ? t`Received into stock` : describeStatus(step),
-    who: user_name ?? t`Former member`,
+    who: formatAuthor(user_name),
     // Only a confirmation of nothing rejects without a reason.
     why: reason ?? (step === 'rejected' ? t`None of the items is available.` : null),
   };
 }
 
 export const countItems = (count: number) => plural(count, { one: '# item', other: '# items' });
+
+export const formatRestockCount = (toRestock: number) =>
+  plural(toRestock, { one: '# product to restock', other: '# products to restock' });
 
 export const countShort = (count: number) =>
   plural(count, { one: '# item is short', other: '# items are short' });

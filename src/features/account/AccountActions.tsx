@@ -12,14 +12,14 @@ import { signOut } from '@/store/session';
 
 export function AccountActions() {
   const waiting = useWaitingCount();
-  const [confirming, setConfirming] = useState(false);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <Card>
       <Rows>
         <Row
           leading={<Tile icon="log-out-outline" tone="muted" />}
           title={t`Sign out`}
-          onPress={() => (waiting ? setConfirming(true) : signOut())}
+          onPress={() => (waiting ? setIsConfirmingSignOut(true) : signOut())}
         />
         <Row
           leading={<Tile icon="trash-outline" tone="danger" />}
@@ -27,14 +27,14 @@ export function AccountActions() {
           onPress={() => router.push('/delete-data')}
         />
       </Rows>
-      {confirming && (
+      {isConfirmingSignOut && (
         <ConfirmSheet
           danger
           title={plural(waiting, { one: '# item has not been sent', other: '# items have not been sent' })}
           message={t`Your queued sales and stock checks stay on this phone, and are sent only when you sign in here again.`}
           confirmLabel={t`Sign out anyway`}
           onConfirm={signOut}
-          onClose={() => setConfirming(false)}
+          onClose={() => setIsConfirmingSignOut(false)}
         />
       )}
     </Card>

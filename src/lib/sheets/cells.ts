@@ -30,11 +30,11 @@ const MIN_ROUNDED_INTEGER = 1e15;
 const TRUE_VALUES = ['co', 'x', '1', 'yes', 'y', 'true', 'dung'];
 const FALSE_VALUES = ['khong', 'ko', '0', 'no', 'n', 'false', 'sai'];
 
-function createTextReader(maxLength: number, tooLong: CellProblem): CellReader<string> {
+function createTextReader(maxLength: number, tooLongProblem: CellProblem): CellReader<string> {
   return (cell) => {
     const value = String(cell);
     if (FORMULA_ERROR.test(value)) return { problem: 'formula_error' };
-    return value.length > maxLength ? { problem: tooLong } : { value };
+    return value.length > maxLength ? { problem: tooLongProblem } : { value };
   };
 }
 

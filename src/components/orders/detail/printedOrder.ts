@@ -33,7 +33,7 @@ function quantityColumns(lines: OrderedLine[]) {
 
 function lineTable(lines: OrderedLine[]) {
   const quantities = quantityColumns(lines);
-  const row = (line: OrderedLine, index: number) =>
+  const renderRow = (line: OrderedLine, index: number) =>
     html`<tr>
       <td>${index + 1}</td>
       <td class="item">
@@ -54,7 +54,7 @@ function lineTable(lines: OrderedLine[]) {
         )}
       </tr>
     </thead>
-    ${lines.map(row)}
+    ${lines.map(renderRow)}
   </table>`;
 }
 

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
+import { formatRestockCount } from '@/components/orders/orderWords';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
@@ -17,7 +18,7 @@ export function ThingsToDo({ summary }: { summary: HomeSummary }) {
     {
       count: toRestock,
       tile: <Tile icon="sparkles-outline" />,
-      title: plural(toRestock, { one: '# product to restock', other: '# products to restock' }),
+      title: formatRestockCount(toRestock),
       detail: t`See who has the best price`,
       href: '/restock',
     },

@@ -58,14 +58,14 @@ export const LineInCart = memo(function LineInCart({ itemId, cheaper }: Props) {
   if (!line) return null;
   const { id, unit, price, qty } = line;
   const name = formatItemTitle(line);
-  const compare = () => openComparison({ item: id, qty });
+  const compareOffers = () => openComparison({ item: id, qty });
   return (
     <View className="bg-card px-4">
       <Divider />
       <SwipeToRemove onRemove={() => remove(line)}>
         <View className="gap-1.5 bg-card py-3">
           <View className="flex-row items-start">
-            <Touch onPress={compare} className="min-h-11 flex-1 gap-0.5">
+            <Touch onPress={compareOffers} className="min-h-11 flex-1 gap-0.5">
               <ItemTitle item={line} />
             </Touch>
             <Touch
@@ -98,7 +98,7 @@ export const LineInCart = memo(function LineInCart({ itemId, cheaper }: Props) {
               tone="deal"
               icon="pricetag-outline"
               message={describeSaving(cheaper)}
-              action={{ label: t`Compare`, onPress: compare }}
+              action={{ label: t`Compare`, onPress: compareOffers }}
             />
           )}
         </View>

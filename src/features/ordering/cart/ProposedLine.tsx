@@ -13,7 +13,7 @@ import { formatMoney, formatQty } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
 import type { Offer } from '@contracts/marketplace';
 
-import { combined, calculateSelectionTotal, type OfferSelection } from './cart';
+import { mergeSelections, calculateSelectionTotal, type OfferSelection } from './cart';
 import { setCartQuantities, useCartQty } from './store';
 import { openComparison } from '../compare/navigation';
 import { OfferTitle } from '../marketplace/OfferTitle';
@@ -31,10 +31,10 @@ interface Props extends OfferSelection {
 export function ProposedLine({ offer, qty, onQty, withSupplier, children }: Props) {
   const cartQty = useCartQty(offer.id);
   const inCart = formatQty(cartQty, offer.unit);
-  const compare = () => openComparison({ item: offer.id, qty });
+  const compareOffers = () => openComparison({ item: offer.id, qty });
   return (
     <View className="gap-2">
-      <Touch onPress={compare} className="min-h-11 gap-0.5">
+      <Touch onPress={compareOffers} className="min-h-11 gap-0.5">
         <OfferTitle offer={offer} withSupplier={withSupplier} />
       </Touch>
       {offer.in_stock ? (
@@ -48,7 +48,11 @@ export function ProposedLine({ offer, qty, onQty, withSupplier, children }: Prop
           )}
         </>
       ) : (
-        <Notice tone="danger" message={t`Out of stock`} action={{ label: t`Compare`, onPress: compare }} />
+        <Notice
+          tone="danger"
+          message={t`Out of stock`}
+          action={{ label: t`Compare`, onPress: compareOffers }}
+        />
       )}
     </View>
   );
@@ -70,7 +74,7 @@ interface AddProps {
 
 /** The main button: puts the lines that are in stock and above zero in the carts, and opens them. */
 export function AddProposed({ proposed, label, busy, onAdded }: AddProps) {
-  const selections = combined(proposed.filter(({ offer, qty }) => offer.in_stock && qty > 0));
+  const selections = mergeSelections(proposed.filter(({ offer, qty }) => offer.in_stock && qty > 0));
   const items = countItems(selections.length);
   const add = () => {
     haptics.tap();

@@ -1,11 +1,11 @@
 import {
   calculateSelectionTotal,
-  combined,
+  mergeSelections,
   lessOrdered,
   oldTotalOf,
   repriced,
   totalOf,
-  withQuantities,
+  applySelections,
   withRestored,
 } from './cart';
 
@@ -32,7 +32,7 @@ const offer = (id, changes = {}) => ({
 const buildSelections = (quantities) =>
   Object.entries(quantities).map(([id, qty]) => ({ offer: offer(id), qty }));
 const cartsOf = (quantities, carts = []) =>
-  withQuantities(carts, buildSelections(quantities), () => `order ${carts.length}`);
+  applySelections(carts, buildSelections(quantities), () => `order ${carts.length}`);
 const contents = ({ lines }) => lines.map(({ id, qty }) => `${qty} ${id}`);
 const onTerms = (cart, ...offers) =>
   repriced(cart, new Map(offers.map((today) => [today.id, today])), new Set(['a']));
@@ -44,7 +44,7 @@ test('setting quantities twice doubles nothing and keeps the order id', () => {
 
 test('each supplier has a cart of its own', () => {
   const other = { offer: offer('b', { supplier_id: 'second', percent: 2.3, price: 10_500 }), qty: 1 };
-  const carts = withQuantities(cartsOf({ a: 10 }), [other], () => 'another');
+  const carts = applySelections(cartsOf({ a: 10 }), [other], () => 'another');
   expect(carts.map((cart) => totalOf([cart]))).toEqual([950_000, 10_258]);
 });
 
@@ -54,7 +54,7 @@ test("a selection's total applies each supplier's discount to that supplier's li
 });
 
 test('an item listed twice is selected once, with both quantities', () => {
-  expect(combined([...buildSelections({ a: 2, b: 1 }), ...buildSelections({ a: 3 })])).toEqual(
+  expect(mergeSelections([...buildSelections({ a: 2, b: 1 }), ...buildSelections({ a: 3 })])).toEqual(
     buildSelections({ a: 5, b: 1 }),
   );
 });

@@ -40,7 +40,7 @@ export interface OfferSelection {
 }
 
 /** Adds up the quantities of an item that is selected more than once. */
-export function combined(selections: readonly OfferSelection[]): OfferSelection[] {
+export function mergeSelections(selections: readonly OfferSelection[]): OfferSelection[] {
   const byItem = new Map<string, OfferSelection>();
   for (const { offer, qty } of selections)
     byItem.set(offer.id, { offer, qty: qty + (byItem.get(offer.id)?.qty ?? 0) });
@@ -57,15 +57,16 @@ const withSeller = (cart: Cart, terms: Seller): Cart => ({
 });
 
 /** Sets quantities, on the terms of the offers given. Zero removes a line, and a cart goes with its last line. */
-export function withQuantities(
+export function applySelections(
   carts: readonly Cart[],
   selections: readonly OfferSelection[],
-  newId: () => string,
+  createOrderId: () => string,
 ) {
   const bySupplier = new Map(carts.map((cart) => [cart.supplier_id, cart]));
-  for (const [supplierId, latest] of new Map(selections.map(({ offer }) => [offer.supplier_id, offer]))) {
-    const terms = seller.parse(latest);
-    const cart = bySupplier.get(supplierId) ?? { ...terms, order_id: newId(), note: '', lines: [] };
+  const latestOfferBySupplier = new Map(selections.map(({ offer }) => [offer.supplier_id, offer]));
+  for (const [supplierId, latestOffer] of latestOfferBySupplier) {
+    const terms = seller.parse(latestOffer);
+    const cart = bySupplier.get(supplierId) ?? { ...terms, order_id: createOrderId(), note: '', lines: [] };
     const lines = new Map(cart.lines.map((kept) => [kept.id, kept]));
     for (const { offer, qty } of selections) {
       if (offer.supplier_id !== supplierId) continue;

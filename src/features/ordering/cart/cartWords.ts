@@ -4,6 +4,3 @@ export const countSuppliers = (count: number) => plural(count, { one: '# supplie
 
 export const describeDelivery = (days: number) =>
   plural(days, { 0: 'delivers the same day', one: 'delivers in # day', other: 'delivers in # days' });
-
-export const countProductsToRestock = (toRestock: number) =>
-  plural(toRestock, { one: '# product to restock', other: '# products to restock' });

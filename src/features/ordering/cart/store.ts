@@ -11,7 +11,7 @@ import {
   lessOrdered,
   supplierCart,
   type OfferSelection,
-  withQuantities,
+  applySelections,
   withRestored,
 } from './cart';
 
@@ -41,7 +41,7 @@ const changeLines = (change: (lines: CartLine[]) => CartLine[]) =>
 
 /** Sets each offer's quantity in its supplier's cart, so doing it twice doubles nothing. Zero removes. */
 export const setCartQuantities = (selections: readonly OfferSelection[]) =>
-  changeCarts((carts) => withQuantities(carts, selections, randomUUID));
+  changeCarts((carts) => applySelections(carts, selections, randomUUID));
 
 export const setLineQty = (itemId: string, qty: number) =>
   changeLines((lines) => lines.map((line) => (line.id === itemId ? { ...line, qty } : line)));

@@ -2,14 +2,13 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { formatRestockCount } from '@/components/orders/orderWords';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
 import { useRead } from '@/hooks/useRead';
 import { homeSummary } from '@contracts/home';
-
-import { countProductsToRestock } from '../cart/cartWords';
 
 /** The ways to fill a cart without browsing. */
 export function QuickWays() {
@@ -19,7 +18,7 @@ export function QuickWays() {
       <Row
         leading={<Tile icon="sparkles-outline" />}
         title={t`Restock suggestions`}
-        detail={restockCount ? countProductsToRestock(restockCount) : t`From your sales and stock`}
+        detail={restockCount ? formatRestockCount(restockCount) : t`From your sales and stock`}
         trailing={
           <Button
             small

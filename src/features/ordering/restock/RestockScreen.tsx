@@ -3,6 +3,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/navigation/Screen';
+import { formatRestockCount } from '@/components/orders/orderWords';
 import { Empty } from '@/components/ui/Empty';
 import { Notice } from '@/components/ui/Notice';
 import { RowList } from '@/components/ui/RowList';
@@ -16,7 +17,6 @@ import { buildPlanRows, hasOffer, listReplacedItemIds, type OfferedSuggestion } 
 import { PlanPiece } from './PlanPiece';
 import { forgetEarlierDays, setCover, usePlannedSelections, useRestock } from './store';
 import { CartShortcut } from '../cart/CartShortcut';
-import { countProductsToRestock } from '../cart/cartWords';
 import { AddProposed } from '../cart/ProposedLine';
 import { removeFromCarts } from '../cart/store';
 import { BrowseSuppliersButton } from '../marketplace/BrowseSuppliersButton';
@@ -86,7 +86,7 @@ export function RestockScreen() {
   return (
     <Screen
       title={t`Restock suggestions`}
-      subtitle={toRestock ? countProductsToRestock(toRestock) : undefined}
+      subtitle={toRestock ? formatRestockCount(toRestock) : undefined}
       offlineMessage={t`You're offline. Prices may be out of date, and the cart is kept.`}
       actions={<CartShortcut />}
       pinned={<CoverPicker cover={cover} />}

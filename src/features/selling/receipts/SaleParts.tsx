@@ -8,7 +8,14 @@ import { Fact, Totals } from '@/components/ui/Totals';
 import { formatMoney } from '@/lib/format';
 import type { Sale, SaleLine } from '@contracts/sales';
 
-import { describeDiscount, describeQty, describeSoldLot, lineAmount, saleFacts } from './saleWords';
+import {
+  describeDiscount,
+  describeQty,
+  describeSoldLot,
+  lineAmount,
+  listDiscountFacts,
+  saleFacts,
+} from './saleWords';
 
 export const DiscountNote = ({ off }: { off: number }) =>
   off > 0 && (
@@ -25,15 +32,10 @@ export const SaleFacts = ({ sale }: { sale: Sale }) => (
   </View>
 );
 
-export function SaleTotals({ sale: { total, discount } }: { sale: Pick<Sale, 'total' | 'discount'> }) {
+export function SaleTotals({ sale }: { sale: Pick<Sale, 'total' | 'discount'> }) {
   return (
-    <Totals label={t`Total`} total={total}>
-      {discount > 0 && (
-        <>
-          <Fact label={t`Subtotal`} value={formatMoney(total + discount)} />
-          <Fact label={t`Cart discount`} value={formatMoney(-discount)} tone="deal" />
-        </>
-      )}
+    <Totals label={t`Total`} total={sale.total}>
+      {sale.discount > 0 && listDiscountFacts(sale).map((fact) => <Fact key={fact.label} {...fact} />)}
     </Totals>
   );
 }

@@ -13,8 +13,8 @@ import {
   describeDiscount,
   describeQty,
   describeSoldLot,
-  discountFacts,
   lineAmount,
+  listDiscountFacts,
   saleFacts,
 } from './saleWords';
 
@@ -51,7 +51,7 @@ function buildReceiptRows(sale: Sale, pharmacy: Pharmacy, received: number | nul
       },
     ]),
     rule,
-    ...factRows(discountFacts(sale)),
+    ...listDiscountFacts(sale).map(({ label, value }) => ({ text: label, value })),
     { text: t`Total`, value: formatMoney(sale.total), look: 'bold' },
     ...factRows(cashFacts(sale.total, received)),
     rule,

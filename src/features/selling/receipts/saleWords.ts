@@ -36,11 +36,13 @@ export const saleFacts = (sale: Sale) =>
     [t`Prescription code`, sale.prescription_code],
   ]);
 
-export const discountFacts = ({ total, discount }: Pick<Sale, 'total' | 'discount'>) =>
-  present([
-    [t`Subtotal`, discount > 0 && formatMoney(total + discount)],
-    [t`Cart discount`, discount > 0 && formatMoney(-discount)],
-  ]);
+export function listDiscountFacts({ total, discount }: Pick<Sale, 'total' | 'discount'>) {
+  if (discount <= 0) return [];
+  return [
+    { label: t`Subtotal`, value: formatMoney(total + discount) },
+    { label: t`Cart discount`, value: formatMoney(-discount), tone: 'deal' as const },
+  ];
+}
 
 export const cashFacts = (total: number, received: number | null) =>
   present([

@@ -54,7 +54,7 @@ function GroupsSheet({ groups, ticks, onChange, onClose }: Props & { onClose: ()
 }
 
 export function MedicineGroups(props: Props) {
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const count = formatNumber(props.groups.filter(({ name }) => isMedicineGroup(name, props.ticks)).length);
   const total = formatNumber(props.groups.length);
   return (
@@ -63,9 +63,9 @@ export function MedicineGroups(props: Props) {
         leading={<Tile icon="medkit-outline" tone="warning" />}
         title={t`Which groups are medicines?`}
         detail={t`${count} of ${total} ticked`}
-        onPress={() => setSheetOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <GroupsSheet {...props} onClose={() => setSheetOpen(false)} />}
+      {isSheetOpen && <GroupsSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -38,7 +38,8 @@ function formatField(item: ItemFields, field: Field) {
 export function ItemChanges({ before, item }: MatchedRow) {
   const labels = fieldLabels();
   const changedFields = fieldsOf(labels).filter((field) => cellOf(before, field) !== cellOf(item, field));
-  const priceChangePercent = before.price && Math.round((100 * (item.price - before.price)) / before.price);
+  const priceChangePercent =
+    before.price === 0 ? 0 : Math.round((100 * (item.price - before.price)) / before.price);
   return (
     <>
       <About item={item} />

@@ -10,6 +10,8 @@ export function fold(words: string): string {
     .trim();
 }
 
+export const foldWithoutSpaces = (text: string) => fold(text).replaceAll(' ', '');
+
 /** A test for folded text that holds every word of the query, in any order. */
 export function matcherFor(query: string): (folded: string) => boolean {
   const words = fold(query).split(' ');

@@ -33,15 +33,15 @@ interface Props {
   onCountLot: (shelved: ShelvedLot) => void;
 }
 
-/** The count screen without its sheet. Memoised, so that moving the sheet to the next lot skips it. */
+/** The count screen without its sheet. Memoized, so it does not re-render when the sheet changes lot. */
 export const CountList = memo(function CountList(props: Props) {
   const { rows, groups, counts, recounts, selection, setSelection, onCountLot } = props;
   const { filter, query = '', scannedId } = selection;
-  const read = useProducts();
+  const productsQuery = useProducts();
   const showAllLots = () => setSelection(ALL_LOTS);
 
-  const list = useRef<FlashListRef<ShelvedLot>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [selection]);
+  const listRef = useRef<FlashListRef<ShelvedLot>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [selection]);
 
   const scanner = useProductScanner(({ product, scan }) => {
     const lot = evidentLot(product, scan);
@@ -87,15 +87,15 @@ export const CountList = memo(function CountList(props: Props) {
       }
     >
       <RowList
-        ref={list}
+        ref={listRef}
         rows={rows}
-        read={read}
+        read={productsQuery}
         keyOf={({ lot }) => lot.id}
         renderRow={(shelved) => (
           <LotToCount
             shelved={shelved}
             count={counts[shelved.lot.id]}
-            cameBack={recounts.get(shelved.lot.id)}
+            rejectedCount={recounts.get(shelved.lot.id)}
             onPress={onCountLot}
           />
         )}
@@ -113,7 +113,7 @@ export const CountList = memo(function CountList(props: Props) {
               <Chips
                 choices={filterChoices(groups, filter)}
                 value={filter}
-                onChange={(chosen) => setSelection({ filter: chosen })}
+                onChange={(selectedFilter) => setSelection({ filter: selectedFilter })}
               />
             )
           )

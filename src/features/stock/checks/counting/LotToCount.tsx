@@ -18,11 +18,11 @@ interface Props {
   shelved: ShelvedLot;
   count: Count | undefined;
   /** An earlier count of the lot that couldn't be posted. */
-  cameBack: JudgedCount | undefined;
+  rejectedCount: JudgedCount | undefined;
   onPress: (shelved: ShelvedLot) => void;
 }
 
-export const LotToCount = memo(function LotToCount({ shelved, count, cameBack, onPress }: Props) {
+export const LotToCount = memo(function LotToCount({ shelved, count, rejectedCount, onPress }: Props) {
   const { product, lot } = shelved;
   const about = describeProduct(product);
   return (
@@ -42,8 +42,8 @@ export const LotToCount = memo(function LotToCount({ shelved, count, cameBack, o
         />
       </View>
       <CountFigures system={count?.system ?? lot.qty_on_hand} counted={count?.counted} unit={product.unit} />
-      {cameBack && !count && (
-        <Notice icon="refresh-outline" message={formatRecountReason(cameBack, product.unit)} />
+      {rejectedCount && !count && (
+        <Notice icon="refresh-outline" message={formatRecountReason(rejectedCount, product.unit)} />
       )}
     </Touch>
   );

@@ -27,18 +27,25 @@ export function CostFields({ form: { control, setValue }, line, onDone }: Props)
       {MONEY.suffix}
     </Text>
   );
-  const box = { control, trailing, kind: MONEY, compact: true, className: 'flex-1', onSubmitEditing: onDone };
+  const fieldProps = {
+    control,
+    trailing,
+    kind: MONEY,
+    compact: true,
+    className: 'flex-1',
+    onSubmitEditing: onDone,
+  };
   return (
     <View className="flex-row gap-1.5">
       <TypedField
-        {...box}
+        {...fieldProps}
         name="price"
         label={t`Cost per ${unit}`}
         placeholder={isKnown ? MONEY.write(shareOf(cost, 1, paid)) : undefined}
         onChangeText={() => setValue('amount', '')}
       />
       <TypedField
-        {...box}
+        {...fieldProps}
         name="amount"
         label={t`Line total`}
         placeholder={isKnown ? MONEY.write(cost) : undefined}

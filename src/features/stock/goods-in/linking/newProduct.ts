@@ -50,7 +50,7 @@ function assignBarcode(answers: Answers, barcode: string | undefined) {
 export function buildNewProduct(answers: Answers, item?: DeliveredItem, barcode?: string): LineProduct {
   const { name, unit, sell_price, rx, pack_name, size } = answers;
   const shown = { name, unit, is_medicine: !answers.not_medicine };
-  const rest = item ? fromItem(answers, item) : assignBarcode(answers, barcode);
+  const details = item ? fromItem(answers, item) : assignBarcode(answers, barcode);
   const packs = size && size > 1 ? [{ name: pack_name, size }] : [];
-  return { ...shown, packs, create: { ...shown, sell_price, rx, ...rest } };
+  return { ...shown, packs, create: { ...shown, sell_price, rx, ...details } };
 }

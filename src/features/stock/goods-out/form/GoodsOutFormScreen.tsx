@@ -29,7 +29,7 @@ export function GoodsOutFormScreen() {
   const params = useLocalSearchParams<{ lot?: string }>();
   const read = useProducts();
   const day = useClock(today);
-  const online = useOnline();
+  const isOnline = useOnline();
   const { lines, unanswered } = useOutgoing();
   const { control, command, add, post, discard } = useGoodsOutForm();
   const [picking, setPicking] = useState(false);
@@ -81,7 +81,7 @@ export function GoodsOutFormScreen() {
               label={t`Post Goods Out`}
               value={formatMoney(sum(lines.map(({ qty, cost }) => qty * cost)))}
               busy={command.isPending}
-              disabled={!online}
+              disabled={!isOnline}
               onPress={() => post(() => list.current?.scrollToTop())}
             />
           </>

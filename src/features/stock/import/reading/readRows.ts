@@ -11,7 +11,7 @@ import { fieldsOf, headerOf, type Layout } from '@/lib/sheets/layout';
 import { rowsOf, type SheetRow } from '@/lib/sheets/rows';
 import { isFilled } from '@/lib/sheets/sheet';
 import { isGtin } from '@rules/barcode';
-import { fold } from '@rules/text';
+import { foldWithoutSpaces } from '@rules/text';
 
 import type { Fault, ProductField } from './fields';
 import { dayReader, numberReaders, type Reader } from './notation';
@@ -25,12 +25,16 @@ const LOWEST_FRACTIONAL_PRICE = 100;
 
 /** Finds KiotViet's `Lô 1`, `Hạn sử dụng 1`, `Tồn 1`, `Lô 2`, ... A missing expiry column is -1, which reads as blank. */
 function findNumberedLotColumns(layout: Layout<ProductField>) {
-  const headings = headerOf(layout).map((cell) => fold(String(cell)).replaceAll(' ', ''));
-  return headings.flatMap((heading, stock) => {
+  const headings = headerOf(layout).map((cell) => foldWithoutSpaces(String(cell)));
+  return headings.flatMap((heading, columnIndex) => {
     const suffix = /^ton(\d+)$/.exec(heading)?.[1];
     if (!suffix || !headings.includes(`lo${suffix}`)) return [];
     return [
-      { lot_no: headings.indexOf(`lo${suffix}`), expiry: headings.indexOf(`hansudung${suffix}`), stock },
+      {
+        lot_no: headings.indexOf(`lo${suffix}`),
+        expiry: headings.indexOf(`hansudung${suffix}`),
+        stock: columnIndex,
+      },
     ];
   });
 }
@@ -59,14 +63,14 @@ function readDescription(row: Row) {
 export function readRows(layout: Layout<ProductField>) {
   const { columns } = layout;
   const { rows, skipped } = rowsOf<ProductField, Fault>(layout, Math.min(2, fieldsOf(columns).length));
-  const numbered = findNumberedLotColumns(layout);
-  const lotColumns = numbered.length ? numbered : [columns];
+  const numberedColumns = findNumberedLotColumns(layout);
+  const lotColumns = numberedColumns.length ? numberedColumns : [columns];
   const cellsOf = (...wanted: (number | undefined)[]) =>
     wanted.flatMap((column) => rows.map(({ cells }) => cells[column ?? -1] ?? null).filter(isFilled));
 
   const { money, count } = numberReaders(
     cellsOf(columns.sell_price),
-    cellsOf(columns.cost, columns.stock, columns.pack_size, ...numbered.map(({ stock }) => stock)),
+    cellsOf(columns.cost, columns.stock, columns.pack_size, ...numberedColumns.map(({ stock }) => stock)),
   );
   const day = dayReader(cellsOf(...lotColumns.map(({ expiry }) => expiry)));
   const price: Reader<number> = (cell) => {
@@ -96,7 +100,7 @@ export function readRows(layout: Layout<ProductField>) {
     min_stock: row.read('min_stock', count),
     pack_size: row.read('pack_size', size) || null,
     days_left: row.read('days_left', days),
-    total: numbered.length ? row.read('stock', count) : null,
+    total: numberedColumns.length ? row.read('stock', count) : null,
     lots: lotColumns
       .map(({ lot_no, expiry, stock }) => ({
         lot_no: row.read('lot_no', readCodeCell, lot_no) ?? null,

@@ -38,7 +38,7 @@ export function changesTo(item: ItemFields, given: Given): Given {
   return Object.fromEntries(changed.map((field) => [field, after[field]]));
 }
 
-/** Filling in what was unknown is no new pack. The server has the last word, in `private.pack_hasFieldChanged`. */
+/** Setting a field that was null is not a pack change. The server enforces this in `private.pack_differs`. */
 export const changesPack = (item: ItemFields, changes: Given) =>
   (['unit', 'pack_size', 'base_unit'] as const).some((field) => field in changes && item[field] !== null);
 
