@@ -1,7 +1,5 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
-import { promisify } from 'node:util';
 
 import { expect, test } from '@playwright/test';
 
@@ -10,14 +8,7 @@ import { listOnlineOrders } from '@contracts/onlineOrders';
 import { requestDeletion } from '@contracts/settings';
 
 import { givenOwner, givenProduct, givenStaff, givenSupplier, sql, uniqueWord } from '../support/given';
-
-/** Resolves to the script's stdout. Rejects with its stderr in the message if the exit code is not 0. */
-async function runScript(...args) {
-  const { stdout } = await promisify(execFile)(process.execPath, [require.resolve('tsx/cli'), ...args]);
-  return stdout;
-}
-
-const runOperator = (...args) => runScript('ops/main.ts', ...args);
+import { runOperator, runScript } from '../support/scripts';
 
 function writeArticle(slug, markdown) {
   const path = test.info().outputPath(`${slug}.md`);
