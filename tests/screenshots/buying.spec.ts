@@ -24,7 +24,7 @@ test('marketplace, catalog and cart', async ({ open, demo }) => {
 
   await field(page, say('Search all suppliers')).fill('song may');
   await expect(button(page, 'Paracetamol')).toHaveCount(0);
-  await button(page, 'Dược Sông Mây').click();
+  await button(page, /^Dược Sông Mây/).click();
   await add(page, '');
   await capture(page, 'market-catalog');
   await page.getByRole('radio', { name: say('Running low') }).click();
