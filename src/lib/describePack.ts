@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { fold, foldWithoutSpaces } from '@rules/text';
 
-import { dotted, formatQty } from './format';
+import { capitalize, dotted, formatQty } from './format';
 
 interface Packed {
   unit: string;
@@ -16,8 +16,6 @@ export interface DescribedItem extends Packed {
   strength: string;
   maker: string;
 }
-
-const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** "Hộp 100 viên" where the size is known, else the supplier's own words for it. */
 function describePack({ unit, pack_size, base_unit, packing }: Packed): string {

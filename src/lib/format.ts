@@ -44,3 +44,5 @@ export function formatRange({ from, to }: DateRange): string {
   const first = inVietnam(from);
   return `${first.isSame(inVietnam(to), 'year') ? first.format('DD/MM') : formatDay(from)} – ${formatDay(to)}`;
 }
+
+export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);

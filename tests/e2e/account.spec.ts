@@ -213,7 +213,7 @@ test('settings and language survive a reload, and signing out leaves no data beh
   });
   await button(page, 'Pharmacy settings').click();
   await field(page, 'Days of warning before expiry').fill('45');
-  await button(page, 'Use where I am now').click();
+  await button(page, 'Use current location').click();
   await expect(text(page, '16.46370, 107.59090')).toBeVisible();
   await button(page, 'Save').click();
   await tab(page, 'Tiếng Việt').click();

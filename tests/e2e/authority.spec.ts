@@ -113,7 +113,7 @@ test('staff retry a refused record, and settle an unknown one by looking it up',
   await button(page, lost.number).click();
   await button(page, 'Retry', { exact: true }).click();
   await expect(button(sheet(page), 'Send again')).toBeVisible();
-  await button(sheet(page), 'It is there').click();
+  await button(sheet(page), "It's on the portal").click();
   await expect(text(page, 'The authority has accepted it.')).toBeVisible();
   expect([await authority.timesHeld(refused), await authority.timesHeld(lost)]).toEqual([1, 1]);
   await button(page, 'Open the sale').click();

@@ -28,7 +28,7 @@ test('a pasted list is reviewed line by line, and what is not added is kept', as
   });
   const lines = [`1. ${fever} 500 250 viên`, `- ${fever} 650 x4`, '??? 2 hộp', `${unlisted} 5 lọ`];
   const page = await open(owner, '/paste-list', { viewport: { width: 390, height: 1400 } });
-  await field(page, 'One item a line').fill(lines.join('\n'));
+  await field(page, 'One item per line').fill(lines.join('\n'));
   await page.reload();
   await button(page, 'Find the items').click();
 
@@ -44,9 +44,9 @@ test('a pasted list is reviewed line by line, and what is not added is kept', as
   await button(page, 'Add 3 items').click();
   await expectCart(page, { [`${fever} 500mg`]: 3, [`${fever} 250mg`]: 4, [`Siro ${cough}`]: 6 });
   await page.goto('/paste-list');
-  await expect(field(page, 'One item a line')).toHaveValue(lines[3]);
+  await expect(field(page, 'One item per line')).toHaveValue(lines[3]);
 
-  await field(page, 'One item a line').fill('oresol x1\n'.repeat(501));
+  await field(page, 'One item per line').fill('oresol x1\n'.repeat(501));
   await button(page, 'Find the items').click();
   await expect(text(page, 'from 1 to 500 lines')).toBeVisible();
 });

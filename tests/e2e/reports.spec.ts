@@ -97,7 +97,7 @@ test('tapping a bar shows the value of its period, also an empty one', async ({ 
 test('the chart can plot the sale count', async ({ open }) => {
   const page = await openAprilReport(open);
   await tab(page, 'Week').click();
-  await field(page, 'Show in the chart').selectOption({ label: 'Number of sales' });
+  await field(page, 'Show in the chart').selectOption({ label: 'Sale count' });
   await expect(findChart(page)).toHaveAccessibleName(/The highest is 2 sales \(27\/04 – 30\/04\/2026\)/);
 });
 
@@ -134,7 +134,7 @@ test('the Excel export holds the figures of the report', async ({ open }) => {
   const workbook = await downloadWorkbook(await openAprilReport(open));
 
   expect(await readSheet(workbook, 'By employee')).toEqual([
-    ['Employee', 'Number of sales', 'Revenue', 'Gross profit'],
+    ['Employee', 'Sale count', 'Revenue', 'Gross profit'],
     [OWNER_NAME, 2, 25_000, 10_000],
     [STAFF_NAME, 1, 5_000, 2_000],
     ['Total', 3, 30_000, 12_000],
@@ -154,7 +154,7 @@ test("a staff member's export holds only their sales and no profit", async ({ op
 
   const workbook = await downloadWorkbook(await open(staff, '/reports'));
   expect(await readSheet(workbook, 'By employee')).toEqual([
-    ['Employee', 'Number of sales', 'Revenue'],
+    ['Employee', 'Sale count', 'Revenue'],
     [STAFF_NAME, 1, 2_000],
     ['Total', 1, 2_000],
   ]);

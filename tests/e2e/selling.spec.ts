@@ -94,13 +94,13 @@ test('packs, discounts, a restart, change due and the printed receipt', async ({
 
   await button(page, `Discount on ${NAME}`).click();
   await tab(sheet(page), 'By percent').click();
-  await field(sheet(page), 'Take off').fill('10');
+  await field(sheet(page), 'Discount value').fill('10');
   await button(sheet(page), 'Apply').click();
   await button(page, 'Cart discount').click();
-  await field(sheet(page), 'Take off').fill('46k');
+  await field(sheet(page), 'Discount value').fill('46k');
   await button(sheet(page), 'Apply').click();
   await expect(text(page, 'The discount can be at most 45,500')).toBeVisible();
-  await field(sheet(page), 'Take off').fill('500');
+  await field(sheet(page), 'Discount value').fill('500');
   await button(sheet(page), 'Apply').click();
 
   await button(page, `Remove ${NAME}`).click();
@@ -140,6 +140,21 @@ test('a line can be swiped away', async ({ open }) => {
 
   await expect(text(page, `Removed ${NAME}`)).toBeVisible();
   await expect(counterOn(page).payButton).toHaveCount(0);
+});
+
+test('the payment sheet keeps its submit button visible on a small screen', async ({ open }) => {
+  const { owner } = await givenStock({ rx: true });
+  const page = await open(owner, '/sell');
+  await page.setViewportSize({ width: 320, height: 568 });
+  const counter = counterOn(page);
+  await counter.add(NAME);
+  await counter.payButton.click();
+
+  await page.getByRole('checkbox', { name: 'I have seen the prescription' }).click();
+  await fillIn(sheet(page), { 'Cash received': '50k' });
+
+  await expect(text(sheet(page), 'Change due')).toBeVisible();
+  await expect(button(sheet(page), 'Complete sale')).toBeInViewport({ ratio: 1 });
 });
 
 test("a prescription item needs the seller's confirmation", async ({ open }) => {

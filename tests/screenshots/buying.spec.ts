@@ -64,7 +64,7 @@ test('a catalog that is empty or fails to load', async ({ open, demo }) => {
 test('paste a list', async ({ open, demo }) => {
   const page = await open(demo.owner, '/paste-list');
   await capture(page, 'paste-empty');
-  await field(page, say('One item a line')).fill(
+  await field(page, say('One item per line')).fill(
     '- Amox 500mg 250 viên\nthuốc tiên 2 lọ\nloratadim x4\n2h cetirizin 10',
   );
   await page.context().setOffline(true);

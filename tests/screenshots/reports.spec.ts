@@ -26,7 +26,7 @@ test("the owner's reports", async ({ open, demo }) => {
   await capture(page, 'reports-profit');
   await field(page, say('Whose sales?')).selectOption({ label: 'Nguyễn Minh Anh' });
   await preset(page, 'Last month');
-  await field(page, say('Show in the chart')).selectOption({ label: say('Number of sales') });
+  await field(page, say('Show in the chart')).selectOption({ label: say('Sale count') });
   await field(page, say('Show in the chart')).scrollIntoViewIfNeeded();
   await capture(page, 'reports-month');
 });

@@ -38,7 +38,7 @@ test('a sale, from scan to receipt', async ({ open, camera }) => {
   await capture(page, 'sell-cart');
 
   await button(page, say('Cart discount')).click();
-  await field(sheet(page), say('Take off')).fill('2k');
+  await field(sheet(page), say('Discount value')).fill('2k');
   await capture(page, 'sell-discount');
   await button(sheet(page), say('Apply')).click();
   await counter.payButton.click();

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { View } from 'react-native';
 
 import { dotted, formatMoney, formatRecent } from '@/lib/format';
 import type { ListedOrder } from '@contracts/orders';
@@ -18,20 +17,19 @@ export function ListedOrderCard({ order, onPress }: { order: ListedOrder; onPres
       <Row
         leading={<Monogram name={order.other_party} />}
         title={order.other_party}
-        detail={dotted(order.number, formatRecent(order.created_at))}
-      />
+        detail={dotted(order.number, countItems(order.line_count))}
+      >
+        <Text variant="detail">{formatRecent(order.created_at)}</Text>
+      </Row>
       <Pills>
         <OrderStatusPill status={order.status} />
         {order.status === 'delivered' && !order.received_at && (
           <Pill tone="warning" label={t`Not received yet`} />
         )}
         {order.overdue && <Pill tone="danger" icon="time-outline" label={t`Overdue`} />}
-        <View className="ml-auto max-w-full flex-row flex-wrap items-baseline justify-end gap-x-2">
-          <Text variant="detail">{countItems(order.line_count)}</Text>
-          <Text variant="heading" figures>
-            {formatMoney(order.total)}
-          </Text>
-        </View>
+        <Text variant="heading" figures className="ml-auto">
+          {formatMoney(order.total)}
+        </Text>
       </Pills>
     </Card>
   );

@@ -62,11 +62,7 @@ function NoOrders({ role }: { role: Role | undefined }) {
     );
   }
   return (
-    <Empty
-      icon="receipt-outline"
-      title={t`No orders yet`}
-      message={t`Orders that you place with suppliers are followed here.`}
-    >
+    <Empty icon="receipt-outline" title={t`No orders yet`} message={t`Track your orders to suppliers here.`}>
       <Button
         small
         label={t`Browse suppliers`}

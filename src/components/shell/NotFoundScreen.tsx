@@ -8,8 +8,8 @@ import { Empty } from '../ui/Empty';
 export function NotFoundScreen() {
   return (
     <Screen title={t`Not found`}>
-      <Empty icon="compass-outline" title={t`There is nothing at this address`}>
-        <Button small label={t`Go to the start`} onPress={() => router.replace('/')} />
+      <Empty icon="compass-outline" title={t`This page doesn't exist`}>
+        <Button small label={t`Go to Home`} onPress={() => router.replace('/')} />
       </Empty>
     </Screen>
   );

@@ -1,16 +1,25 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, type LayoutRectangle, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { type ChoiceProps, choiceText } from './choice';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-function Chip({ label, selected, onPress }: { label: string; selected: boolean; onPress: () => void }) {
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+function Chip({ label, selected, onPress, onLayout }: ChipProps) {
   return (
     <Touch
       role="radio"
       aria-checked={selected}
       onPress={onPress}
+      onLayout={onLayout}
       className="min-h-11 min-w-11 justify-center"
     >
       <View className={`rounded-full px-3.5 py-2.5 ${selected ? 'bg-accent' : 'bg-card'}`}>
@@ -22,16 +31,27 @@ function Chip({ label, selected, onPress }: { label: string; selected: boolean; 
   );
 }
 
-/** A filter: one line of chips that scrolls out to the screen's edges. `children` adds chips at the end. */
-export function Chips<Value>({
-  choices,
-  value,
-  onChange,
-  children,
-}: ChoiceProps<Value> & { children?: ReactNode }) {
+/** A filter: one line of chips that scrolls out to the screen's edges and centers the selected chip. */
+export function Chips<Value>({ choices, value, onChange }: ChoiceProps<Value>) {
+  const scrollView = useRef<ScrollView>(null);
+  const reducedMotion = useReducedMotion();
+  const [viewportWidth, setViewportWidth] = useState<number>();
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const selectedCenter = chipCenters[String(value)];
+
+  useEffect(() => {
+    if (!selectedCenter || !viewportWidth) return;
+    const x = Math.max(0, selectedCenter - viewportWidth / 2);
+    scrollView.current?.scrollTo({ x, animated: !reducedMotion });
+  }, [selectedCenter, viewportWidth, reducedMotion]);
+
+  const saveChipCenter = (chipValue: Value, { x, width }: LayoutRectangle) =>
+    setChipCenters((centers) => ({ ...centers, [String(chipValue)]: x + width / 2 }));
+
   return (
-    <View className="-mx-5">
+    <View className="-mx-5" onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}>
       <ScrollView
+        ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -43,9 +63,9 @@ export function Chips<Value>({
             label={choiceText(choice)}
             selected={choice.value === value}
             onPress={() => onChange(choice.value)}
+            onLayout={({ nativeEvent }) => saveChipCenter(choice.value, nativeEvent.layout)}
           />
         ))}
-        {children}
       </ScrollView>
     </View>
   );

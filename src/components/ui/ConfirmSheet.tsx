@@ -29,7 +29,7 @@ export function ConfirmSheet({
   children,
 }: Props) {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} anchorToEnd={Boolean(command?.error)} onClose={onClose}>
       {message ? <Text tone="muted">{message}</Text> : null}
       {children}
       <ErrorNotice error={command?.error} />

@@ -4,6 +4,7 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { t } from '@lingui/core/macro';
 import { useIsFocused } from 'expo-router';
@@ -22,6 +23,8 @@ import { Text } from './Text';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Scrolls to the end whenever the content is resized, which keeps the last button visible. */
+  anchorToEnd?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -50,8 +53,9 @@ const Surface = ({ style }: BottomSheetBackgroundProps) => (
 
 const Grip = () => <View className="my-2 h-1 w-10 self-center rounded-full bg-key" />;
 
-function OpenSheet({ title, subtitle, onClose, children }: Props) {
+function OpenSheet({ title, subtitle, anchorToEnd, onClose, children }: Props) {
   const modal = useRef<BottomSheetModal>(null);
+  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
   const mounted = useRef(false);
   const insets = useSafeAreaInsets();
   // The content is drawn at the root of the app, and reads inside it still need to know their screen.
@@ -98,7 +102,13 @@ function OpenSheet({ title, subtitle, onClose, children }: Props) {
       accessibilityRole="none"
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={() => {
+          if (anchorToEnd) scrollView.current?.scrollToEnd({ animated: false });
+        }}
+      >
         <View
           role="dialog"
           aria-label={title}

@@ -29,11 +29,7 @@ function productRows(report: Report) {
 
 /** A report as a workbook, in which every table ends in the same total. */
 export function reportSheets(report: Report): NamedSheet[] {
-  const headings = [
-    t`Number of sales`,
-    t`Revenue`,
-    ...(report.total.profit === null ? [] : [t`Gross profit`]),
-  ];
+  const headings = [t`Sale count`, t`Revenue`, ...(report.total.profit === null ? [] : [t`Gross profit`])];
   const cells = ({ sale_count, revenue, profit }: Figures) =>
     [sale_count, revenue, profit].slice(0, headings.length);
   const table = <Part extends Figures>(

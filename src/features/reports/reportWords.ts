@@ -12,7 +12,7 @@ export type Measure = keyof Takings;
 
 export const countOfSales = (saleCount: number) => plural(saleCount, { one: '# sale', other: '# sales' });
 
-export const measureName = (measure: Measure) => (measure === 'revenue' ? t`Revenue` : t`Number of sales`);
+export const measureName = (measure: Measure) => (measure === 'revenue' ? t`Revenue` : t`Sale count`);
 
 export const formatMeasure = (measure: Measure, takings: Takings) =>
   measure === 'revenue' ? formatMoney(takings.revenue) : countOfSales(takings.sale_count);

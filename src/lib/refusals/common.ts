@@ -37,7 +37,7 @@ export function describeLimit(bounds: z.infer<typeof commonRefusals.out_of_bound
 export const commonWording = wording(commonRefusals, {
   signed_out: () => t`Your session has ended. Sign in again.`,
   forbidden: () => t`Your account isn't allowed to do this.`,
-  not_found: () => t`This record doesn't exist, or isn't yours to see.`,
+  not_found: () => t`This record doesn't exist, or you don't have access to it.`,
   reason_required: () => t`Give a reason.`,
   invalid_input: () => t`Something entered isn't valid. Check it and try again.`,
   out_of_bounds: describeLimit,

@@ -84,7 +84,7 @@ export function MoreScreen() {
             <Row
               leading={<Tile icon="shield-checkmark-outline" tone="success" />}
               title={t`Authority export`}
-              detail={t`Send goods in and sales`}
+              detail={t`Send sales and Goods In`}
               onPress={() => router.push('/authority')}
             />
           )}

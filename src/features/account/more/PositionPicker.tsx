@@ -53,7 +53,7 @@ export function PositionPicker({
         small
         look="secondary"
         icon="locate-outline"
-        label={t`Use where I am now`}
+        label={t`Use current location`}
         busy={locate.isPending}
         onPress={locate.mutate}
       />

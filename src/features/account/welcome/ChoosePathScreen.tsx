@@ -29,7 +29,7 @@ export function ChoosePathScreen() {
         surface="card"
         leading={<Tile icon="people-outline" tone="info" />}
         title={t`Join by invite code`}
-        detail={t`I work at one that already uses Senkho`}
+        detail={t`My pharmacy already uses Senkho`}
         onPress={() => router.push('/welcome/join')}
       />
       <Row

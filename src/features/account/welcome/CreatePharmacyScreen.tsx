@@ -25,7 +25,7 @@ export function CreatePharmacyScreen() {
           control={control}
           name="license_no"
           label={t`Licence number`}
-          hint={t`Suppliers find you by it to give you a discount`}
+          hint={t`Suppliers use it to assign your discount`}
           autoCapitalize="characters"
         />
         <ProvinceField control={control} name="province" />

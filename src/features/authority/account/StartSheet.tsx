@@ -47,7 +47,7 @@ function StartForm({ settings, onClose }: Props) {
           name="firstDay"
           kind={DAY}
           label={t`Report from`}
-          hint={t`Fixed once the first record has gone`}
+          hint={t`Locked once the first record is sent`}
         />
       )}
       <ToggleField

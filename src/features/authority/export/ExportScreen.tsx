@@ -93,7 +93,7 @@ export function ExportScreen() {
             <Empty
               icon="cloud-upload-outline"
               title={t`No records on these days`}
-              message={t`Each sale and Goods In with a medicine makes one. Try other days.`}
+              message={t`Each sale or Goods In of a medicine creates a record. Try other dates.`}
             />
           )
         }

@@ -74,7 +74,7 @@ function OneAfterAnother({ products, onClose }: Props) {
         onSubmitEditing={save}
       />
       <ErrorNotice error={update.error} />
-      <Button label={isLast ? t`Save` : t`Save and go to the next`} busy={update.isPending} onPress={save} />
+      <Button label={isLast ? t`Save` : t`Save and continue`} busy={update.isPending} onPress={save} />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Button look="link" label={t`Not a medicine`} disabled={update.isPending} onPress={leaveOut} />
         <Button look="link" label={t`Skip`} disabled={update.isPending} onPress={next} />

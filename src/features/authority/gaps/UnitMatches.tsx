@@ -17,7 +17,7 @@ export function UnitMatches({ gaps: { units, own_units } }: { gaps: AuthorityGap
 
   return (
     <Card title={t`Units the authority doesn't list`}>
-      <Text variant="detail">{t`Choose its word for each. Quantities stay as they are.`}</Text>
+      <Text variant="detail">{t`Choose the matching listed unit for each. Quantities stay the same.`}</Text>
       {own_units.map(({ name: unit, unit_id }) => {
         const chosen = choices.find(({ value }) => value === unit_id);
         return (

@@ -39,7 +39,7 @@ function LookUpSheet({ record: { reference, at }, onAnswer, onClose }: LookUpPro
           />
         }
       />
-      <Button label={t`It is there`} onPress={() => onAnswer(true)} />
+      <Button label={t`It's on the portal`} onPress={() => onAnswer(true)} />
       <Button
         look="secondary"
         label={t({ message: 'Send again', context: 'authority record' })}

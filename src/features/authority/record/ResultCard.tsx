@@ -21,8 +21,8 @@ const explain = (stage: RecordStage) =>
     claimed: t`It is on its way to the authority.`,
     received: t`The authority has received it and hasn't decided yet.`,
     sent: t`The authority has accepted it.`,
-    refused: t`Put the cause right, then retry. The record is built again from your latest details.`,
-    unknown: t`It is never sent again without your word, because the authority can't delete a duplicate.`,
+    refused: t`Fix the cause, then retry. The record is rebuilt from your latest details.`,
+    unknown: t`It is sent again only if you confirm, because the authority can't delete a duplicate.`,
   })[stage];
 
 export function ResultCard({ record }: { record: RecordHead }) {

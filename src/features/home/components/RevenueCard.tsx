@@ -12,7 +12,7 @@ function Sparkline({ revenues }: { revenues: number[] }) {
   const maxRevenue = Math.max(...revenues);
   if (maxRevenue === 0) return null;
   return (
-    <View className="h-14 grow basis-14 flex-row items-end justify-end gap-1">
+    <View className="h-14 grow basis-11 flex-row items-end justify-end gap-1">
       {revenues.map((revenue, index) => (
         <View
           key={index}
@@ -29,7 +29,7 @@ export function RevenueCard({ week, saleCount }: { week: number[]; saleCount: nu
   return (
     <Touch
       onPress={() => router.navigate('/reports')}
-      className="flex-row flex-wrap items-end justify-between gap-2 rounded-card bg-accent p-5"
+      className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-2 rounded-card bg-accent p-5"
     >
       <View className="max-w-full">
         <Text variant="detail" tone="accent-tint">

@@ -63,8 +63,8 @@ export const LineInCart = memo(function LineInCart({ itemId, cheaper }: Props) {
     <View className="bg-card px-4">
       <Divider />
       <SwipeToRemove onRemove={() => remove(line)}>
-        <View className="gap-1.5 bg-card py-3">
-          <View className="flex-row items-start">
+        <View className="gap-3 bg-card py-3">
+          <View className="-mb-1.5 flex-row items-start">
             <Touch onPress={compareOffers} className="min-h-11 flex-1 gap-0.5">
               <ItemTitle item={line} />
             </Touch>

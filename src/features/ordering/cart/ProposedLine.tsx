@@ -33,7 +33,7 @@ export function ProposedLine({ offer, qty, onQty, withSupplier, children }: Prop
   const inCart = formatQty(cartQty, offer.unit);
   const compareOffers = () => openComparison({ item: offer.id, qty });
   return (
-    <View className="gap-2">
+    <View className="gap-2.5">
       <Touch onPress={compareOffers} className="min-h-11 gap-0.5">
         <OfferTitle offer={offer} withSupplier={withSupplier} />
       </Touch>

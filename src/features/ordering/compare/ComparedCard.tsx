@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Pill, Pills } from '@/components/ui/Pill';
 import { Divider } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
-import { dotted, formatMoney, formatPercent } from '@/lib/format';
+import { capitalize, formatMoney, formatPercent } from '@/lib/format';
 import type { ComparedOffer, Comparison } from '@contracts/restock';
 
 import { describeDelivery } from '../cart/cartWords';
@@ -40,7 +40,7 @@ export function ComparedCard({ compared, comparison, children }: Props) {
   const isCheapest = hasLowestPrice(compared, comparison);
   return (
     <Card role="group" aria-label={offer.supplier_name} className="!gap-2">
-      <View className="flex-row flex-wrap items-baseline justify-end gap-x-3">
+      <View className="flex-row flex-wrap items-baseline gap-x-3">
         <Text variant="heading" className="min-w-28 flex-1">
           {offer.supplier_name}
         </Text>
@@ -51,12 +51,12 @@ export function ComparedCard({ compared, comparison, children }: Props) {
           </Text>
         )}
       </View>
-      <Text variant="detail">
-        {dotted(
-          unit_price !== null && last_paid && describeChange(unit_price, last_paid.unit_price),
-          describeDelivery(offer.delivery_days),
+      <View className="gap-0.5">
+        {unit_price !== null && last_paid && (
+          <Text variant="detail">{describeChange(unit_price, last_paid.unit_price)}</Text>
         )}
-      </Text>
+        <Text variant="detail">{capitalize(describeDelivery(offer.delivery_days))}</Text>
+      </View>
       {(isCheapest || offer.tier_name !== null) && (
         <Pills>
           {isCheapest && <Pill tone="accent" icon="pricetag-outline" label={t`Cheapest`} />}

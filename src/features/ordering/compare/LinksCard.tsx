@@ -46,7 +46,7 @@ export function LinksCard({ product, links }: { product: Outlook; links: readonl
       <Text variant="detail">
         {links.length
           ? t`These count as your ${name}, and so does any item with their barcode or registration number.`
-          : t`Link the item that is your ${name}, to see every supplier's price for it.`}
+          : t`Link the item that matches your ${name} to see every supplier's price.`}
       </Text>
       {links.map((link) => (
         <LinkRow key={link.catalog_item_id} product={product} link={link} />

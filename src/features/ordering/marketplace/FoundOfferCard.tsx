@@ -21,7 +21,7 @@ function OwnStock({ offer: { mine, on_order, unit, rx } }: { offer: FoundOffer }
       <Pills>
         {available ? <Pill tone={mine.low ? 'warning' : 'muted'} label={t`You have ${available}`} /> : null}
         {coming ? <Pill tone="info" label={t`${coming} on order`} /> : null}
-        {rx && <Pill tone="transit" label={t`Prescription`} />}
+        {rx && <Pill tone="danger" label={t`Prescription`} />}
       </Pills>
     </View>
   );

@@ -75,20 +75,26 @@ export function PasteListScreen() {
         <TextField
           control={control}
           name="list"
-          label={t`One item a line`}
+          label={t`One item per line`}
           placeholder={EXAMPLE}
           multiline
           autoCapitalize="none"
           autoCorrect={false}
           style={{ height: 220, lineHeight: 24 }}
         />
-        <Button small look="tinted" icon="clipboard-outline" label={t`Paste what I copied`} onPress={paste} />
+        <Button
+          small
+          look="tinted"
+          icon="clipboard-outline"
+          label={t`Paste from clipboard`}
+          onPress={paste}
+        />
       </Card>
       <Row
         surface="card"
         leading={<Tile icon="chatbubbles-outline" tone="info" />}
         title={t`Write it as you would in a chat`}
-        detail={t`No accents, short names and small typos are fine. You review every line before it enters the cart.`}
+        detail={t`Missing accents, short names and small typos are fine. You review every line first.`}
       />
     </Screen>
   );

@@ -34,7 +34,7 @@ function describeDailyUse({ daily_use, estimated, unit }: Outlook) {
 export function describeOutlook(product: Outlook) {
   const available = formatQty(product.available, product.unit);
   const minimum = formatNumber(product.min_stock);
-  const expiring = formatNumber(product.expiring);
+  const expiring = formatQty(product.expiring, product.unit);
   const coming = formatQty(product.on_order, product.unit);
   return dotted(
     t`You have ${available}`,

@@ -70,7 +70,7 @@ export default function BarChart({ bars, selected, onSelect }: BarChartProps) {
         }));
         const shape = {
           chartBounds,
-          barWidth: Math.min(BAR.widest, slotWidth * BAR.shareOfSlot),
+          barWidth: Math.min(BAR.widest, (xScale(1) - xScale(0)) * BAR.shareOfSlot),
           roundedCorners: BAR.corners,
         };
         return (

@@ -18,7 +18,7 @@ export function MoneyRow({ title, detail, amount, leading }: Props) {
       {leading}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap gap-x-3">
-          <Text variant="row" className="grow basis-20">
+          <Text variant="row" className={`grow ${leading ? 'basis-20' : 'basis-32'}`}>
             {title}
           </Text>
           <Text variant="row" figures>

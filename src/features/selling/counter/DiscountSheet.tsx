@@ -61,10 +61,16 @@ function DiscountForm({ amount, discount, onApply }: FormProps) {
           { value: 'percent', label: t`By percent` },
         ]}
       />
-      <TypedField control={control} name="value" kind={reader} label={t`Take off`} returnKeyType="done" />
+      <TypedField
+        control={control}
+        name="value"
+        kind={reader}
+        label={t`Discount value`}
+        returnKeyType="done"
+      />
       <Totals label={t`After discount`} total={amount - off}>
         <Fact label={t`Before discount`} value={formatMoney(amount)} />
-        <Fact label={t`Take off`} value={formatMoney(-off)} tone="deal" />
+        <Fact label={t`Discount value`} value={formatMoney(-off)} tone="deal" />
       </Totals>
       <Button label={t`Apply`} onPress={apply} />
       {discount && <Button look="link" label={t`Remove discount`} onPress={() => onApply(null)} />}

@@ -138,7 +138,7 @@ function PaymentFields({ cart, payType, busy }: Props) {
 
 export function PaymentSheet(props: Props) {
   return (
-    <Sheet title={t`Payment`} subtitle={payTypeName(props.payType)} onClose={backToCart}>
+    <Sheet title={t`Payment`} subtitle={payTypeName(props.payType)} anchorToEnd onClose={backToCart}>
       <PaymentFields {...props} />
     </Sheet>
   );

@@ -17,7 +17,7 @@ export function NoLots({ onShowAll }: { onShowAll?: () => void }) {
     <Empty
       icon="clipboard-outline"
       title={t`No lots to count`}
-      message={t`Stock gets its lot when it is received.`}
+      message={t`Lots are created when you receive goods.`}
     >
       <Button small label={t`Receive goods`} onPress={() => router.push('/goods-in/new')} />
     </Empty>

@@ -61,7 +61,7 @@ export function NewProductForm({ name, item, barcode, onDone }: Props) {
         control={control}
         name="unit"
         label={t`Base unit`}
-        hint={t`The smallest you sell. It is fixed once stock has moved.`}
+        hint={t`The smallest unit you sell. Locked once stock has moved.`}
       />
       {item ? (
         <ConversionField control={control} name="size" item={item} product={{ unit }} />

@@ -48,7 +48,7 @@ export function FinishSheet({ rx, rest, onClose }: Props) {
       {rx.length > 0 && rest.length > 0 && (
         <Button
           look="secondary"
-          label={t`Save and go on later`}
+          label={t`Save and continue later`}
           busy={save.isPending}
           disabled={finish.isPending}
           onPress={() => save.mutate({ rx, not_rx: [] })}

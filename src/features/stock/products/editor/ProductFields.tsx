@@ -29,10 +29,10 @@ export function ProductFields({ control, unitFixed }: { control: ProductControl;
             {...unitField}
             readOnly
             icon="lock-closed-outline"
-            hint={t`Fixed now that stock has moved.`}
+            hint={t`Locked because stock has moved.`}
           />
         ) : (
-          <UnitField {...unitField} hint={t`The smallest you sell. It is fixed once stock has moved.`} />
+          <UnitField {...unitField} hint={t`The smallest unit you sell. Locked once stock has moved.`} />
         )}
         <TypedField control={control} name="sell_price" kind={MONEY} label={t`Sell price`} />
         <BarcodeField control={control} name="barcode" />
