@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const TYPING_PAUSE_MS = 150;
 
-/** The value once it has stopped changing, for searches that go to the server. */
+/** Returns `value` once it has been unchanged for `TYPING_PAUSE_MS`. */
 export function useDebounced<Value>(value: Value): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
 import { QueueBanner } from '@/components/queue/QueueBanner';
@@ -10,6 +10,7 @@ import { CardPart } from '@/components/ui/CardPart';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
 import { Text } from '@/components/ui/Text';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useExpiryWindow } from '@/hooks/useExpiryWindow';
 import { useProducts } from '@/hooks/useProducts';
 import { haptics } from '@/lib/haptics';
@@ -48,9 +49,9 @@ export function SellScreen() {
   const checkout = useCheckout();
   const shortcuts = useShortcuts(products.data, today);
   const [searchText, setSearchText] = useState('');
-  // A keyboard-wedge scanner types faster than results render, so they are deferred. Clearing is immediate.
-  const deferredSearchText = useDeferredValue(searchText);
-  const query = searchText ? deferredSearchText : '';
+  // Text that starts with a digit is debounced, so that a keyboard-wedge scan renders no search results.
+  const debouncedSearchText = useDebounced(searchText);
+  const query = /^\d/.test(searchText) ? debouncedSearchText : searchText;
   const [discounting, setDiscounting] = useState<string>();
   const list = useRef<FlashListRef<CounterRow>>(null);
 
