@@ -91,7 +91,8 @@ begin
       from lacking
       union all
       select lot_id, last_movement from private.opening_lots(me.pharmacy_id)
-      where exists (select from lacking)
+      -- A lot correction stays within its product, so only these products' lots can resolve to a lacking lot.
+      where lot_id = any (array(select id from lots where product_id in (select product_id from lacking)))
         and exists (select from private.unsent_opening(me.pharmacy_id) where not private.has_left(stage))
     ), corrected as materialized (
       select private.resolve_corrected_lot(lot_id, last_movement) as id from reported where last_movement is not null
