@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { haptics } from '@/lib/haptics';
-import { queryClient } from '@/lib/queryClient';
+import { refreshQueries } from '@/lib/queryClient';
 import { send } from '@/lib/send';
 import { refreshSessionQuietly } from '@/store/session';
 import type { Contract, InputOf, OutputOf } from '@contracts/contract';
@@ -31,6 +31,6 @@ export function useCommand<C extends Contract>(
       if (refusedAs(error, commonRefusals, 'forbidden')) refreshSessionQuietly();
       return onError?.(error, input);
     },
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: () => void refreshQueries(),
   });
 }

@@ -14,3 +14,12 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/**
+ * Refetches the active queries after a write. `invalidateQueries` alone reuses a query's initial request
+ * if it is in flight, and that response may predate the write.
+ */
+export async function refreshQueries() {
+  await queryClient.cancelQueries({ type: 'active', predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries();
+}

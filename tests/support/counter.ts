@@ -31,7 +31,13 @@ export const salesOf = (owner) =>
 export async function goOffline(page) {
   const context = page.context();
   const origin = process.env.TEST_SITE;
-  await context.route(`${origin}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  await context.route(`${origin}/**`, async (route) => {
+    try {
+      await route.fulfill({ response: await route.fetch() });
+    } catch {
+      // The test ended and closed the context while this file was loading.
+    }
+  });
   // A fulfilled document has no IP address, so Chromium asks for this permission before it calls the local Supabase.
   await context.grantPermissions(['local-network-access'], { origin });
   await context.setOffline(true);

@@ -4,7 +4,7 @@ import { useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { haptics } from '@/lib/haptics';
-import { queryClient } from '@/lib/queryClient';
+import { refreshQueries } from '@/lib/queryClient';
 import { showToast } from '@/store/toast';
 
 import type { PreviewLine } from './lines';
@@ -36,7 +36,7 @@ export function useBatches() {
       haptics.warning();
       if (!navigation.isFocused()) showToast(t`The import stopped. Import the same file again to finish it.`);
     },
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: () => void refreshQueries(),
   });
 
   const run = variables && {

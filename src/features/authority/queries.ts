@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import type { DateRange } from '@/lib/dateRange';
 import { haptics } from '@/lib/haptics';
-import { queryClient } from '@/lib/queryClient';
+import { queryClient, refreshQueries } from '@/lib/queryClient';
 import { send } from '@/lib/send';
 import { useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
@@ -90,7 +90,7 @@ export const useExport = () =>
     onError: haptics.warning,
     onSettled: () => {
       useRun.setState(null, true);
-      void queryClient.invalidateQueries();
+      void refreshQueries();
     },
   });
 

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 
-import { queryClient } from '@/lib/queryClient';
+import { refreshQueries } from '@/lib/queryClient';
 import { send } from '@/lib/send';
 import { renewToken } from '@/lib/supabase';
 import { edge } from '@contracts/contract';
@@ -93,7 +93,7 @@ async function reflectAnswers() {
   const unanswered = new Set(waiting);
   const answered = unreflected.filter((item) => !unanswered.has(item));
   if (!answered.length) return;
-  void queryClient.invalidateQueries();
+  void refreshQueries();
   await refreshStockCopy();
   unlistItems('unreflected', answered);
 }

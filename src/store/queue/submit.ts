@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { now } from '@/lib/clock';
 import { isOnline } from '@/lib/network';
-import { queryClient } from '@/lib/queryClient';
+import { refreshQueries } from '@/lib/queryClient';
 import type { InputOf } from '@contracts/contract';
 import { parseOrRefuse, Refusal } from '@contracts/refusal';
 import { postSale, type Sale } from '@contracts/sales';
@@ -39,7 +39,7 @@ async function submit<Output>(
   const verdict = await answered;
   if (verdict instanceof Refusal) {
     // A refusal usually means that the phone's stock, prices or session are out of date.
-    void queryClient.invalidateQueries();
+    void refreshQueries();
     refreshSessionQuietly();
     throw verdict;
   }
