@@ -30,16 +30,24 @@ language sql immutable as $$
   end
 $$;
 
+-- A product's linked items mostly share their codes, so the catalog is searched once for all of them.
 create function private.items_of_product(pharmacy uuid, product uuid)
 returns table (catalog_item_id uuid, units bigint, linked boolean)
 language sql stable as $$
-  select catalog_item_id, units_per_pack::bigint, true from product_links where product_id = product
+  with links as materialized (
+    select item, units_per_pack, private.telling_barcode(barcode_key) as barcode_key,
+           private.telling_reg_no(reg_no) as reg_no
+    from product_links join catalog_items as item on item.id = catalog_item_id
+    where product_id = product
+  )
+  select (item).id, units_per_pack::bigint, true from links
   union all
-  select twin.id, min(private.twin_units(twin, item, link.units_per_pack)), false
-  from product_links as link join catalog_items as item on item.id = link.catalog_item_id, private.twins(item) as twin
-  where link.product_id = product
+  select twin.id, (select min(private.twin_units(twin, item, units_per_pack)) from links
+                   where barcode_key = twin.barcode_key or reg_no = twin.reg_no), false
+  from catalog_items as twin
+  where (barcode_key = any (array(select barcode_key from links)) or reg_no = any (array(select reg_no from links)))
+    and id <> all (array(select (item).id from links))
     and not exists (select from product_links where pharmacy_id = pharmacy and catalog_item_id = twin.id)
-  group by twin.id
 $$;
 
 create function private.product_of_item(pharmacy uuid, item catalog_items) returns table (product_id uuid, units bigint)

@@ -1,35 +1,51 @@
 -- How fast each product goes, and how much of it is missing.
 
 -- The daily use is `used` ÷ `days`, kept as a fraction so that no rounding adds a pack.
+-- Without a write, the row stays the same up to and including `valid_through`, or for good if that is null.
 create type private.outlook as (
   product_id uuid, archived boolean, min_stock integer, used numeric, days integer, estimated boolean,
-  available bigint, expiring bigint, on_order bigint
+  available bigint, expiring bigint, days_left numeric, valid_through date, on_order bigint
 );
 
 create index on stock_movements (product_id, at) include (qty) where type in ('sale', 'online');
 
-create function private.calculate_outlooks(pharmacy uuid) returns setof private.outlook
+-- Splits a product's available stock into what sells in time, at `used` ÷ `days` a day, and what expires first.
+-- Lots sell in expiry order, so `expiring` is the largest excess of cumulative stock over sales on any expiry day.
+create function private.split_expiring_stock(product uuid, used numeric, days integer, today date)
+returns table (available bigint, expiring bigint, valid_through date)
+language sql stable as $$
+  with cumulative_lots as (
+    select expiry - today + 1 as selling_days, sum(qty_on_hand - qty_reserved) over (order by expiry) as cumulative_qty
+    from lots where product_id = product and private.lot_available(lots, today) > 0
+  ), with_excess as (
+    select *, greatest(max(cumulative_qty - div(used * selling_days, days)) filter (where used > 0) over (), 0) as excess
+    from cumulative_lots
+  )
+  select coalesce(max(cumulative_qty - excess), 0)::bigint, coalesce(max(excess), 0)::bigint,
+         -- The split changes when a lot has fewer selling days than its share of `available` needs.
+         today + min(selling_days - greatest(ceil((cumulative_qty - excess) * days / nullif(used, 0)), 1))::integer
+  from with_excess
+$$;
+
+create function private.calculate_outlooks(pharmacy uuid, today date default private.vietnam_day())
+returns setof private.outlook
 language sql stable as $$
   with ordered as materialized (select * from private.sum_on_order(pharmacy))
-  select product.id, archived, min_stock::integer, rate.used, rate.days, estimated,
-         (stock.total - stock.expiring)::bigint, stock.expiring::bigint, coalesce(ordered.units, 0)
+  select product.id, archived, min_stock::integer, used, days, estimated, available, expiring,
+         div(available * days, nullif(used, 0)), least(rate.valid_through, stock.valid_through),
+         coalesce(ordered.units, 0)
   from products as product
   left join ordered on ordered.product_id = product.id,
-  lateral (select -sum(qty) as sold from stock_movements
+  lateral (select -sum(qty) as sold, private.vietnam_day(min(at)) as first_sale_day from stock_movements
            where product_id = product.id and type in ('sale', 'online')
-             and at >= (select private.day_start(private.vietnam_day() - 90))) as sales,
-  lateral (select coalesce(private.vietnam_day() - private.vietnam_day(min(at)), 0) as age
+             and at >= (select private.day_start(today - 90))) as sales,
+  lateral (select today - private.vietnam_day(min(at)) as age
            from stock_movements where product_id = product.id) as history,
-  lateral (select age < 14 and estimated_daily_use is not null as estimated) as source,
+  lateral (select coalesce(age, 0) < 14 and estimated_daily_use is not null as estimated) as source,
   lateral (select case when estimated then estimated_daily_use else greatest(sold, 0) end as used,
-                  case when estimated then 1 else least(greatest(age, 7), 90) end as days) as rate,
-  -- Lots sell in expiry order, so `expiring` is the largest excess of cumulative stock over sales on any expiry day.
-  lateral (select coalesce(max(running), 0) as total,
-                  greatest(max(running - div(used * (expiry - private.vietnam_day() + 1), days))
-                           filter (where used > 0), 0) as expiring
-           from (select expiry, sum(qty_on_hand - qty_reserved) over (order by expiry) as running
-                 from lots where product_id = product.id and private.lot_available(lots, private.vietnam_day()) > 0
-           ) as cumulative_lots) as stock
+                  case when estimated then 1 else least(greatest(age, 7), 90) end as days,
+                  case when age < 90 then today else first_sale_day + 90 end as valid_through) as rate,
+  private.split_expiring_stock(product.id, used, days, today) as stock
   where product.pharmacy_id = pharmacy
 $$;
 
@@ -46,6 +62,12 @@ $$;
 create function private.calculate_target(outlook private.outlook, horizon integer) returns bigint
 language sql immutable as $$
   select greatest(outlook.min_stock, ceil(outlook.used * horizon / outlook.days)::bigint)
+$$;
+
+-- The same as `available < calculate_target`, without arithmetic per row. Open orders are not counted.
+create function private.is_running_low(outlook private.outlook, horizon integer) returns boolean
+language sql immutable as $$
+  select not outlook.archived and (outlook.available < outlook.min_stock or outlook.days_left < horizon) is true
 $$;
 
 create function private.calculate_need(outlook private.outlook, horizon integer) returns bigint

@@ -1,12 +1,5 @@
 -- A pharmacy's search of one catalog or all of them.
 
--- Below the restock target for the default cover. Open orders are not counted: a row shows them separately.
-create function private.is_running_low(outlook private.outlook, delivery_days integer) returns boolean
-language sql immutable as $$
-  select not outlook.archived
-     and outlook.available < private.calculate_target(outlook, delivery_days + private.get_default_cover())
-$$;
-
 -- The offers for `item_ids`, each with the pharmacy's stock and open order quantity. They keep that order, except that
 -- the offers of one medicine are adjacent, with the lowest price per base unit first.
 create function private.build_offer_rows(pharmacy uuid, item_ids uuid[]) returns jsonb
@@ -24,7 +17,7 @@ begin
     )
     select private.offer_json(item, seller) || jsonb_build_object(
       'mine', (select jsonb_build_object('unit', unit, 'available', (outlook).available + (outlook).expiring,
-                                         'low', private.is_running_low(outlook, seller.delivery_days))
+                                         'low', private.is_running_low(outlook, delivery_days + private.get_default_cover()))
                from products where id = product_id),
       'on_order', coalesce((outlook).on_order, (
         select coalesce(sum(qty), 0) from private.list_open_lines(pharmacy) where catalog_item_id = (item).id)))
@@ -37,18 +30,15 @@ end $$;
 
 create function private.list_low_stock_items(pharmacy uuid) returns uuid[]
 language plpgsql as $$
+declare
+  cover constant integer := private.get_default_cover();
 begin
-  perform private.refresh_outlook_cache(pharmacy);
   return array(
-    with candidates as materialized (
-      select outlook from private.read_cached_outlooks(pharmacy) as outlook
-      where private.is_running_low(outlook, (select private.get_max_delivery_days()))
-    )
     select item.id
-    from candidates, private.items_of_product(pharmacy, (outlook).product_id)
+    from private.list_low_outlooks(pharmacy, cover) as outlook, private.items_of_product(pharmacy, outlook.product_id)
     join catalog_items as item on item.id = catalog_item_id
     join suppliers on suppliers.id = item.supplier_id
-    where private.is_running_low(outlook, delivery_days));
+    where private.is_running_low(outlook, delivery_days + cover));
 end $$;
 
 create function public.search_offers(input jsonb) returns jsonb

@@ -18,17 +18,15 @@ end $$;
 
 -- Twin of features/stock/warnings: lots expired or expiring, products low or without a price, and the above.
 create function private.warning_count(me profiles) returns integer
-language plpgsql stable as $$
+language plpgsql as $$
 declare
-  today date := private.vietnam_day();
-  last_day date := today + (select expiry_window_days from pharmacies where id = me.pharmacy_id);
+  last_day date := private.vietnam_day() + (select expiry_window_days from pharmacies where id = me.pharmacy_id);
 begin
+  perform private.refresh_outlook_cache(me.pharmacy_id);
   return (select count(*) from lots where pharmacy_id = me.pharmacy_id and expiry <= last_day and qty_on_hand > 0)
     + (select count(*) from products where pharmacy_id = me.pharmacy_id and not archived and sell_price is null)
-    + (select count(*) from products
-       where pharmacy_id = me.pharmacy_id and not archived and min_stock > 0
-         and min_stock > (select coalesce(sum(private.lot_available(lots, today)), 0) from lots
-                          where product_id = products.id))
+    + (select count(*) from private.cached_outlooks
+       where pharmacy_id = me.pharmacy_id and not archived and available + expiring < min_stock)
     + (select flagged + rx_review::integer from private.owner_warnings(me));
 end $$;
 

@@ -38,3 +38,8 @@ export async function givenStocked(
   }
   return product;
 }
+
+export async function rebuildOutlookCache({ pharmacy }, day) {
+  await sql`delete from private.outlook_cache_cursors where pharmacy_id = ${pharmacy.id}`;
+  await sql`select private.refresh_outlook_cache(${pharmacy.id}, ${day})`;
+}
