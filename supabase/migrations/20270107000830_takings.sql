@@ -13,9 +13,9 @@ create table private.daily_takings (
   unique nulls not distinct (pharmacy_id, day, user_id, pay_type, channel)
 );
 
-create type private.span as enum ('day', 'month');
+create type private.span as enum ('day', 'month', 'quarter');
 
--- Each line counts twice, in its day and in its month: a long range reads whole months, and days only at its ends.
+-- Each line counts once per span, so that a long range reads whole quarters, and months and days only at its ends.
 create table private.product_takings (
   pharmacy_id uuid not null,
   span private.span not null,
@@ -31,9 +31,9 @@ create table private.product_takings (
 alter table private.daily_takings enable row level security;
 alter table private.product_takings enable row level security;
 
-create function private.period_start(span text, day date) returns date
-language sql immutable as $$
-  select date_trunc(span, day::timestamp)::date
+create function private.period_start(span private.span, day date) returns date
+language sql stable as $$
+  select date_trunc(span::text, day::timestamp)::date
 $$;
 
 -- A sale line going into the sums (`sign` 1) or coming out of them (-1).
@@ -54,9 +54,9 @@ begin
       cost = kept.cost + excluded.cost;
 
   insert into private.product_takings as kept
-  select pharmacy_id, span::private.span, private.period_start(span, day), user_id, product_id,
+  select pharmacy_id, span, private.period_start(span, day), user_id, product_id,
          sum(sign * qty), sum(sign * revenue)
-  from unnest(changes), (values ('day'), ('month')) as spans (span) group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5
+  from unnest(changes), unnest(enum_range(null::private.span)) as span group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5
   on conflict (pharmacy_id, span, first_day, user_id, product_id) do update
   set qty = kept.qty + excluded.qty, revenue = kept.revenue + excluded.revenue;
 end $$;
@@ -92,8 +92,8 @@ begin
   where sale_count = 0 and (pharmacy_id, day) in (select pharmacy_id, private.vietnam_day(at) from earlier);
   delete from private.product_takings
   where qty = 0 and (pharmacy_id, span, first_day) in (
-    select pharmacy_id, span::private.span, private.period_start(span, private.vietnam_day(at))
-    from earlier, (values ('day'), ('month')) as spans (span));
+    select pharmacy_id, span, private.period_start(span, private.vietnam_day(at))
+    from earlier, unnest(enum_range(null::private.span)) as span);
   return null;
 end $$;
 

@@ -30,22 +30,30 @@ language sql stable as $$
     'online', (select figures from sums where channel = 'online'))
 $$;
 
+-- The fewest periods that cover exactly the days from `from_day` to `to_day`.
+create function private.split_into_periods(from_day date, to_day date) returns table (span private.span, first_day date)
+language sql stable as $$
+  select distinct longest.*
+  from generate_series(0, to_day - from_day) as day_offset,
+  lateral (select span, first_day
+           from unnest(enum_range(null::private.span)) as span,
+                private.period_start(span, from_day + day_offset) as first_day
+           where first_day >= from_day and first_day < private.period_start(span, to_day + 1)
+           order by span desc limit 1) as longest
+$$;
+
 -- The best sellers by revenue.
 create function private.top_products(pharmacy uuid, seller uuid, from_day date, to_day date, most integer) returns jsonb
 language plpgsql stable set work_mem = '32MB' as $$
-declare
-  -- The whole months inside the range run from `opening` up to `closing`.
-  opening date := private.period_start('month', (from_day - 1 + interval '1 month')::date);
-  closing date := private.period_start('month', to_day + 1);
 begin
   return (
     with top as (
       select product_id, sum(qty) as qty, sum(revenue) as revenue
-      from private.product_takings
-      where pharmacy_id = pharmacy and (seller is null or user_id = seller)
-        and ((span = 'day' and first_day between from_day and least(opening - 1, to_day))
-          or (span = 'month' and first_day between opening and closing - 1)
-          or (span = 'day' and first_day between greatest(opening, closing) and to_day))
+      from private.split_into_periods(from_day, to_day) as period,
+      -- `offset 0` keeps this one index scan per period.
+      lateral (select product_id, qty, revenue from private.product_takings
+               where (pharmacy_id, span, first_day) = (pharmacy, period.span, period.first_day)
+                 and (seller is null or user_id = seller) offset 0) as takings
       group by product_id order by revenue desc, product_id limit most
     )
     select coalesce(jsonb_agg(jsonb_build_object('id', id, 'name', name, 'strength', strength, 'maker', maker,
