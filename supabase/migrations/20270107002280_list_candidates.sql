@@ -25,15 +25,17 @@ declare
     where term <> anchor limit 8);
 begin
   return to_jsonb(array(
-    with near as materialized (
+    with matches as (
+      select *, case when strpos(folded_name, anchor) > 0 then 1 else 0.4::real end as anchor_score
+      from catalog_items where search_text like '%' || anchor || '%'
+      union all
+      select *, extensions.word_similarity(misspelt, folded_name)
+      from catalog_items where misspelt operator(extensions.<%) folded_name and strpos(folded_name, anchor) = 0
+    ), near as materialized (
       select id, supplier_id, folded_name, strength, maker, reg_no, unit, pack_size, price, in_stock, min_order_qty,
-             2 * greatest(case when strpos(folded_name, anchor) > 0 then 1
-                               else extensions.word_similarity(misspelt, folded_name) end,
-                          0.4 * (strpos(search_text, anchor) > 0)::int)
-             + (select count(*) from unnest(terms) as term where search_text ~ term) as score
-      from catalog_items
+             2 * anchor_score + (select count(*) from unnest(terms) as term where search_text ~ term) as score
+      from matches
       where not archived and supplier_id in (select id from suppliers where approved)
-        and (search_text like '%' || anchor || '%' or misspelt operator(extensions.<%) folded_name)
       order by score desc, length(folded_name), folded_name limit 300
     ), medicines as (
       select distinct on (folded_name, strength, maker, reg_no, unit, pack_size) id, seller,
@@ -42,7 +44,7 @@ begin
                over (partition by folded_name, strength, maker) as bought
       from near join private.sellers(pharmacy) as seller using (supplier_id)
       order by folded_name, strength, maker, reg_no, unit, pack_size,
-               in_stock desc, greatest(qty, min_order_qty) * price * (100 - seller.percent), id
+               in_stock desc, greatest(qty, min_order_qty) * price * (100 - seller.percent), id, score desc
     ), best as (
       select * from medicines order by score + bought::int * 0.5 desc, id limit 10
     )

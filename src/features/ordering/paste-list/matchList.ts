@@ -1,3 +1,4 @@
+import { inBatches } from '@/lib/sheets/batches';
 import type { InputOf, OutputOf } from '@contracts/contract';
 import { type Candidate, LINES_PER_LOOKUP, type listCandidates, type Offer } from '@contracts/marketplace';
 import { fold } from '@rules/text';
@@ -5,6 +6,8 @@ import { fold } from '@rules/text';
 import { judge, strayFigures } from './judge';
 import { type ListLine, readList } from './readList';
 import { termsOf } from './terms';
+
+const LINES_PER_REQUEST = 13;
 
 export interface MatchedLine extends ListLine {
   place: number;
@@ -35,15 +38,23 @@ function settled(line: ListLine, candidates: readonly Candidate[]): ListLine {
   return isStrength ? { text: line.text, name, doubtful: line.qty } : line;
 }
 
+/** Looks up `LINES_PER_LOOKUP` lines at a time, divided among parallel requests to use several database cores. */
+async function fetchCandidates(lines: ListLine[], lookUp: LookUp): Promise<Candidate[][]> {
+  const inputs = lines.map(({ name, qty = 1 }) => ({ words: name, qty }));
+  const candidates: Candidate[][] = [];
+  for (const batch of inBatches(inputs, LINES_PER_LOOKUP)) {
+    const responses = await Promise.all(
+      inBatches(batch, LINES_PER_REQUEST).map((requestLines) => lookUp({ lines: requestLines })),
+    );
+    candidates.push(...responses.flatMap((response) => response.candidates));
+  }
+  return candidates;
+}
+
 /** Every line of a list as a match, a choice among its `options`, or neither. */
 export async function matchList(list: string, lookUp: LookUp): Promise<MatchedLine[]> {
   const lines = readList(list);
-  const candidates: Candidate[][] = [];
-  for (let start = 0; start < lines.length; start += LINES_PER_LOOKUP) {
-    const batch = lines.slice(start, start + LINES_PER_LOOKUP);
-    const found = await lookUp({ lines: batch.map(({ name, qty = 1 }) => ({ words: name, qty })) });
-    candidates.push(...found.candidates);
-  }
+  const candidates = await fetchCandidates(lines, lookUp);
   return lines.map((read, place) => {
     const found = candidates[place] ?? [];
     const line = settled(read, found);
