@@ -1,8 +1,8 @@
-import type { z } from 'zod';
 import { create } from 'zustand';
 
 import { send } from '@/lib/send';
-import { type Product, stockChanges, type stockCursor } from '@contracts/stockCopy';
+import { createStockReader, type StockPage } from '@/lib/stockChanges';
+import { type Product, stockChanges } from '@contracts/stockCopy';
 
 import { eraseStockCopy, loadStockCopy, saveCursor, saveProducts } from './stockCopyStorage';
 
@@ -18,7 +18,7 @@ export const useStockCopy = create<StockCopy>(() => ({ products: new Map(), comp
 
 interface Source {
   pharmacyId: string;
-  cursor: z.infer<typeof stockCursor>;
+  reader: ReturnType<typeof createStockReader>;
   unsaved: Set<string>;
   outOfSpace?: boolean;
   lastFetch: Promise<unknown>;
@@ -35,7 +35,8 @@ export async function openStockCopy(pharmacyId: string | undefined) {
     return eraseStockCopy();
   }
   const stored = await loadStockCopy(pharmacyId);
-  source = { pharmacyId, cursor: stored?.cursor ?? null, unsaved: new Set(), lastFetch: Promise.resolve() };
+  const reader = createStockReader((request) => send(stockChanges, request), stored?.cursor ?? null);
+  source = { pharmacyId, reader, unsaved: new Set(), lastFetch: Promise.resolve() };
   useStockCopy.setState({ products: stored?.products ?? new Map(), complete: Boolean(stored) });
 }
 
@@ -43,7 +44,7 @@ async function save(from: Source) {
   try {
     await saveProducts(from.pharmacyId, useStockCopy.getState().products, from.unsaved);
     // Last, so that an interrupted save only means fetching again, and never into a copy erased meanwhile.
-    if (from === source) await saveCursor(from.pharmacyId, from.cursor);
+    if (from === source) await saveCursor(from.pharmacyId, from.reader.getCursor());
   } catch {
     // Queued sales need the space more. The copy in memory is still right, and the next start tries again.
     from.outOfSpace = true;
@@ -51,22 +52,20 @@ async function save(from: Source) {
   }
 }
 
+function applyPage(from: Source, page: StockPage) {
+  const changedIds = [...page.products.map(({ id }) => id), ...page.removed];
+  if (from !== source || !changedIds.length) return;
+  const products = new Map(useStockCopy.getState().products);
+  page.products.forEach((product) => products.set(product.id, product));
+  page.removed.forEach((id) => products.delete(id));
+  changedIds.forEach((id) => from.unsaved.add(id));
+  useStockCopy.setState({ products });
+}
+
 async function fetchChanges(from: Source) {
   const wasComplete = useStockCopy.getState().complete;
-  for (let more = true; more;) {
-    const page = await send(stockChanges, { after: from.cursor });
-    if (from !== source) return;
-    const changedIds = [...page.products.map(({ id }) => id), ...page.removed];
-    if (changedIds.length) {
-      const products = new Map(useStockCopy.getState().products);
-      page.products.forEach((product) => products.set(product.id, product));
-      page.removed.forEach((id) => products.delete(id));
-      changedIds.forEach((id) => from.unsaved.add(id));
-      useStockCopy.setState({ products });
-    }
-    from.cursor = page.cursor;
-    more = page.more;
-  }
+  await from.reader.readChanges((page) => applyPage(from, page));
+  if (from !== source) return;
   if (wasComplete && !from.unsaved.size) return;
 
   useStockCopy.setState({ complete: true });

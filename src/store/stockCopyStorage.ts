@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { readFolder, removeFolder, writeStored } from '@/lib/storage';
-import { product, type Product, stockCursor } from '@contracts/stockCopy';
+import { product, type Product, stockCursor, type StockCursor } from '@contracts/stockCopy';
 
 const FOLDER = 'stock';
 
@@ -30,7 +30,7 @@ export async function saveProducts(
   );
 }
 
-export const saveCursor = (pharmacyId: string, cursor: z.infer<typeof stockCursor>) =>
+export const saveCursor = (pharmacyId: string, cursor: StockCursor) =>
   writeStored(`${FOLDER}/${pharmacyId}/cursor`, cursor);
 
 export const eraseStockCopy = () => removeFolder(FOLDER);

@@ -71,53 +71,56 @@ create trigger mark_changed after insert or update or delete on product_packs
 create trigger mark_changed after insert or update or delete on lots
   for each row execute function private.mark_product_changed();
 
--- A product as the phone keeps it. Lots that are both empty and expired stay on the server.
--- A set of one row, which lets the planner inline it.
-create function private.product_copy(pharmacy uuid, product uuid) returns setof json
-language sql stable as $$
-  select to_json(copy) from (
-    select id, name, ingredient, strength, maker, unit, barcode, reg_no, sell_price, min_stock, rx, is_medicine,
-           archived,
-           array(select pack from (select id, name, size, price, barcode from product_packs
-                                   where product_id = product and not archived order by size, id) as pack) as packs,
-           array(select lot from (select id, lot_no, expiry, qty_on_hand, qty_reserved, cost from lots
-                                  where product_id = product
-                                    and (qty_on_hand > 0 or expiry is null or expiry >= private.vietnam_day())
-                                  order by expiry, id) as lot) as lots
-    -- `is true` keeps the plan on the product's key: the pharmacy's index would read all its products.
-    from products where id = product and (pharmacy_id = pharmacy) is true) as copy
-$$;
+-- Products as the phone keeps them. Lots that are both empty and expired stay on the server.
+-- The casts spare `to_json` a look-up of each value's domain.
+create function private.serialize_products(pharmacy uuid, product_ids uuid[]) returns json
+language plpgsql stable as $$
+declare
+  today constant date := private.vietnam_day();
+begin
+  return (
+    select coalesce(json_agg(product), '[]') from (
+      select id, name::text, ingredient::text, strength::text, maker::text, unit::text, barcode::text, reg_no::text,
+             sell_price, min_stock, rx, is_medicine, archived,
+             array(select pack from (select id, name, size, price, barcode from product_packs
+                                     where product_id = products.id and not archived order by size, id) as pack) as packs,
+             array(select lot from (select id, lot_no, expiry, qty_on_hand, qty_reserved, cost from lots
+                                    where product_id = products.id and (qty_on_hand > 0 or expiry is null or expiry >= today)
+                                    order by expiry, id) as lot) as lots
+      -- `is true` keeps the plan on the product's key: the pharmacy's index would read all its products.
+      from products where id = any (product_ids) and (pharmacy_id = pharmacy) is true) as product);
+end $$;
 
 create function private.product_json(product products) returns jsonb
 language sql stable as $$
-  select copy::jsonb from private.product_copy(product.pharmacy_id, product.id) as copy
+  select private.serialize_products(product.pharmacy_id, array[product.id])::jsonb -> 0
 $$;
 
 -- Products changed after a cursor, a page at a time. In json, because a page this large is slow to build as jsonb.
+-- `shard` selects one of `count` disjoint sets of products, so that a client can page through the sets in parallel.
 create function public.stock_changes(input jsonb) returns json
 language plpgsql stable security definer set search_path = public, pg_temp set jit = off as $$
 declare
   me profiles := private.caller('owner', 'staff');
-  page_size constant integer := 2000;
+  page_size constant integer := 1000;
+  shard_count constant positive_quantity := coalesce(input #>> '{shard, count}', '1');
+  shard_index constant quantity := coalesce(input #>> '{shard, index}', '0');
   -- One more than a page, to learn whether another follows.
   changed private.product_versions[] := array(
     select product_versions from private.product_versions
-    where pharmacy_id = me.pharmacy_id
+    where pharmacy_id = me.pharmacy_id and get_byte(uuid_send(product_id), 15) % shard_count = shard_index
       and (version, product_id) > (coalesce((input #>> '{after, version}')::bigint, 0),
                                    (input #>> '{after, product_id}')::uuid)
     order by version, product_id limit page_size + 1);
   last private.product_versions := changed[least(cardinality(changed), page_size)];
+  page_ids uuid[] := array(select product_id from unnest(changed[:page_size]));
 begin
-  return (
-    with page as materialized (
-      select product_id, (select * from private.product_copy(pharmacy_id, product_id)) as copy
-      from unnest(changed[:page_size])
-    )
-    select json_build_object(
-      'products', array(select copy from page where copy is not null),
-      'removed', array(select product_id from page where copy is null),
-      'cursor', case when last is null then input -> 'after' else to_jsonb(last) - 'pharmacy_id' end,
-      'more', cardinality(changed) > page_size));
+  return json_build_object(
+    'products', private.serialize_products(me.pharmacy_id, page_ids),
+    'removed', array(select product_id from unnest(page_ids) as product_id
+                     where (select pharmacy_id from products where id = product_id) is distinct from me.pharmacy_id),
+    'cursor', case when last is null then input -> 'after' else to_jsonb(last) - 'pharmacy_id' end,
+    'more', cardinality(changed) > page_size);
 end $$;
 
 grant execute on function public.stock_changes to authenticated;

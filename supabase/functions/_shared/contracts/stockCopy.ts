@@ -42,10 +42,11 @@ export const product = z.object({
 export type Product = z.infer<typeof product>;
 
 export const stockCursor = z.object({ version: z.number(), product_id: z.string() }).nullable();
+export type StockCursor = z.infer<typeof stockCursor>;
 
 export const stockChanges = rpc(
   'stock_changes',
-  z.object({ after: stockCursor }),
+  z.object({ after: stockCursor, shard: z.object({ index: z.number(), count: z.number() }).optional() }),
   z.object({
     products: z.array(product),
     removed: z.array(z.string()),
