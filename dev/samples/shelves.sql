@@ -9,6 +9,8 @@ insert into products (id, pharmacy_id, name, ingredient, strength, maker, reg_no
 select id, pharmacy_id, name, ingredient, strength, maker, reg_no, rx, unit,
        case "perBox" when 1 then "boxBarcode" end, sell_price, case rank % 7 when 0 then 30 else 0 end, opened_at
 from shelf, sample;
+-- Without statistics, triggers and foreign keys are planned as scans of the whole pharmacy.
+analyze products;
 
 insert into product_packs (pharmacy_id, product_id, name, size, price, barcode)
 select pharmacy_id, id, 'hộp', "perBox", floor(sell_price * "perBox" * 0.00095) * 1000, "boxBarcode"
@@ -57,6 +59,7 @@ analyze visit, basket, delivery;
 
 insert into lots (id, pharmacy_id, product_id, lot_no, expiry, created_at)
 select id, pharmacy_id, product_id, lot_no, expiry, opened_at from delivery, sample;
+analyze lots;
 
 insert into goods_in (id, pharmacy_id, number, opening, total, user_id, at)
 select opening_id, pharmacy_id, private.next_number(pharmacy_id, 'NK'), true,
@@ -74,6 +77,7 @@ insert into sales (id, pharmacy_id, number, user_id, at, total, pay_type, rx_see
 select id, pharmacy_id, private.sale_number(id, at), user_id, at, total, pay_type, true
 from sample, visit join (select sale_id, sum(qty * sell_price) as total from basket group by 1) as paid on sale_id = id
 order by at;
+analyze sales;
 
 insert into sale_lines (sale_id, line_no, pharmacy_id, product_id, name, unit, qty, price, cost)
 select sale_id, line_no, pharmacy_id, product_id, name, unit, qty, sell_price, qty * "unitCost" from basket, sample;
