@@ -58,6 +58,17 @@ const ITERATOR_HELPER_SELECTOR =
   'MemberExpression[property.name!="next"] > CallExpression.object' +
   '[callee.property.name=/^(entries|keys|matchAll|values)$/][callee.object.name!="Object"]';
 
+const ALERT_IMPORT = {
+  name: 'react-native',
+  importNames: ['Alert'],
+  message: 'Use a sheet or a toast from components/ui.',
+};
+const CLOCK_IMPORT = {
+  name: '@/lib/clock',
+  importNames: ['now', 'today'],
+  message: 'React Compiler memoizes a call made during render. Use useToday or useClock.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', '.cache', 'test-results', 'src/locales/compiled'] },
   expo,
@@ -92,15 +103,12 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
-      'no-restricted-imports': [
-        'error',
-        {
-          name: 'react-native',
-          importNames: ['Alert'],
-          message: 'Use a sheet or a toast from components/ui.',
-        },
-      ],
+      'no-restricted-imports': ['error', ALERT_IMPORT],
     },
+  },
+  {
+    files: ['{app,src}/**/*.tsx'],
+    rules: { 'no-restricted-imports': ['error', ALERT_IMPORT, CLOCK_IMPORT] },
   },
   {
     files: ['{app,src}/**/*.{ts,tsx}', 'supabase/functions/_shared/{contracts,rules}/*.ts'],

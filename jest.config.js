@@ -30,7 +30,14 @@ const onPhone = (platform) => ({
   testEnvironment: '<rootDir>/tests/phone/environment.js',
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.js', '<rootDir>/tests/phone/failOnConsoleOutput.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    // Metro passes `supportsReactCompiler` for the setting in app.json, and jest-expo doesn't.
+    '^(?!.*node_modules).*\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+    '\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED.join('|')})`,
     'react-native-reanimated/plugin',

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const TYPING_PAUSE_MS = 150;
+export const TYPING_PAUSE_MS = 150;
 
 /** Returns `value` once it has been unchanged for `TYPING_PAUSE_MS`. */
 export function useDebounced<Value>(value: Value): Value {

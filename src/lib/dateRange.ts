@@ -1,4 +1,4 @@
-import { addDays, DAY_FORMAT, inVietnam, today } from './clock';
+import { addDays, DAY_FORMAT, inVietnam } from './clock';
 
 /** Days in Vietnam, both ends included. */
 export interface DateRange {
@@ -10,8 +10,7 @@ export type RangePreset = 'today' | 'week' | 'month' | 'lastMonth' | 'year';
 
 const startOf = (period: 'month' | 'year', day: string) => inVietnam(day).startOf(period).format(DAY_FORMAT);
 
-function presetRange(preset: RangePreset): DateRange {
-  const to = today();
+function presetRange(preset: RangePreset, to: string): DateRange {
   switch (preset) {
     case 'today':
       return { from: to, to };
@@ -29,4 +28,5 @@ function presetRange(preset: RangePreset): DateRange {
 /** A preset is kept as such, so that "today" moves on with the calendar. */
 export type RangeChoice = RangePreset | DateRange;
 
-export const rangeOf = (choice: RangeChoice) => (typeof choice === 'string' ? presetRange(choice) : choice);
+export const rangeOf = (choice: RangeChoice, today: string) =>
+  typeof choice === 'string' ? presetRange(choice, today) : choice;

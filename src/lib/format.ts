@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 
 import { vietnamDay } from '@rules/days';
 
-import { addDays, inVietnam, today } from './clock';
+import { addDays, inVietnam } from './clock';
 import type { DateRange } from './dateRange';
 
 export const formatNumber = (value: number, decimals = 2) =>
@@ -26,10 +26,10 @@ const formatTime = (instant: string) => inVietnam(instant).format('HH:mm');
 export const formatInstant = (instant: string) => `${formatDay(instant)} ${formatTime(instant)}`;
 
 /** An instant for lists: "Today 09:12", "Yesterday 17:40", else the full date. */
-export function formatRecent(instant: string): string {
+export function formatRecent(instant: string, today: string): string {
   const time = formatTime(instant);
-  if (vietnamDay(instant) === today()) return t`Today ${time}`;
-  if (vietnamDay(instant) === addDays(today(), -1)) return t`Yesterday ${time}`;
+  if (vietnamDay(instant) === today) return t`Today ${time}`;
+  if (vietnamDay(instant) === addDays(today, -1)) return t`Yesterday ${time}`;
   return formatInstant(instant);
 }
 

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 
+import { addDays } from '@/lib/clock';
 import { rangeOf } from '@/lib/dateRange';
 import { LIMITS } from '@contracts/limits';
 import { onlineOrderTransition } from '@contracts/onlineOrders';
@@ -15,7 +16,7 @@ import { orderOnline } from '../../dev/onlineOrders';
 import { fillShelves } from '../../dev/samples/shelves';
 import { givenOwner, givenProduct, givenStaff, inDays, sql } from '../support/given';
 import { times } from '../support/outcomes';
-import { lineOf, minutesAgo, queuedSaleOf, sell } from '../support/sales';
+import { givenSaleAt, lineOf, minutesAgo, queuedSaleOf, sell } from '../support/sales';
 
 const DAY_MINUTES = 24 * 60;
 
@@ -127,7 +128,7 @@ test('after over 1,000 sales of every kind, and two deletions, all parts of any 
   expect(afterwards.employees.filter(({ id }) => id === null)).toMatchObject([{ name: null }]);
 
   const ranges = [
-    ...['today', 'month', 'lastMonth'].map(rangeOf),
+    ...['today', 'month', 'lastMonth'].map((preset) => rangeOf(preset, inDays(0))),
     ...fc.sample(range, { seed: 6, numRuns: 15 }),
   ];
   for (const days of ranges) {
@@ -148,4 +149,27 @@ test('a voided sale leaves no row of zeros behind', async () => {
       products: [],
     });
   }
+});
+
+test('split_into_periods covers each day of a range once', async () => {
+  const ranges = fc.sample(fc.noBias(fc.tuple(fc.nat(800), fc.nat(365))), { seed: 6, numRuns: 100 });
+  for (const [startOffset, length] of [...ranges, [0, 0], [0, 90], [0, 365]]) {
+    const days = times(length + 1, (index) => addDays('2024-01-01', startOffset + index));
+    const covered = await sql`
+      select first_day + day_offset as day
+      from private.split_into_periods(${days[0]}, ${days.at(-1)}), generate_series(0, 91) as day_offset
+      where private.period_start(span, first_day + day_offset) = first_day order by day`;
+    expect(covered.map(({ day }) => day)).toEqual(days);
+  }
+});
+
+test('top products add up a quarter, a month and a day', async () => {
+  const owner = await givenOwner();
+  const product = await givenProduct(owner, { lots: [{ qty: 100 }] });
+  const qtyByDay = { '02-27': 1, '02-28': 2, '03-15': 4, '05-15': 8, '07-01': 16 };
+  for (const [day, qty] of Object.entries(qtyByDay)) {
+    await givenSaleAt(`2026-${day}T10:00:00+07:00`, owner, [lineOf(product, qty)]);
+  }
+  const { products } = await owner.send(salesReport, { from: '2026-02-28', to: '2026-06-30' });
+  expect(products).toMatchObject([{ qty: 14, revenue: 14_000 }]);
 });

@@ -132,6 +132,13 @@ test('the language can be switched at sign-in', async ({ open }) => {
   await expect(field(page, 'Mật khẩu')).toBeVisible();
 });
 
+test('switching the language at sign-in keeps the typed password', async ({ open }) => {
+  const page = await open(null);
+  await field(page, 'Password').fill('typed-text');
+  await button(page, 'Tiếng Việt').click();
+  await expect(field(page, 'Mật khẩu')).toHaveValue('typed-text');
+});
+
 test('sign-up asks for the mailed code when the project confirms addresses', async ({ open }) => {
   const { email, password } = newLogin();
   const page = await open(null, '/sign-up');

@@ -30,4 +30,5 @@ test('a published article is rendered, keeps HTML as text, links only to the web
   }
   await page.reload();
   await expect(text(page, "This record doesn't exist")).toBeVisible();
+  await expect(button(page, 'Try again')).toHaveCount(0);
 });

@@ -159,3 +159,16 @@ test("a staff member's export holds only their sales and no profit", async ({ op
     ['Total', 1, 2_000],
   ]);
 });
+
+test('a date preset moves on at midnight', async ({ open }) => {
+  const page = await open(await givenOwner(), '/reports');
+  await expect(text(page, 'No sales on these days')).toBeVisible();
+  // Without the server's time, the app uses the device clock.
+  await page.route('**/rpc/my_account', (route) => route.abort());
+  await page.clock.install({ time: '2026-03-31T23:59:00+07:00' });
+  await page.reload();
+
+  await expect(text(page, '25/03 – 31/03/2026')).toBeVisible();
+  await page.clock.fastForward('01:00');
+  await expect(text(page, '26/03 – 01/04/2026')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useToday } from '@/hooks/useToday';
 import { dotted, formatAuthor, formatMoney, formatRecent } from '@/lib/format';
 
 import { Text } from '../ui/Text';
@@ -20,6 +21,7 @@ interface Props {
 
 /** A sale or a stock document in a history list. */
 export function DocumentCard({ href, title, amount, reference, postedAt, authorName, pill }: Props) {
+  const today = useToday();
   return (
     <Touch onPress={() => router.push(href)} className="gap-0.5 rounded-card bg-card p-4">
       <View className="flex-row flex-wrap gap-x-3">
@@ -34,7 +36,7 @@ export function DocumentCard({ href, title, amount, reference, postedAt, authorN
         <Text variant="detail">{reference}</Text>
         {pill}
       </View>
-      <Text variant="detail">{dotted(formatRecent(postedAt), formatAuthor(authorName))}</Text>
+      <Text variant="detail">{dotted(formatRecent(postedAt, today), formatAuthor(authorName))}</Text>
     </Touch>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { useToday } from '@/hooks/useToday';
 import { daysBetween } from '@/lib/clock';
 import { type DateRange, type RangeChoice, rangeOf, type RangePreset } from '@/lib/dateRange';
 import { day } from '@contracts/fields';
@@ -68,8 +69,9 @@ interface Props {
   mostDays?: number;
 }
 
-/** Presets and a range of her own. `rangeOf(value)` gives the days. */
+/** Presets and a range of her own. `rangeOf(value, today)` gives the days. */
 export function DateRangeChips({ value, onChange, mostDays = Infinity }: Props) {
+  const today = useToday();
   const [choosing, setChoosing] = useState(false);
   const pick = (choice: RangeChoice | 'custom') => {
     setChoosing(choice === 'custom');
@@ -91,7 +93,7 @@ export function DateRangeChips({ value, onChange, mostDays = Infinity }: Props) 
       />
       {choosing && (
         <Sheet title={t`Choose dates`} onClose={() => setChoosing(false)}>
-          <RangeForm range={rangeOf(value)} mostDays={mostDays} onPick={pick} />
+          <RangeForm range={rangeOf(value, today)} mostDays={mostDays} onPick={pick} />
         </Sheet>
       )}
     </>

@@ -131,8 +131,8 @@ export function ImportPreview<Field extends string>({
         read={read}
         header={summary}
         keyOf={(line) => `${line.kind} ${line.row}`}
-        renderRow={(line, index) => (
-          <CardPart first={index === 0} last={line === shown?.at(-1)}>
+        renderRow={(line) => (
+          <CardPart first={line === shown?.[0]} last={line === shown?.at(-1)}>
             <Line {...line} />
           </CardPart>
         )}

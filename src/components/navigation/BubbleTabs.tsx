@@ -14,35 +14,52 @@ export interface Tab {
   count?: number;
 }
 
+function TabButton({
+  tab,
+  selected,
+  onSelect,
+}: {
+  tab: Tab;
+  selected: boolean;
+  onSelect: (route: string) => void;
+}) {
+  const { route, label, icon, count } = tab;
+  const tone = selected ? 'accent' : 'muted';
+  return (
+    <Touch
+      role="tab"
+      aria-selected={selected}
+      aria-label={count ? `${label}, ${count}` : label}
+      onPress={() => onSelect(route)}
+      className={`min-h-[52px] flex-1 items-center justify-center rounded-card ${selected ? 'bg-accent-tint' : 'bg-transparent'}`}
+    >
+      <View className="px-2.5">
+        <Icon name={icon} tone={tone} size={22} />
+        <CountBadge count={count} />
+      </View>
+      <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
 function BubbleBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+  const selectedRoute = state.routes[state.index]?.name;
   return (
     <View
       role="tablist"
       className="flex-row border-t border-line bg-page px-2 pt-2"
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
     >
-      {tabs.map(({ route, label, icon, count }) => {
-        const selected = state.routes[state.index]?.name === route;
-        const tone = selected ? 'accent' : 'muted';
-        return (
-          <Touch
-            key={route}
-            role="tab"
-            aria-selected={selected}
-            aria-label={count ? `${label}, ${count}` : label}
-            onPress={() => navigation.navigate(route)}
-            className={`min-h-[52px] flex-1 items-center justify-center rounded-card ${selected ? 'bg-accent-tint' : 'bg-transparent'}`}
-          >
-            <View className="px-2.5">
-              <Icon name={icon} tone={tone} size={22} />
-              <CountBadge count={count} />
-            </View>
-            <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-              {label}
-            </Text>
-          </Touch>
-        );
-      })}
+      {tabs.map((tab) => (
+        <TabButton
+          key={tab.route}
+          tab={tab}
+          selected={tab.route === selectedRoute}
+          onSelect={navigation.navigate}
+        />
+      ))}
     </View>
   );
 }

@@ -15,7 +15,7 @@ function InCurrentLanguage({ children }: Props) {
 // A browser leaves covered tabs in the page, where the Tab key would still reach them.
 function TabScene({ children }: Props) {
   return (
-    <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>
+    <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:[content-visibility:hidden]'}>
       <InCurrentLanguage>{children}</InCurrentLanguage>
     </View>
   );

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import { useToday } from '@/hooks/useToday';
 import { dotted, formatMoney, formatRecent } from '@/lib/format';
 import type { ListedOrder } from '@contracts/orders';
 
@@ -12,6 +13,7 @@ import { Text } from '../ui/Text';
 import { Monogram } from '../ui/Tile';
 
 export function ListedOrderCard({ order, onPress }: { order: ListedOrder; onPress: () => void }) {
+  const today = useToday();
   return (
     <Card onPress={onPress}>
       <Row
@@ -19,7 +21,7 @@ export function ListedOrderCard({ order, onPress }: { order: ListedOrder; onPres
         title={order.other_party}
         detail={dotted(order.number, countItems(order.line_count))}
       >
-        <Text variant="detail">{formatRecent(order.created_at)}</Text>
+        <Text variant="detail">{formatRecent(order.created_at, today)}</Text>
       </Row>
       <Pills>
         <OrderStatusPill status={order.status} />

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { useProducts } from '@/hooks/useProducts';
-import { today } from '@/lib/clock';
+import { useToday } from '@/hooks/useToday';
 import { dotted, formatNumber } from '@/lib/format';
 import { searchProducts } from '@/lib/productSearch';
 import type { Product } from '@contracts/stockCopy';
@@ -27,6 +27,7 @@ interface Props {
 
 /** The best matches of a search, for a sheet. */
 export function ProductChoices({ query, onPick, only = ({ archived }) => !archived }: Props) {
+  const today = useToday();
   const products = useProducts();
   if (!products.data) return <NotLoaded read={products} />;
 
@@ -41,7 +42,7 @@ export function ProductChoices({ query, onPick, only = ({ archived }) => !archiv
             key={product.id}
             title={product.name}
             detail={dotted(describeProduct(product), describePrice(product))}
-            trailing={<StockFigure qty={availableStock(product.lots, today())} unit={product.unit} />}
+            trailing={<StockFigure qty={availableStock(product.lots, today)} unit={product.unit} />}
             onPress={() => onPick(product)}
           />
         ))}

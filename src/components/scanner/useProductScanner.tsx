@@ -25,18 +25,19 @@ export function useProductScanner(onMatch: (found: ScannedProduct) => void, onCr
   const [unknown, setUnknown] = useState<Scan>();
   const close = () => setUnknown(undefined);
 
-  const onScan = (scan: Scan) => {
-    const match = lookUp(scan);
+  const handleLookup = (scan: Scan, match: BarcodeMatch | undefined) => {
     if (match) return onMatch({ ...match, scan });
     haptics.warning();
     setUnknown(scan);
   };
+  const onScan = (scan: Scan) => handleLookup(scan, lookUp(scan));
 
   /** For Enter in a search box. True when the text was a code, false when it is a search. */
   const takeTyped = (text: string) => {
     const scan = readScan(text);
-    const isCode = lookUp(scan) !== undefined || isStrangeCode(scan);
-    if (isCode) onScan(scan);
+    const match = lookUp(scan);
+    const isCode = match !== undefined || isStrangeCode(scan);
+    if (isCode) handleLookup(scan, match);
     return isCode;
   };
 

@@ -45,8 +45,8 @@ export function Chips<Value>({ choices, value, onChange }: ChoiceProps<Value>) {
     scrollView.current?.scrollTo({ x, animated: !reducedMotion });
   }, [selectedCenter, viewportWidth, reducedMotion]);
 
-  const saveChipCenter = (chipValue: Value, { x, width }: LayoutRectangle) =>
-    setChipCenters((centers) => ({ ...centers, [String(chipValue)]: x + width / 2 }));
+  const saveChipCenter = (chipKey: string, { x, width }: LayoutRectangle) =>
+    setChipCenters((centers) => ({ ...centers, [chipKey]: x + width / 2 }));
 
   return (
     <View className="-mx-5" onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}>
@@ -63,7 +63,7 @@ export function Chips<Value>({ choices, value, onChange }: ChoiceProps<Value>) {
             label={choiceText(choice)}
             selected={choice.value === value}
             onPress={() => onChange(choice.value)}
-            onLayout={({ nativeEvent }) => saveChipCenter(choice.value, nativeEvent.layout)}
+            onLayout={({ nativeEvent }) => saveChipCenter(String(choice.value), nativeEvent.layout)}
           />
         ))}
       </ScrollView>

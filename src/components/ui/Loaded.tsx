@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ReadState } from '@/hooks/useRead';
 import { describeError } from '@/lib/refusals/describeError';
+import { commonRefusals, refusedAs } from '@contracts/refusal';
 
 import { Button } from './Button';
 import { Empty } from './Empty';
@@ -40,6 +41,7 @@ export function NotLoaded({ read }: { read: ReadState<unknown> }) {
     );
   }
   if (!read.error) return <Skeleton />;
+  const isMissing = Boolean(refusedAs(read.error, commonRefusals, 'not_found'));
   return (
     <Empty
       icon="alert-circle-outline"
@@ -47,7 +49,7 @@ export function NotLoaded({ read }: { read: ReadState<unknown> }) {
       title={t`Couldn't load this`}
       message={describeError(read.error)}
     >
-      <Button small label={t`Try again`} onPress={read.refetch} />
+      {!isMissing && <Button small label={t`Try again`} onPress={read.refetch} />}
     </Empty>
   );
 }

@@ -12,7 +12,8 @@ interface Props<Item> {
   /** Where the rows come from: gives the list its loading states, pull to refresh and further pages. */
   read?: ReadState<unknown>;
   keyOf: (row: Item) => string;
-  renderRow: (row: Item, index: number) => ReactElement;
+  /** It gets no index, because FlashList doesn't render a row again when only its index changes. */
+  renderRow: (row: Item) => ReactElement;
   /** Scrolls away with the rows. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -35,9 +36,9 @@ export function RowList<Item>({ rows, read, keyOf, renderRow, header, footer, em
       data={rows}
       keyExtractor={keyOf}
       // The key stops a recycled cell from carrying one row's typing or swipe over to another.
-      renderItem={({ item, index }) => (
+      renderItem={({ item }) => (
         <View key={keyOf(item)} className="pb-3">
-          {renderRow(item, index)}
+          {renderRow(item)}
         </View>
       )}
       ListHeaderComponent={

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -12,6 +12,9 @@ const Bin = () => (
 
 /** Swiping left removes the row. Give the row a visible button for the same, and offer undo. */
 export function SwipeToRemove({ onRemove, children }: { onRemove: () => void; children: ReactNode }) {
+  // `Swipeable` is slow to mount, so the row is painted without it first.
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return children;
   return (
     <Swipeable renderRightActions={Bin} rightThreshold={72} onSwipeableOpen={() => onRemove()}>
       {children}

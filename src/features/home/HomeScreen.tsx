@@ -10,9 +10,9 @@ import { Card } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Loaded';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Rows } from '@/components/ui/Rows';
-import { useClock } from '@/hooks/useClock';
 import { useRead } from '@/hooks/useRead';
-import { inVietnam, today } from '@/lib/clock';
+import { useToday } from '@/hooks/useToday';
+import { inVietnam } from '@/lib/clock';
 import { dotted } from '@/lib/format';
 import { useIsOwner, useSession } from '@/store/session';
 import { homeSummary } from '@contracts/home';
@@ -30,7 +30,7 @@ function formatDayWithWeekday(day: string) {
 export function HomeScreen() {
   const name = useSession(({ pharmacy }) => pharmacy?.name);
   const isOwner = useIsOwner();
-  const day = useClock(today);
+  const day = useToday();
   const home = useRead(homeSummary, {}, { live: true });
   return (
     <Screen

@@ -13,9 +13,8 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { useClock } from '@/hooks/useClock';
 import { useRead } from '@/hooks/useRead';
-import { today } from '@/lib/clock';
+import { useToday } from '@/hooks/useToday';
 import { type RangeChoice, rangeOf } from '@/lib/dateRange';
 import { formatRange } from '@/lib/format';
 import { useIsOwner } from '@/store/session';
@@ -56,13 +55,12 @@ function ReportCards({ report, measure }: { report: Report; measure: Measure }) 
 }
 
 export function ReportsScreen() {
+  const today = useToday();
   const isOwner = useIsOwner();
   const [choice, setChoice] = useState<RangeChoice>('week');
   const [employeeId, setEmployeeId] = useState<string>();
   const [measure, setMeasure] = useState<Measure>('revenue');
-  // The tab stays open overnight, and its presets must move on with the calendar.
-  useClock(today);
-  const filter = { ...rangeOf(choice), user_id: employeeId };
+  const filter = { ...rangeOf(choice, today), user_id: employeeId };
   const report = useRead(salesReport, filter);
   const exporting = useReportExport();
 

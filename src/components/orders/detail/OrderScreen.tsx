@@ -51,11 +51,11 @@ function OrderBody({ read, view }: Props) {
   const short = order?.lines.filter(isShort) ?? [];
   const rows = onlyShort && short.length > 0 ? short : order?.lines;
 
-  const drawLine = (line: OrderedLine, place: number) => {
+  const drawLine = (line: OrderedLine) => {
     const last = line === rows?.at(-1);
     return (
-      <CardPart first={place === 0} last={last}>
-        {place === 0 && (
+      <CardPart first={line === rows?.[0]} last={last}>
+        {line === rows?.[0] && (
           <View className="gap-3 pb-3">
             <Text variant="heading" role="heading" aria-level={2}>
               {view?.linesTitle}

@@ -1,5 +1,4 @@
-import { t } from '@lingui/core/macro';
-import { useLingui } from '@lingui/react';
+import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -34,7 +33,8 @@ function LanguageButton({ language }: { language: Language }) {
 }
 
 export function SignInScreen() {
-  const otherLanguage = useLingui().i18n.locale === 'vi' ? 'en' : 'vi';
+  const { t, i18n } = useLingui();
+  const otherLanguage = i18n.locale === 'vi' ? 'en' : 'vi';
   const [method, setMethod] = useState<'password' | 'code'>('password');
   const { control, handleSubmit, getValues } = useZodForm(schema, { email: '', password: '' });
   const signIn = useMutation({ mutationFn: signInWithPassword });
@@ -44,6 +44,8 @@ export function SignInScreen() {
 
   return (
     <AuthFrame
+      // Remounts the children, whose translated text is memoized. The form's values are kept above.
+      key={i18n.locale}
       title={t`Sign in`}
       below={
         <>

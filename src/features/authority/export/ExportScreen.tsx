@@ -9,6 +9,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
 import { Segments } from '@/components/ui/Segments';
 import { usePagedRead, useRead } from '@/hooks/useRead';
+import { useToday } from '@/hooks/useToday';
 import { type RangeChoice, rangeOf } from '@/lib/dateRange';
 import { formatRange } from '@/lib/format';
 import { useIsOwner } from '@/store/session';
@@ -28,10 +29,11 @@ import { openAuthorityAccount } from '../links';
 import { STATUSES, statusName } from '../recordWords';
 
 export function ExportScreen() {
+  const today = useToday();
   const isOwner = useIsOwner();
   const [choice, setChoice] = useState<RangeChoice>('today');
   const [status, setStatus] = useState<RecordStatus | null>(null);
-  const range = rangeOf(choice);
+  const range = rangeOf(choice, today);
   const lacksEndpoint = useRead(authorityEndpoint, {}).data?.host === null;
   const counts = useRead(authorityOverview, range);
   const records = usePagedRead(authorityRecordList, { ...range, status });

@@ -21,7 +21,8 @@ export function GapsScreen() {
   const read = useRead(authorityGaps, { from, to });
   const [toNumber, setToNumber] = useState<ProductGap[]>();
   const { total = 0, products = [] } = read.data ?? {};
-  const numberFrom = (place: number) => setToNumber(products.slice(place).filter((gap) => gap.lacks_reg_no));
+  const openRegistrationSheet = (startIndex: number) =>
+    setToNumber(products.slice(startIndex).filter((gap) => gap.lacks_reg_no));
 
   return (
     <Screen
@@ -33,7 +34,7 @@ export function GapsScreen() {
       }
       footer={
         products.some((gap) => gap.lacks_reg_no) && (
-          <Button label={t`Enter registration numbers`} onPress={() => numberFrom(0)} />
+          <Button label={t`Enter registration numbers`} onPress={() => openRegistrationSheet(0)} />
         )
       }
       scroll={false}
@@ -43,12 +44,16 @@ export function GapsScreen() {
         read={read}
         keyOf={({ id }) => id}
         header={read.data && <UnitMatches gaps={read.data} />}
-        renderRow={(gap, place) => (
+        renderRow={(gap) => (
           <Row
             surface="card"
             title={gap.name}
             detail={dotted(gap.ingredient, gap.maker)}
-            onPress={() => (gap.lacks_reg_no ? numberFrom(place) : router.push(`/products/${gap.id}`))}
+            onPress={() =>
+              gap.lacks_reg_no
+                ? openRegistrationSheet(products.indexOf(gap))
+                : router.push(`/products/${gap.id}`)
+            }
           >
             <GapPills gap={gap} />
           </Row>

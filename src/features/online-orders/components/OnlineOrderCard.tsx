@@ -7,6 +7,7 @@ import { Rows } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { Fact, TotalLine } from '@/components/ui/Totals';
 import { useTimeLeft } from '@/hooks/useTimeLeft';
+import { useToday } from '@/hooks/useToday';
 import { dotted, formatNumber, formatRecent } from '@/lib/format';
 import type { OnlineOrder } from '@contracts/onlineOrders';
 
@@ -33,6 +34,7 @@ function StatePill({
 }
 
 export function OnlineOrderCard({ order }: { order: OnlineOrder }) {
+  const today = useToday();
   const timeLeft = useTimeLeft(order.status === 'new' ? order.deadline : null);
   const isExpired = order.status === 'new' && !timeLeft;
   const distance = formatNumber(order.distance_km, 1);
@@ -55,7 +57,7 @@ export function OnlineOrderCard({ order }: { order: OnlineOrder }) {
           <TotalLine label={t`Total`} total={order.total} />
         )}
       </Rows>
-      {!order.actions.length && <Fact label={t`Ordered at`} value={formatRecent(order.created_at)} />}
+      {!order.actions.length && <Fact label={t`Ordered at`} value={formatRecent(order.created_at, today)} />}
       {order.reason ? <Fact label={t`Reason`} value={order.reason} /> : null}
       {order.actions.length > 0 && !isExpired && <OnlineOrderActions order={order} />}
     </Card>

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { LineItem } from '@/components/documents/LineItem';
 import { describeLot } from '@/components/products/describeLot';
 import { describeProduct, unitsOf } from '@/components/products/productWords';
 import { Button } from '@/components/ui/Button';
+import { CardPart } from '@/components/ui/CardPart';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -20,7 +20,7 @@ import { dotted, formatMoney, formatQty } from '@/lib/format';
 import { useIsOwner } from '@/store/session';
 import { showToast } from '@/store/toast';
 
-import { changeLine, removeLines, toggleLine } from './cart';
+import { changeLine, removeLines, toggleLine, useCart } from './cart';
 import { discountLabel } from './DiscountSheet';
 import type { PricedLine } from './pricing';
 import { DiscountNote } from '../receipts/SaleParts';
@@ -28,11 +28,10 @@ import { describeQty } from '../receipts/saleWords';
 
 export const nameOfLine = ({ product }: PricedLine) => product?.name ?? t`Removed product`;
 
-function remove(line: PricedLine) {
-  const name = nameOfLine(line);
+function removeLine(lineKey: string, name: string) {
   showToast(
     t`Removed ${name}`,
-    removeLines(({ key }) => key === line.key),
+    removeLines(({ key }) => key === lineKey),
   );
 }
 
@@ -106,40 +105,50 @@ function LineControls({ line, onDiscount }: Omit<Props, 'open'>) {
           icon="trash-outline"
           tone="muted"
           label={t`Remove ${name}`}
-          onPress={() => remove(line)}
+          onPress={() => removeLine(key, name)}
         />
       </View>
     </View>
   );
 }
 
-function Line({ line, open, onDiscount }: Props) {
+function LineContent({ line, open, onDiscount }: Props) {
   const { product, picks } = line;
   const description = product && describeProduct(product);
   return (
-    <SwipeToRemove onRemove={() => remove(line)}>
-      <View role="group" aria-label={nameOfLine(line)} className="gap-2 bg-card">
-        <LineItem
-          name={nameOfLine(line)}
-          pill={product?.rx && <Pill tone="danger" label={t`Prescription`} />}
-          detail={describeQty(line)}
-          value={formatMoney(line.amount)}
-          onPress={() => toggleLine(line.key)}
-        >
-          {open && description ? <Text variant="detail">{description}</Text> : null}
-          {picks.map(({ lot, qty }) => (
-            <Text key={lot.id} variant="detail" tone="accent">
-              {dotted(describeLot(lot), picks.length > 1 && formatQty(qty, product?.unit ?? ''))}
-            </Text>
-          ))}
-          <DiscountNote off={line.off} />
-        </LineItem>
-        {line.problem && <LineProblem line={line} />}
-        {open && <LineControls line={line} onDiscount={onDiscount} />}
-      </View>
-    </SwipeToRemove>
+    <View role="group" aria-label={nameOfLine(line)} className="gap-2 bg-card">
+      <LineItem
+        name={nameOfLine(line)}
+        pill={product?.rx && <Pill tone="danger" label={t`Prescription`} />}
+        detail={describeQty(line)}
+        value={formatMoney(line.amount)}
+        onPress={() => toggleLine(line.key)}
+      >
+        {open && description ? <Text variant="detail">{description}</Text> : null}
+        {picks.map(({ lot, qty }) => (
+          <Text key={lot.id} variant="detail" tone="accent">
+            {dotted(describeLot(lot), picks.length > 1 && formatQty(qty, product?.unit ?? ''))}
+          </Text>
+        ))}
+        <DiscountNote off={line.off} />
+      </LineItem>
+      {line.problem && <LineProblem line={line} />}
+      {open && <LineControls line={line} onDiscount={onDiscount} />}
+    </View>
   );
 }
 
-/** Pricing makes every line anew on each change, so a row is drawn again only when its content differs. */
-export const LineInCart = memo(Line, (before, after) => replaceEqualDeep(before, after) === before);
+export const LineInCart = memo(function LineInCart({ line, open, onDiscount }: Props) {
+  const { key } = line;
+  // The cart is listed newest first.
+  const first = useCart(({ lines }) => lines.at(-1)?.key === key);
+  const last = useCart(({ lines }) => lines[0]?.key === key);
+  const name = nameOfLine(line);
+  return (
+    <CardPart first={first} last={last}>
+      <SwipeToRemove onRemove={() => removeLine(key, name)}>
+        <LineContent line={line} open={open} onDiscount={onDiscount} />
+      </SwipeToRemove>
+    </CardPart>
+  );
+});

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
 import { QueueBanner } from '@/components/queue/QueueBanner';
@@ -10,9 +10,8 @@ import { CardPart } from '@/components/ui/CardPart';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
 import { Text } from '@/components/ui/Text';
-import { useDebounced } from '@/hooks/useDebounced';
-import { useExpiryWindow } from '@/hooks/useExpiryWindow';
 import { useProducts } from '@/hooks/useProducts';
+import { useToday } from '@/hooks/useToday';
 import { haptics } from '@/lib/haptics';
 import { searchProducts } from '@/lib/productSearch';
 import { describeLimit } from '@/lib/refusals/common';
@@ -44,24 +43,24 @@ const emptyTheCart = () =>
 export function SellScreen() {
   const products = useProducts();
   const shelf = useShelf((state) => state.products);
-  const { today } = useExpiryWindow();
+  const today = useToday();
   const { lines, discount, openKey } = useCart();
+  // A scanned line is painted first, and its controls mount in the next render.
+  const deferredOpenKey = useDeferredValue(openKey);
   const checkout = useCheckout();
   const shortcuts = useShortcuts(products.data, today);
-  const [searchText, setSearchText] = useState('');
-  // Text that starts with a digit is debounced, so that a keyboard-wedge scan renders no search results.
-  const debouncedSearchText = useDebounced(searchText);
-  const query = /^\d/.test(searchText) ? debouncedSearchText : searchText;
+  const [query, setQuery] = useState('');
   const [discounting, setDiscounting] = useState<string>();
   const list = useRef<FlashListRef<CounterRow>>(null);
 
   const cart = useMemo(() => priceCart({ lines, discount }, shelf, today), [lines, discount, shelf, today]);
   const count = lines.length;
-  const rows = useMemo((): readonly CounterRow[] | undefined => {
-    if (!products.data) return undefined;
-    if (query) return searchProducts(products.data, query).filter(({ archived }) => !archived);
-    return cart.lines.length ? [...cart.lines].reverse() : shortcuts.products;
-  }, [products.data, query, cart, shortcuts]);
+  // Undefined while the list shows the cart.
+  const productRows = useMemo(() => {
+    if (!query) return count ? undefined : shortcuts.products;
+    return searchProducts(products.data ?? [], query).filter(({ archived }) => !archived);
+  }, [products.data, query, count, shortcuts]);
+  const rows: readonly CounterRow[] | undefined = products.data && (productRows ?? [...cart.lines].reverse());
   const showsCart = Boolean(rows && count && !query);
 
   const add = useCallback((productId: string, packId?: string) => {
@@ -69,7 +68,7 @@ export function SellScreen() {
       return showToast(describeLimit({ limit: 'lines', min: 1, max: LIMITS.documentLines }));
     }
     haptics.tap();
-    setSearchText('');
+    setQuery('');
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, []);
 
@@ -83,7 +82,7 @@ export function SellScreen() {
       actions={
         <RoundButton icon="time-outline" label={t`Sales history`} onPress={() => router.push('/sales')} />
       }
-      offlineMessage={t`Offline. You can keep selling.`}
+      offlineMessage={products.data && t`Offline. You can keep selling.`}
       scroll={false}
       footer={showsCart && <PayBar cart={cart} onDiscount={() => setDiscounting(WHOLE_CART)} />}
     >
@@ -95,8 +94,8 @@ export function SellScreen() {
         header={
           <>
             <ProductFinder
-              query={searchText}
-              onQuery={setSearchText}
+              query={query}
+              onQuery={setQuery}
               onAdd={add}
               paused={Boolean(discounting) || checkout.step === 'paying' || checkout.step === 'sending'}
             />
@@ -111,15 +110,15 @@ export function SellScreen() {
             )}
           </>
         }
-        renderRow={(row, index) => (
-          <CardPart first={index === 0} last={row === rows?.at(-1)}>
-            {'key' in row ? (
-              <LineInCart line={row} open={row.key === openKey} onDiscount={setDiscounting} />
-            ) : (
+        renderRow={(row) =>
+          'key' in row ? (
+            <LineInCart line={row} open={row.key === deferredOpenKey} onDiscount={setDiscounting} />
+          ) : (
+            <CardPart first={row === productRows?.[0]} last={row === productRows?.at(-1)}>
               <ProductToSell product={row} today={today} onAdd={add} />
-            )}
-          </CardPart>
-        )}
+            </CardPart>
+          )
+        }
         footer={
           showsCart && count > 1 && <Button look="link" label={t`Empty the cart`} onPress={emptyTheCart} />
         }

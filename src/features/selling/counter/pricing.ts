@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import { LIMITS } from '@contracts/limits';
 import type { Product } from '@contracts/stockCopy';
 import { percentOf, sum } from '@rules/money';
@@ -54,6 +56,15 @@ function priceLine(
   return picked < line.qty * unitSize ? { ...priced, problem: 'short' } : priced;
 }
 
+const lastPricedLines = new WeakMap<CartLine, PricedLine>();
+
+/** Returns the previous object for `line` if it equals `pricedLine`, so that an unchanged row skips rendering. */
+function reuseIfEqual(line: CartLine, pricedLine: PricedLine): PricedLine {
+  const result = replaceEqualDeep(lastPricedLines.get(line), pricedLine);
+  lastPricedLines.set(line, result);
+  return result;
+}
+
 /** The cart at today's prices, with the lots that each line takes. */
 export function priceCart(
   cart: Pick<Cart, 'lines' | 'discount'>,
@@ -61,7 +72,9 @@ export function priceCart(
   today: string,
 ) {
   const pick = lotPicker(today);
-  const lines = cart.lines.map((line) => priceLine(line, products.get(line.product_id), pick));
+  const lines = cart.lines.map((line) =>
+    reuseIfEqual(line, priceLine(line, products.get(line.product_id), pick)),
+  );
   const subtotal = sum(lines.map(({ amount }) => amount));
   const discount = discountOn(subtotal, cart.discount);
   return {

@@ -11,6 +11,7 @@ import { RowList } from '@/components/ui/RowList';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { useDebounced } from '@/hooks/useDebounced';
 import { usePagedRead } from '@/hooks/useRead';
+import { useToday } from '@/hooks/useToday';
 import { type RangeChoice, rangeOf } from '@/lib/dateRange';
 import { formatRange } from '@/lib/format';
 import { useIsOwner } from '@/store/session';
@@ -19,9 +20,10 @@ import { salesHistory } from '@contracts/sales';
 import { SaleRow } from '../receipts/SaleRow';
 
 export function SalesScreen() {
+  const today = useToday();
   const [choice, setChoice] = useState<RangeChoice>('week');
   const [query, setQuery] = useState('');
-  const range = rangeOf(choice);
+  const range = rangeOf(choice, today);
   const number = useDebounced(query);
   const sales = usePagedRead(salesHistory, { ...range, number });
 

@@ -2,10 +2,11 @@ import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 
 import { Screen } from '@/components/navigation/Screen';
-import { flagOrigin, flagTitle } from '@/components/queue/FlagRow';
+import { formatFlagOrigin, flagTitle } from '@/components/queue/FlagRow';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { useProducts } from '@/hooks/useProducts';
 import { useRead } from '@/hooks/useRead';
+import { useToday } from '@/hooks/useToday';
 import { useIsOwner } from '@/store/session';
 import { flaggedDetail } from '@contracts/queue';
 
@@ -13,6 +14,7 @@ import { FlagDecision } from './FlagDecision';
 import { FlaggedContent } from './FlaggedContent';
 
 export function FlagScreen() {
+  const today = useToday();
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useRead(flaggedDetail, { id });
   const products = useProducts();
@@ -21,7 +23,7 @@ export function FlagScreen() {
   return (
     <Screen
       title={flag ? flagTitle(flag) : t`Flagged work`}
-      subtitle={flag && flagOrigin(flag)}
+      subtitle={flag && formatFlagOrigin(flag, today)}
       scroll={!flag}
       footer={isOwner && flag?.status === 'open' && <FlagDecision flag={flag} />}
     >

@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { RowList } from '@/components/ui/RowList';
 import { Text } from '@/components/ui/Text';
 import type { ReadState } from '@/hooks/useRead';
-import { today } from '@/lib/clock';
+import { useToday } from '@/hooks/useToday';
 import { dotted, formatMoney, formatQty, formatRecent } from '@/lib/format';
 import { useShelf } from '@/store/shelf';
 import type { FlagWithInput } from '@contracts/queue';
@@ -26,13 +26,14 @@ interface Props {
 }
 
 function TodaysTerms({ line }: { line: SaleLine }) {
+  const today = useToday();
   const product = useShelf(({ products }) => products.get(line.product_id));
   if (!product) return null;
   const priceNow = line.pack_id
     ? product.packs.find(({ id }) => id === line.pack_id)?.price
     : product.sell_price;
   const price = formatMoney(priceNow ?? line.price);
-  const available = formatQty(availableStock(product.lots, today()), product.unit);
+  const available = formatQty(availableStock(product.lots, today), product.unit);
   return (
     <Text variant="detail" tone="info">
       {dotted(t`Available now: ${available}`, price !== formatMoney(line.price) && t`Price now: ${price}`)}
@@ -41,6 +42,7 @@ function TodaysTerms({ line }: { line: SaleLine }) {
 }
 
 function FlaggedCounts({ flag, read }: Props) {
+  const today = useToday();
   const products = useShelf((shelf) => shelf.products);
   const counts = useMemo(() => {
     const lots = new Map(
@@ -62,7 +64,7 @@ function FlaggedCounts({ flag, read }: Props) {
         <Row
           surface="card"
           title={product?.name ?? t`A lot no longer in stock`}
-          detail={dotted(lot && describeLot(lot), formatRecent(counted_at))}
+          detail={dotted(lot && describeLot(lot), formatRecent(counted_at, today))}
           trailing={<StockFigure qty={counted} unit={product?.unit ?? ''} />}
         />
       )}

@@ -9,12 +9,14 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Row';
 import { RowList } from '@/components/ui/RowList';
 import { useOnline } from '@/hooks/useOnline';
+import { useToday } from '@/hooks/useToday';
 import { dotted, formatRecent } from '@/lib/format';
 import { type QueueItem, sendWaiting, useQueue } from '@/store/queue';
 
 import { QueuedPill, SaleRow } from '../receipts/SaleRow';
 
 function WaitingRow({ item }: { item: QueueItem }) {
+  const today = useToday();
   if (item.command === 'post_sale') {
     const { lines, ...head } = item.receipt;
     return <SaleRow queued sale={{ ...head, first_line: lines[0]?.name ?? '', line_count: lines.length }} />;
@@ -24,7 +26,7 @@ function WaitingRow({ item }: { item: QueueItem }) {
     <Row
       surface="card"
       title={t`Stock check`}
-      detail={dotted(formatRecent(item.made_at), plural(lots, { one: '# lot', other: '# lots' }))}
+      detail={dotted(formatRecent(item.made_at, today), plural(lots, { one: '# lot', other: '# lots' }))}
       trailing={<QueuedPill />}
     />
   );

@@ -25,10 +25,10 @@ export function ReceiptList({ sale, read, notice, lineNote }: Props) {
       rows={sale?.lines}
       keyOf={({ line_no }) => String(line_no)}
       header={notice}
-      renderRow={(line, place) => {
+      renderRow={(line) => {
         const last = line === sale?.lines.at(-1);
         return (
-          <CardPart first={place === 0} last={last}>
+          <CardPart first={line === sale?.lines[0]} last={last}>
             <SoldLine line={line}>{lineNote?.(line)}</SoldLine>
             {last && (
               <View className="pt-3">

@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 
 import { ImportFlow } from '@/components/importing/ImportFlow';
 import { useProducts } from '@/hooks/useProducts';
-import { today } from '@/lib/clock';
+import { useToday } from '@/hooks/useToday';
 import { shareWorkbook } from '@/lib/shareWorkbook';
 
 import { ProductPreview } from './ProductPreview';
@@ -13,6 +13,7 @@ import { fieldLabels } from './words';
 
 export function ProductImportScreen() {
   const products = useProducts().data ?? [];
+  const today = useToday();
   const sheetName = t`Products`;
   const templateDownload = {
     icon: 'download-outline',
@@ -25,7 +26,7 @@ export function ProductImportScreen() {
     title: t`Export products and lots`,
     detail: t`With prices, packs and stock.`,
     share: () =>
-      shareWorkbook(`san-pham_${today()}`, [{ name: sheetName, rows: productTable(products, i18n.locale) }]),
+      shareWorkbook(`san-pham_${today}`, [{ name: sheetName, rows: productTable(products, i18n.locale) }]),
   } as const;
   return (
     <ImportFlow

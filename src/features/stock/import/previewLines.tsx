@@ -6,7 +6,7 @@ import { describePrice, describeProduct } from '@/components/products/productWor
 import { Button } from '@/components/ui/Button';
 import { Pill, Pills } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { today } from '@/lib/clock';
+import { useToday } from '@/hooks/useToday';
 import { dotted, formatMoney, formatQty } from '@/lib/format';
 import type { ImportPlan } from '@contracts/productImport';
 import { isExpired } from '@rules/lots';
@@ -19,9 +19,10 @@ import { isWhole } from './reading/wholeUnits';
 import { CLASH_WORDS, FAULT_WORDS, REMARK_WORDS } from './words';
 
 function ProductFacts({ product }: { product: SettledProduct }) {
+  const today = useToday();
   const { unit, lots, packs } = product;
   const count = lots.filter(({ lot_no }) => lot_no).length;
-  const expiredLots = lots.filter(({ expiry }) => isExpired(expiry, today()));
+  const expiredLots = lots.filter(({ expiry }) => isExpired(expiry, today));
   const expired = formatQty(totalOf(expiredLots), unit);
   return (
     <>

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { today } from '@/lib/clock';
+import { useToday } from '@/hooks/useToday';
 import { dotted, formatQty } from '@/lib/format';
 import { useIsOwner } from '@/store/session';
 import { availableStock } from '@rules/lots';
@@ -42,13 +42,14 @@ function explain({ kind, product, lot }: StockWarning) {
 }
 
 export function WarningCard({ warning }: { warning: StockWarning }) {
+  const today = useToday();
   const isOwner = useIsOwner();
   const { product, lot } = warning;
   const { pill, why, remedy } = explain(warning);
   return (
     <Card>
       <Touch onPress={() => openProduct(product.id)} className="min-h-11 gap-1">
-        <NameAndStock product={product} qty={lot?.qty_on_hand ?? availableStock(product.lots, today())} />
+        <NameAndStock product={product} qty={lot?.qty_on_hand ?? availableStock(product.lots, today)} />
         <Text variant="detail">{dotted(why, describeProduct(product))}</Text>
       </Touch>
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -8,6 +8,7 @@ import { OverdueNotice, StandingCard } from '@/components/orders/detail/Standing
 import { OrderTotals } from '@/components/orders/OrderTotals';
 import { countItems } from '@/components/orders/orderWords';
 import { Notice } from '@/components/ui/Notice';
+import { useToday } from '@/hooks/useToday';
 import { formatRecent } from '@/lib/format';
 import type { FullOrder } from '@contracts/orders';
 
@@ -24,8 +25,8 @@ function ReceiptNotice({ order: { status, received_at } }: { order: FullOrder })
   );
 }
 
-const suppliersView = (order: FullOrder): OrderView => ({
-  subtitle: formatRecent(order.created_at),
+const buildSupplierView = (order: FullOrder, today: string): OrderView => ({
+  subtitle: formatRecent(order.created_at, today),
   above: (
     <>
       <StandingCard order={order}>
@@ -40,8 +41,8 @@ const suppliersView = (order: FullOrder): OrderView => ({
   actions: order.actions.length > 0 && <SupplierActions order={order} />,
 });
 
-const answeringView = (order: FullOrder): OrderView => ({
-  ...suppliersView(order),
+const buildUnansweredView = (order: FullOrder, today: string): OrderView => ({
+  ...buildSupplierView(order, today),
   above: (
     <>
       <OverdueNotice order={order} />
@@ -54,6 +55,7 @@ const answeringView = (order: FullOrder): OrderView => ({
 });
 
 export function IncomingOrderScreen() {
+  const today = useToday();
   const read = useRoutedOrder();
   const order = read.data;
   const unanswered = order?.actions.includes('confirmed');
@@ -62,5 +64,6 @@ export function IncomingOrderScreen() {
     if (order && !unanswered) forgetAnswer(order.id);
   }, [order, unanswered]);
 
-  return <OrderScreen read={read} view={order && (unanswered ? answeringView : suppliersView)(order)} />;
+  const buildView = unanswered ? buildUnansweredView : buildSupplierView;
+  return <OrderScreen read={read} view={order && buildView(order, today)} />;
 }

@@ -42,8 +42,8 @@ function CountedLots({ check }: { check: StockCheck }) {
           <Segments choices={views} value={only_gaps} onChange={setOnlyGaps} />
         </>
       }
-      renderRow={(line, place) => (
-        <CardPart first={place === 0} last={line === read.data?.at(-1)}>
+      renderRow={(line) => (
+        <CardPart first={line === read.data?.[0]} last={line === read.data?.at(-1)}>
           <CountedLotRow line={line} />
         </CardPart>
       )}

@@ -70,8 +70,8 @@ export function ReviewScreen() {
         read={read}
         keyOf={({ lot }) => lot.id}
         header={gaps && <ReviewSummary check={check} gaps={gaps} />}
-        renderRow={(gap, place) => (
-          <CardPart first={place === 0} last={gap === gaps?.at(-1)}>
+        renderRow={(gap) => (
+          <CardPart first={gap === gaps?.[0]} last={gap === gaps?.at(-1)}>
             <GapRow gap={gap} onPress={handedIn ? undefined : () => countLot(gap)} />
           </CardPart>
         )}

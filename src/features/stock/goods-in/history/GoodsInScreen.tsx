@@ -48,10 +48,10 @@ export function GoodsInScreen() {
             </>
           )
         }
-        renderRow={(line, index) => {
+        renderRow={(line) => {
           const last = line === receipt?.lines.at(-1);
           return (
-            <CardPart first={index === 0} last={last}>
+            <CardPart first={line === receipt?.lines[0]} last={last}>
               <ReceivedLine line={line} />
               {last && (
                 <View className="pt-3">

@@ -101,8 +101,8 @@ export function PrescriptionReviewScreen() {
         read={read}
         keyOf={({ id }) => id}
         header={rows.length > 0 && <TickAll hint={hint} unticked={untickedOf(rows)} />}
-        renderRow={(product, index) => (
-          <CardPart first={index === 0} last={index === rows.length - 1}>
+        renderRow={(product) => (
+          <CardPart first={product === rows[0]} last={product === rows.at(-1)}>
             <Tick
               label={product.name}
               detail={dotted(product.ingredient, describeProduct(product))}

@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
+import { useToday } from '@/hooks/useToday';
 import { dotted, formatAuthor, formatChange, formatRecent } from '@/lib/format';
 import type { Tone } from '@/theme/tokens';
 import type { Movement } from '@contracts/products';
@@ -37,6 +38,7 @@ function nameMovement({ source, type, qty }: Movement): string {
 }
 
 export function MovementRow({ movement, unit }: { movement: Movement; unit: string }) {
+  const today = useToday();
   const { document, qty, at } = movement;
   const { route, ...tile } = SOURCES[movement.source];
   return (
@@ -55,7 +57,7 @@ export function MovementRow({ movement, unit }: { movement: Movement; unit: stri
       onPress={route && document ? () => router.push(`${route}/${document.id}`) : undefined}
     >
       <Text variant="detail">
-        {dotted(formatRecent(at), document && formatAuthor(document.user_name), document?.reason)}
+        {dotted(formatRecent(at, today), document && formatAuthor(document.user_name), document?.reason)}
       </Text>
       {document?.number ? (
         <Text variant="label" tone="accent">

@@ -25,8 +25,8 @@ export function ProductHistory({ product, lot, onAllLots }: Props) {
       rows={read.data}
       read={read}
       keyOf={({ id }) => String(id)}
-      renderRow={(movement, index) => (
-        <CardPart first={index === 0} last={movement === read.data?.at(-1)}>
+      renderRow={(movement) => (
+        <CardPart first={movement === read.data?.[0]} last={movement === read.data?.at(-1)}>
           <MovementRow movement={movement} unit={product.unit} />
         </CardPart>
       )}
