@@ -3,7 +3,7 @@
 -- A code that isn't a GTIN is one supplier's own.
 create function private.telling_barcode(barcode_key text) returns text
 language sql immutable as $$
-  select case when barcode_key ~ '^[0-9]{14}$' then barcode_key end
+  select case when length(barcode_key) = 14 and barcode_key !~ '[^0-9]' then barcode_key end
 $$;
 
 -- "Không có" is no number, and one with a slash declares a whole range of devices or cosmetics.
@@ -32,7 +32,7 @@ $$;
 
 -- A product's linked items mostly share their codes, so the catalog is searched once for all of them.
 create function private.items_of_product(pharmacy uuid, product uuid)
-returns table (catalog_item_id uuid, units bigint, linked boolean)
+returns table (item catalog_items, units bigint, linked boolean)
 language sql stable as $$
   with links as materialized (
     select item, units_per_pack, private.telling_barcode(barcode_key) as barcode_key,
@@ -40,10 +40,10 @@ language sql stable as $$
     from product_links join catalog_items as item on item.id = catalog_item_id
     where product_id = product
   )
-  select (item).id, units_per_pack::bigint, true from links
+  select item, units_per_pack::bigint, true from links
   union all
-  select twin.id, (select min(private.twin_units(twin, item, units_per_pack)) from links
-                   where barcode_key = twin.barcode_key or reg_no = twin.reg_no), false
+  select twin, (select min(private.twin_units(twin, item, units_per_pack)) from links
+                where barcode_key = twin.barcode_key or reg_no = twin.reg_no), false
   from catalog_items as twin
   where (barcode_key = any (array(select barcode_key from links)) or reg_no = any (array(select reg_no from links)))
     and id <> all (array(select (item).id from links))
@@ -64,15 +64,18 @@ $$;
 create function private.list_open_lines(pharmacy uuid) returns table (catalog_item_id uuid, qty integer)
 language sql stable as $$
   select catalog_item_id, coalesce(confirmed_qty, qty)
-  from purchase_orders as po join purchase_order_lines as line on line.purchase_order_id = po.id
-  where po.pharmacy_id = pharmacy and line.pharmacy_id = pharmacy and private.is_open(po) and not private.is_overdue(po)
+  from purchase_orders as po,
+  -- `offset 0` keeps this a look-up per open order, and not a scan of all past lines.
+  lateral (select * from purchase_order_lines where purchase_order_id = po.id offset 0) as line
+  where po.pharmacy_id = pharmacy and private.is_open(po) and not private.is_overdue(po)
 $$;
 
 -- `units` is in each product's own unit.
 create function private.sum_on_order(pharmacy uuid) returns table (product_id uuid, units bigint)
 language sql stable as $$
   select link.product_id, coalesce(sum(ordered.qty * link.units), 0)::bigint
-  from (select catalog_item_id, sum(qty) as qty from private.list_open_lines(pharmacy) group by catalog_item_id) as ordered
-  join catalog_items as item on item.id = catalog_item_id, private.product_of_item(pharmacy, item) as link
+  from (select catalog_item_id, sum(qty) as qty from private.list_open_lines(pharmacy) group by catalog_item_id) as ordered,
+  lateral (select catalog_items as item from catalog_items where id = catalog_item_id offset 0) as items,
+  private.product_of_item(pharmacy, item) as link
   group by link.product_id
 $$;

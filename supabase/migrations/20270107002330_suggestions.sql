@@ -13,15 +13,15 @@ create function private.best_buy(pharmacy uuid, outlook private.outlook, cover i
 returns table (catalog_item_id uuid, need bigint, qty integer, needed boolean, item_ids uuid[])
 language sql stable as $$
   select id, need, qty, first_value(need) over ranking > 0, item_ids from (
-    select item.id, units, need, qty, linked, delivery_days, net_price / units as unit_cost, cost,
-           min(cost) over () as least_cost, array_agg(item.id) over () as item_ids
+    select (item).id, units, need, qty, linked, delivery_days, net_price / units as unit_cost, cost,
+           min(cost) over () as least_cost, array_agg((item).id) over () as item_ids
     from private.items_of_product(pharmacy, outlook.product_id)
-    join catalog_items as item on item.id = catalog_item_id
-    join private.sellers(pharmacy) as seller using (supplier_id),
-    lateral (select private.calculate_need(outlook, delivery_days + cover) as need, private.net_price(price, percent)) as terms,
-    lateral (select private.packs_for(need, units, min_order_qty) as qty) as packs,
+    join private.sellers(pharmacy) as seller on seller.supplier_id = (item).supplier_id,
+    lateral (select private.calculate_need(outlook, delivery_days + cover) as need,
+                    private.net_price((item).price, percent)) as terms,
+    lateral (select private.packs_for(need, units, (item).min_order_qty) as qty) as packs,
     lateral (select case need when 0 then 0 else qty * net_price end as cost) as bill
-    where in_stock and not archived and units is not null
+    where (item).in_stock and not (item).archived and units is not null
   ) as offers
   window ranking as (order by qty * units > 2 * need and cost > least_cost, unit_cost, cost, delivery_days, not linked, id)
   order by id <> all (chosen), row_number() over ranking limit 1

@@ -9,7 +9,7 @@ declare
   product uuid := (select product_id from private.product_of_item(pharmacy, item));
 begin
   if product is not null then
-    return query select same.catalog_item_id, same.units, unit::text
+    return query select (same.item).id, same.units, unit::text
                  from products, private.items_of_product(pharmacy, product) as same where id = product;
   else
     return query
@@ -67,7 +67,7 @@ begin
 
   return (
     with same as (
-      select catalog_item_id, units, product.unit::text as base_unit
+      select (item).id as catalog_item_id, units, product.unit::text as base_unit
       from private.items_of_product(me.pharmacy_id, product.id) where asked.id is null
       union all
       select * from private.items_like(me.pharmacy_id, asked) where asked.id is not null

@@ -14,13 +14,15 @@ begin
     ), outlooks as materialized (
       select product_id, outlook from private.calculate_outlooks(pharmacy) as outlook
       where product_id = any (array(select product_id from results))
+    ), open_qtys as materialized (
+      select catalog_item_id, sum(qty) as qty from private.list_open_lines(pharmacy)
+      where catalog_item_id = any (item_ids) group by catalog_item_id
     )
     select private.offer_json(item, seller) || jsonb_build_object(
       'mine', (select jsonb_build_object('unit', unit, 'available', (outlook).available + (outlook).expiring,
                                          'low', private.is_running_low(outlook, delivery_days + private.get_default_cover()))
                from products where id = product_id),
-      'on_order', coalesce((outlook).on_order, (
-        select coalesce(sum(qty), 0) from private.list_open_lines(pharmacy) where catalog_item_id = (item).id)))
+      'on_order', coalesce((outlook).on_order, (select qty from open_qtys where catalog_item_id = (item).id), 0))
     from results
     join private.sellers(pharmacy) as seller on seller.supplier_id = (item).supplier_id
     left join outlooks using (product_id)
@@ -34,11 +36,9 @@ declare
   cover constant integer := private.get_default_cover();
 begin
   return array(
-    select item.id
+    select (item).id
     from private.list_low_outlooks(pharmacy, cover) as outlook, private.items_of_product(pharmacy, outlook.product_id)
-    join catalog_items as item on item.id = catalog_item_id
-    join suppliers on suppliers.id = item.supplier_id
-    where private.is_running_low(outlook, delivery_days + cover));
+    where private.is_running_low(outlook, cover + (select delivery_days from suppliers where id = (item).supplier_id)));
 end $$;
 
 create function public.search_offers(input jsonb) returns jsonb
