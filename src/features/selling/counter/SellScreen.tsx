@@ -110,6 +110,7 @@ export function SellScreen() {
             )}
           </>
         }
+        recycleRows={!showsCart}
         renderRow={(row) =>
           'key' in row ? (
             <LineInCart line={row} open={row.key === deferredOpenKey} onDiscount={setDiscounting} />

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { now } from '@/lib/clock';
 import { haptics } from '@/lib/haptics';
@@ -10,6 +10,8 @@ import type { Count } from '../draft';
 
 interface Pad {
   lotId: string;
+  /** The lot's quantity on hand. It is state so that `press` keeps its identity and the keys skip rendering. */
+  system: number;
   size: number;
   tally: Tally;
   count: Count | undefined;
@@ -21,7 +23,7 @@ function openPad({ product, lot }: ShelvedLot, count: Count | undefined): Pad {
   const sizes = countingUnits(product).map(({ size }) => String(size));
   const holds =
     count?.system === lot.qty_on_hand && Object.keys(count.tally).every((size) => sizes.includes(size));
-  return { lotId: lot.id, size: 1, tally: holds ? count.tally : {}, count };
+  return { lotId: lot.id, system: lot.qty_on_hand, size: 1, tally: holds ? count.tally : {}, count };
 }
 
 /** What is being typed for a lot. Each key dates the count, so one that is only looked at keeps its time. */
@@ -31,21 +33,19 @@ export function usePad(shelved: ShelvedLot, saved: Count | undefined) {
   // News of a sale at another phone can arrive after the pad has opened.
   const outdated = pad.count === saved && pad.tally === saved?.tally && saved.system !== system;
   if (pad.lotId !== id || outdated) setPad(openPad(shelved, saved));
+  else if (pad.system !== system) setPad({ ...pad, system });
 
-  const press = useCallback(
-    (key: PadKey) => {
-      const at = now().toISOString();
-      haptics.tap();
-      setPad((before) => {
-        const tally = afterKey(before.tally, before.size, key);
-        const counted = totalOf(tally);
-        if (counted === undefined) return { ...before, tally, count: undefined, overLimit: false };
-        if (counted > LIMITS.quantity) return { ...before, overLimit: true };
-        return { ...before, tally, count: { tally, counted, system, at }, overLimit: false };
-      });
-    },
-    [system],
-  );
+  const press = (key: PadKey) => {
+    const at = now().toISOString();
+    haptics.tap();
+    setPad((before) => {
+      const tally = afterKey(before.tally, before.size, key);
+      const counted = totalOf(tally);
+      if (counted === undefined) return { ...before, tally, count: undefined, overLimit: false };
+      if (counted > LIMITS.quantity) return { ...before, overLimit: true };
+      return { ...before, tally, count: { tally, counted, system: before.system, at }, overLimit: false };
+    });
+  };
   const activate = (size: number) => setPad((before) => ({ ...before, size }));
   return { ...pad, press, activate };
 }

@@ -61,6 +61,7 @@ export function StockScreen() {
         rows={rows}
         read={read}
         keyOf={({ id }) => id}
+        recycleRows
         renderRow={(product) => (
           <ProductCard product={product} window={window} soughtLot={findSoughtLot(product, query)} />
         )}
