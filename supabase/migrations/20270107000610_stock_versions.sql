@@ -72,7 +72,7 @@ create trigger mark_changed after insert or update or delete on lots
   for each row execute function private.mark_product_changed();
 
 -- Products as the phone keeps them. Lots that are both empty and expired stay on the server.
--- The casts spare `to_json` a look-up of each value's domain.
+-- Without the casts, `json_agg` resolves each value's domain to its base type.
 create function private.serialize_products(pharmacy uuid, product_ids uuid[]) returns json
 language plpgsql stable as $$
 declare

@@ -25,12 +25,14 @@ declare
     where term <> anchor limit 8);
 begin
   return to_jsonb(array(
-    with matches as (
-      select *, case when strpos(folded_name, anchor) > 0 then 1 else 0.4::real end as anchor_score
-      from catalog_items where search_text like '%' || anchor || '%'
-      union all
-      select *, extensions.word_similarity(misspelt, folded_name)
+    with typo_matches as materialized (
+      select *, extensions.word_similarity(misspelt, folded_name) as anchor_score
       from catalog_items where misspelt operator(extensions.<%) folded_name and strpos(folded_name, anchor) = 0
+    ), matches as (
+      select * from typo_matches
+      union all
+      select *, case when strpos(folded_name, anchor) > 0 then 1 else 0.4::real end
+      from catalog_items where search_text like '%' || anchor || '%' and id not in (select id from typo_matches)
     ), near as materialized (
       select id, supplier_id, folded_name, strength, maker, reg_no, unit, pack_size, price, in_stock, min_order_qty,
              2 * anchor_score + (select count(*) from unnest(terms) as term where search_text ~ term) as score
@@ -44,7 +46,7 @@ begin
                over (partition by folded_name, strength, maker) as bought
       from near join private.sellers(pharmacy) as seller using (supplier_id)
       order by folded_name, strength, maker, reg_no, unit, pack_size,
-               in_stock desc, greatest(qty, min_order_qty) * price * (100 - seller.percent), id, score desc
+               in_stock desc, greatest(qty, min_order_qty) * price * (100 - seller.percent), id
     ), best as (
       select * from medicines order by score + bought::int * 0.5 desc, id limit 10
     )

@@ -1,7 +1,7 @@
 -- How fast each product goes, and how much of it is missing.
 
 -- The daily use is `used` ÷ `days`, kept as a fraction so that no rounding adds a pack.
--- Without a write, the row stays the same up to and including `valid_through`, or for good if that is null.
+-- Without a write, the row stays the same up to and including `valid_through`, or indefinitely if that is null.
 create type private.outlook as (
   product_id uuid, archived boolean, min_stock integer, used numeric, days integer, estimated boolean,
   available bigint, expiring bigint, days_left numeric, valid_through date, on_order bigint

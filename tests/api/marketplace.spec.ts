@@ -148,6 +148,18 @@ test('items that differ only in registration number are separate candidates for 
   expect(candidates[0].filter((offer) => offer.name === name)).toHaveLength(2);
 });
 
+test('offers that match by both ingredient and a near name count once toward the candidate limit', async () => {
+  const ingredient = `${uniqueWord()}in`;
+  const similarItem = { name: `${ingredient.slice(0, -1)}m`, ingredient, strength: '500mg' };
+  const items = [...times(160, () => similarItem), { name: ingredient }];
+  const [owner] = await Promise.all([givenOwner(), givenSupplier({ items })]);
+
+  const { candidates } = await owner.send(listCandidates, {
+    lines: [{ words: `${ingredient} 500mg`, qty: 1 }],
+  });
+  expect(candidates[0].map(({ name }) => name)).toContain(ingredient);
+});
+
 test("only owners read the marketplace, and never another pharmacy's orders", async () => {
   const [owner, neighbour] = [await givenOwner(), await givenOwner()];
   const seller = await givenSupplier({ items: [{}] });

@@ -22,14 +22,18 @@ async function createCachedProduct(availableQty) {
   return { owner, product };
 }
 
-const integer = (min, max) => fc.noBias(fc.integer({ min, max }));
+const generateInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
 
 const productHistory = fc.record({
   age: fc.constantFrom(3, 12, 85, 120, 120, 400),
   min_stock: fc.constantFrom(0, 40),
   estimated_daily_use: fc.constantFrom(null, 0.7),
-  lots: fc.array(fc.record({ qty: integer(1, 30), expiry: integer(-3, 150).map(inDays) }), { maxLength: 3 }),
-  sales: fc.array(fc.record({ qty: integer(1, 25), daysAgo: integer(0, 100) }), { maxLength: 4 }),
+  lots: fc.array(fc.record({ qty: generateInteger(1, 30), expiry: generateInteger(-3, 150).map(inDays) }), {
+    maxLength: 3,
+  }),
+  sales: fc.array(fc.record({ qty: generateInteger(1, 25), daysAgo: generateInteger(0, 100) }), {
+    maxLength: 4,
+  }),
 });
 
 async function createRandomPharmacy() {

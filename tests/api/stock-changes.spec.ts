@@ -21,25 +21,25 @@ function createClient(owner, beforeResponse = () => undefined) {
     await beforeResponse(request, page);
     return page;
   }, null);
-  return { received, sync: () => reader.readChanges((page) => received.push(...page.products)) };
+  return { received, syncStock: () => reader.readChanges((page) => received.push(...page.products)) };
 }
 
 const countDistinctIds = (products) => new Set(products.map(({ id }) => id)).size;
 
 test('a first download of several pages per shard returns each product once', async () => {
-  const { received, sync } = createClient(await createPharmacy(4_500));
-  await sync();
+  const { received, syncStock } = createClient(await createPharmacy(4_500));
+  await syncStock();
   expect([received.length, countDistinctIds(received)]).toEqual([4_500, 4_500]);
 });
 
 test('a download resumes after one shard fails', async () => {
   let isFailing = true;
-  const { received, sync } = createClient(await createPharmacy(200), ({ shard }) => {
+  const { received, syncStock } = createClient(await createPharmacy(200), ({ shard }) => {
     if (isFailing && shard.index === 2) throw new Error('Simulated network failure');
   });
-  await expect(sync()).rejects.toThrow('Simulated network failure');
+  await expect(syncStock()).rejects.toThrow('Simulated network failure');
   isFailing = false;
-  await sync();
+  await syncStock();
   expect([received.length, countDistinctIds(received)]).toEqual([200, 200]);
 });
 

@@ -139,6 +139,16 @@ test('switching the language at sign-in keeps the typed password', async ({ open
   await expect(field(page, 'Mật khẩu')).toHaveValue('typed-text');
 });
 
+test('switching the language at sign-in keeps the code step', async ({ open }) => {
+  const page = await open(null);
+  await tab(page, 'Code by e-mail').click();
+  await field(page, 'E-mail').fill(newLogin().email);
+  await button(page, 'Send me a code').click();
+  await field(page, 'Code from the e-mail').fill('123');
+  await button(page, 'Tiếng Việt').click();
+  await expect(page.getByRole('textbox', { name: /^Mã/ })).toHaveValue('123');
+});
+
 test('sign-up asks for the mailed code when the project confirms addresses', async ({ open }) => {
   const { email, password } = newLogin();
   const page = await open(null, '/sign-up');

@@ -129,9 +129,37 @@ test('packs, discounts, a restart, change due and the printed receipt', async ({
   );
 });
 
+test('a press on a search result that is replaced before release adds nothing', async ({ open }) => {
+  const { owner } = await givenStock();
+  await givenProduct(owner, { name: 'Berberin', lots: [{ qty: 50 }] });
+  const page = await open(owner, '/sell');
+  await field(page, 'Name or barcode').fill('para');
+  await button(page, NAME).hover();
+  await page.mouse.down();
+  await field(page, 'Name or barcode').fill('berb');
+  await expect(button(page, 'Berberin')).toBeVisible();
+  await page.mouse.up();
+
+  await expect(text(page, 'Scan or search')).toBeVisible();
+});
+
+test('adding a product discards numeric search text that is still debounced', async ({ open }) => {
+  const page = await open((await givenStock()).owner, '/sell');
+  await field(page, 'Name or barcode').fill('50');
+  await expect(button(page, NAME)).toBeVisible();
+  await expect(text(page, 'Ready to sell')).toHaveCount(0);
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await field(page, 'Name or barcode').fill('500');
+  await button(page, NAME).click();
+  await page.clock.runFor(1_000);
+
+  await expect(field(page, 'Name or barcode')).toHaveValue('');
+});
+
 test('a line can be swiped away', async ({ open }) => {
   const page = await open((await givenStock()).owner, '/sell');
   await button(page, NAME).click();
+  await expect(field(page, `Quantity: ${NAME}`)).toBeVisible();
   const { x, y, width } = await page.getByRole('group', { name: NAME }).boundingBox();
   await page.mouse.move(x + width - 10, y + 10);
   await page.mouse.down();

@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
@@ -11,6 +11,7 @@ export function SecretField<Values extends FieldValues, Parsed>({
   isNew,
   ...bound
 }: Bound<Values, Parsed> & { label: string; isNew?: boolean }) {
+  const { t } = useLingui();
   const [shown, setShown] = useState(false);
   return (
     <TextField

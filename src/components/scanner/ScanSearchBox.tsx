@@ -20,6 +20,13 @@ export function ScanSearchBox({ scanner, value, onChangeText, ...box }: Props) {
     onChangeText(text);
   };
 
+  // Pending text is discarded when the parent clears `value`.
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    if (value === '') setPendingText(undefined);
+  }
+
   const commitPendingText = useEffectEvent(commitText);
   useEffect(() => {
     if (pendingText === undefined) return;

@@ -14,8 +14,6 @@ interface Props<Item> {
   keyOf: (row: Item) => string;
   /** It gets no index, because FlashList doesn't render a row again when only its index changes. */
   renderRow: (row: Item) => ReactElement;
-  /** Reuses a row's components for other rows, which is faster. Only for rows that hold no state. */
-  recycleRows?: boolean;
   /** Scrolls away with the rows. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -30,26 +28,16 @@ const START_AT_TOP = { disabled: true };
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 /** A long list that draws only what is in view. Use it in a `Screen` with `scroll={false}`. */
-export function RowList<Item>({
-  rows,
-  read,
-  keyOf,
-  renderRow,
-  recycleRows,
-  header,
-  footer,
-  empty,
-  ref,
-}: Props<Item>) {
+export function RowList<Item>({ rows, read, keyOf, renderRow, header, footer, empty, ref }: Props<Item>) {
   const pull = usePullToRefresh(read?.refetch);
   return (
     <FlashList
       ref={ref}
       data={rows}
       keyExtractor={keyOf}
-      // The key stops a recycled cell from carrying one row's typing or swipe over to another.
+      // The key stops a recycled cell from carrying one row's press, typing or swipe over to another.
       renderItem={({ item }) => (
-        <View key={recycleRows ? undefined : keyOf(item)} className="pb-3">
+        <View key={keyOf(item)} className="pb-3">
           {renderRow(item)}
         </View>
       )}

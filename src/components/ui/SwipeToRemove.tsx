@@ -1,10 +1,10 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from './Icon';
 
-const Bin = () => (
+const renderRemoveAction = () => (
   <View className="ml-3 w-20 items-center justify-center rounded-inset bg-danger-tint">
     <Icon name="trash-outline" tone="danger" size={22} />
   </View>
@@ -12,11 +12,8 @@ const Bin = () => (
 
 /** Swiping left removes the row. Give the row a visible button for the same, and offer undo. */
 export function SwipeToRemove({ onRemove, children }: { onRemove: () => void; children: ReactNode }) {
-  // `Swipeable` is slow to mount, so the row is painted without it first.
-  const isFirstRender = useDeferredValue(false, true);
-  if (isFirstRender) return children;
   return (
-    <Swipeable renderRightActions={Bin} rightThreshold={72} onSwipeableOpen={() => onRemove()}>
+    <Swipeable renderRightActions={renderRemoveAction} rightThreshold={72} onSwipeableOpen={() => onRemove()}>
       {children}
     </Swipeable>
   );

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react';
 import { isAuthError, isAuthRetryableFetchError } from '@supabase/supabase-js';
 
 import { Notice } from '@/components/ui/Notice';
@@ -33,5 +34,8 @@ function formatAuthError(error: unknown) {
 }
 
 export function AuthErrorNotice({ error }: { error: unknown }) {
+  // The message depends on the language, which can change while it is shown.
+  'use no memo';
+  useLingui();
   return error ? <Notice tone="danger" message={formatAuthError(error)} /> : null;
 }

@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Image, KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,7 @@ interface Props {
 const STACKED_LOGO_MIN_HEIGHT = 740;
 
 function BrandHeader() {
+  const { t } = useLingui();
   const isStacked = useWindowDimensions().height >= STACKED_LOGO_MIN_HEIGHT;
   const logoSize = isStacked ? 96 : 44;
   return (

@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { User } from '@supabase/supabase-js';
 import { useMutation } from '@tanstack/react-query';
 import { z } from 'zod';
@@ -22,6 +22,7 @@ interface Props {
 }
 
 export function CodeForm({ email, onVerified, onChangeEmail }: Props) {
+  const { t } = useLingui();
   const { control, handleSubmit } = useZodForm(schema, { code: '' });
   const verify = useMutation({ mutationFn: (code: string) => verifyCode({ email, code }).then(onVerified) });
   const resend = useMutation({

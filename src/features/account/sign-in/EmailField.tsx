@@ -1,10 +1,11 @@
-import { t } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { FieldValues } from 'react-hook-form';
 
 import type { Bound } from '@/components/forms/FieldFrame';
 import { TextField } from '@/components/forms/TextField';
 
 export function EmailField<Values extends FieldValues, Parsed>(bound: Bound<Values, Parsed>) {
+  const { t } = useLingui();
   return (
     <TextField
       {...bound}

@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import type { User } from '@supabase/supabase-js';
 import { useMutation } from '@tanstack/react-query';
 import { z } from 'zod';
@@ -23,6 +23,7 @@ interface Props {
 
 /** Asks for an address, mails it a one-time code, then asks for the code. */
 export function MailedCodeSteps({ initialEmail, mayCreate, onVerified }: Props) {
+  const { t } = useLingui();
   const { control, handleSubmit } = useZodForm(schema, { email: initialEmail });
   const mail = useMutation({ mutationFn: mailCode });
   const submit = handleSubmit(({ email }) => mail.mutate({ email, mayCreate }));

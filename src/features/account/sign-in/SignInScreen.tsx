@@ -44,8 +44,6 @@ export function SignInScreen() {
 
   return (
     <AuthFrame
-      // Remounts the children, whose translated text is memoized. The form's values are kept above.
-      key={i18n.locale}
       title={t`Sign in`}
       below={
         <>

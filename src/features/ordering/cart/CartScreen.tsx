@@ -49,7 +49,7 @@ function PlaceAll({ onPress }: { onPress: () => void }) {
 export function CartScreen() {
   const { supplier } = useLocalSearchParams<{ supplier?: string }>();
   // The supplier whose catalog she came from is shown first.
-  const outline = useCartOutline().sort(
+  const outline = [...useCartOutline()].sort(
     (a, b) => Number(b.supplierId === supplier) - Number(a.supplierId === supplier),
   );
   const allItemIds = outline.flatMap(({ itemIds }) => itemIds);

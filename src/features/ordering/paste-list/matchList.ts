@@ -7,7 +7,8 @@ import { judge, strayFigures } from './judge';
 import { type ListLine, readList } from './readList';
 import { termsOf } from './terms';
 
-const LINES_PER_REQUEST = 13;
+const PARALLEL_REQUEST_COUNT = 4;
+const LINES_PER_REQUEST = Math.ceil(LINES_PER_LOOKUP / PARALLEL_REQUEST_COUNT);
 
 export interface MatchedLine extends ListLine {
   place: number;

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { LineItem } from '@/components/documents/LineItem';
@@ -144,11 +144,16 @@ export const LineInCart = memo(function LineInCart({ line, open, onDiscount }: P
   const first = useCart(({ lines }) => lines.at(-1)?.key === key);
   const last = useCart(({ lines }) => lines[0]?.key === key);
   const name = nameOfLine(line);
+  // `SwipeToRemove` is slow to mount, so a scanned line is painted without it first.
+  const isSwipeable = useDeferredValue(true, open);
+  const content = <LineContent line={line} open={open} onDiscount={onDiscount} />;
   return (
     <CardPart first={first} last={last}>
-      <SwipeToRemove onRemove={() => removeLine(key, name)}>
-        <LineContent line={line} open={open} onDiscount={onDiscount} />
-      </SwipeToRemove>
+      {isSwipeable ? (
+        <SwipeToRemove onRemove={() => removeLine(key, name)}>{content}</SwipeToRemove>
+      ) : (
+        content
+      )}
     </CardPart>
   );
 });

@@ -7,12 +7,11 @@ import { ScanSearchBox } from '@/components/scanner/ScanSearchBox';
 import { useProductScanner } from '@/components/scanner/useProductScanner';
 import { Notice } from '@/components/ui/Notice';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
 
 import { useCart } from './cart';
-import { pastExpiryOf } from './scannedLot';
+import { findPastExpiry } from './scannedLot';
 import { usePreferences } from '../preferences';
 
 interface Props {
@@ -25,13 +24,12 @@ interface Props {
 
 /** The camera and the search box. */
 export const ProductFinder = memo(function ProductFinder({ query, onQuery, onAdd, paused }: Props) {
-  const today = useToday();
   const cameraOpen = usePreferences((preferences) => preferences.cameraOpen);
   const [blocked, setBlocked] = useState<string>();
   useEffect(() => useCart.subscribe(() => setBlocked(undefined)), []);
 
   const scanner = useProductScanner(({ product, pack, scan }) => {
-    const expiry = pastExpiryOf(scan, product.lots, today);
+    const expiry = findPastExpiry(scan, product.lots);
     if (!expiry) return onAdd(product.id, pack?.id);
     const { name } = product;
     const date = formatDay(expiry);

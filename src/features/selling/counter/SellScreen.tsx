@@ -110,7 +110,6 @@ export function SellScreen() {
             )}
           </>
         }
-        recycleRows={!showsCart}
         renderRow={(row) =>
           'key' in row ? (
             <LineInCart line={row} open={row.key === deferredOpenKey} onDiscount={setDiscounting} />

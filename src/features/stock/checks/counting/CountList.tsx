@@ -91,7 +91,6 @@ export const CountList = memo(function CountList(props: Props) {
         rows={rows}
         read={productsQuery}
         keyOf={({ lot }) => lot.id}
-        recycleRows
         renderRow={(shelved) => (
           <LotToCount
             shelved={shelved}

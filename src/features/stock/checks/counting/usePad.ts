@@ -11,7 +11,7 @@ import type { Count } from '../draft';
 interface Pad {
   lotId: string;
   /** The lot's quantity on hand. It is state so that `press` keeps its identity and the keys skip rendering. */
-  system: number;
+  systemQty: number;
   size: number;
   tally: Tally;
   count: Count | undefined;
@@ -23,17 +23,17 @@ function openPad({ product, lot }: ShelvedLot, count: Count | undefined): Pad {
   const sizes = countingUnits(product).map(({ size }) => String(size));
   const holds =
     count?.system === lot.qty_on_hand && Object.keys(count.tally).every((size) => sizes.includes(size));
-  return { lotId: lot.id, system: lot.qty_on_hand, size: 1, tally: holds ? count.tally : {}, count };
+  return { lotId: lot.id, systemQty: lot.qty_on_hand, size: 1, tally: holds ? count.tally : {}, count };
 }
 
 /** What is being typed for a lot. Each key dates the count, so one that is only looked at keeps its time. */
 export function usePad(shelved: ShelvedLot, saved: Count | undefined) {
-  const { id, qty_on_hand: system } = shelved.lot;
+  const { id, qty_on_hand: systemQty } = shelved.lot;
   const [pad, setPad] = useState(() => openPad(shelved, saved));
   // News of a sale at another phone can arrive after the pad has opened.
-  const outdated = pad.count === saved && pad.tally === saved?.tally && saved.system !== system;
+  const outdated = pad.count === saved && pad.tally === saved?.tally && saved.system !== systemQty;
   if (pad.lotId !== id || outdated) setPad(openPad(shelved, saved));
-  else if (pad.system !== system) setPad({ ...pad, system });
+  else if (pad.systemQty !== systemQty) setPad({ ...pad, systemQty });
 
   const press = (key: PadKey) => {
     const at = now().toISOString();
@@ -43,7 +43,7 @@ export function usePad(shelved: ShelvedLot, saved: Count | undefined) {
       const counted = totalOf(tally);
       if (counted === undefined) return { ...before, tally, count: undefined, overLimit: false };
       if (counted > LIMITS.quantity) return { ...before, overLimit: true };
-      return { ...before, tally, count: { tally, counted, system: before.system, at }, overLimit: false };
+      return { ...before, tally, count: { tally, counted, system: before.systemQty, at }, overLimit: false };
     });
   };
   const activate = (size: number) => setPad((before) => ({ ...before, size }));

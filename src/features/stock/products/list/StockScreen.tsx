@@ -61,7 +61,6 @@ export function StockScreen() {
         rows={rows}
         read={read}
         keyOf={({ id }) => id}
-        recycleRows
         renderRow={(product) => (
           <ProductCard product={product} window={window} soughtLot={findSoughtLot(product, query)} />
         )}
