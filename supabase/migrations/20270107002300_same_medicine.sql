@@ -50,32 +50,37 @@ language sql stable as $$
     and not exists (select from product_links where pharmacy_id = pharmacy and catalog_item_id = twin.id)
 $$;
 
-create function private.product_of_item(pharmacy uuid, item catalog_items) returns table (product_id uuid, units bigint)
+-- The outer `limit` skips the search for twins when the item is linked.
+create function private.product_of_item(pharmacy uuid, item_id uuid) returns table (product_id uuid, units bigint)
 language sql stable as $$
-  select product_id, units_per_pack::bigint from product_links where pharmacy_id = pharmacy and catalog_item_id = item.id
+  select product_id, units_per_pack::bigint from product_links where pharmacy_id = pharmacy and catalog_item_id = item_id
   union all
   (select product_id, private.twin_units(item, twin, units_per_pack)
-   from private.twins(item) as twin join product_links on pharmacy_id = pharmacy and catalog_item_id = twin.id
-   where not exists (select from product_links where pharmacy_id = pharmacy and catalog_item_id = item.id)
+   from catalog_items as item, private.twins(item) as twin
+   join product_links on pharmacy_id = pharmacy and catalog_item_id = twin.id
+   where item.id = item_id
+     and not exists (select from product_links where pharmacy_id = pharmacy and catalog_item_id = item_id)
    order by 2, 1 limit 1)
+  limit 1
 $$;
 
--- The lines of open orders, with `qty` in the supplier's unit. Overdue orders are excluded.
-create function private.list_open_lines(pharmacy uuid) returns table (catalog_item_id uuid, qty integer)
+-- Quantities on open orders that are not overdue: by product in its own unit, or else by item in the supplier's.
+-- With `item_ids`, only lines of those items are counted.
+create function private.sum_on_order(pharmacy uuid, item_ids uuid[] default null)
+returns table (product_id uuid, unmatched_item_id uuid, units bigint)
 language sql stable as $$
-  select catalog_item_id, coalesce(confirmed_qty, qty)
-  from purchase_orders as po,
-  -- `offset 0` keeps this a look-up per open order, and not a scan of all past lines.
-  lateral (select * from purchase_order_lines where purchase_order_id = po.id offset 0) as line
-  where po.pharmacy_id = pharmacy and private.is_open(po) and not private.is_overdue(po)
-$$;
-
--- `units` is in each product's own unit.
-create function private.sum_on_order(pharmacy uuid) returns table (product_id uuid, units bigint)
-language sql stable as $$
-  select link.product_id, coalesce(sum(ordered.qty * link.units), 0)::bigint
-  from (select catalog_item_id, sum(qty) as qty from private.list_open_lines(pharmacy) group by catalog_item_id) as ordered,
-  lateral (select catalog_items as item from catalog_items where id = catalog_item_id offset 0) as items,
-  private.product_of_item(pharmacy, item) as link
-  group by link.product_id
+  with open_items as (
+    select catalog_item_id, sum(qty) as qty
+    from purchase_orders as po,
+    -- `offset 0` keeps this a look-up per open order, and not a scan of all past lines.
+    lateral (select catalog_item_id, coalesce(confirmed_qty, qty) as qty from purchase_order_lines
+             where purchase_order_id = po.id offset 0) as line
+    where po.pharmacy_id = pharmacy and private.is_open(po) and not private.is_overdue(po)
+      and (item_ids is null or catalog_item_id in (select unnest(item_ids)))
+    group by catalog_item_id
+  )
+  select product_id, case when product_id is null then catalog_item_id end,
+         coalesce(sum(qty * case when product_id is null then 1 else units end), 0)::bigint
+  from open_items left join private.product_of_item(pharmacy, catalog_item_id) on true
+  group by 1, 2
 $$;

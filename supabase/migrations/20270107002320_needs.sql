@@ -27,15 +27,15 @@ language sql stable as $$
   from with_excess
 $$;
 
-create function private.calculate_outlooks(pharmacy uuid, today date default private.vietnam_day())
+-- `on_order` is null here: callers take it from `sum_on_order`.
+create function private.calculate_outlooks(pharmacy uuid, product_ids uuid[], today date default private.vietnam_day())
 returns setof private.outlook
 language sql stable as $$
-  with ordered as materialized (select * from private.sum_on_order(pharmacy))
   select product.id, archived, min_stock::integer, used, days, estimated, available, expiring,
-         div(available * days, nullif(used, 0)), least(rate.valid_through, stock.valid_through),
-         coalesce(ordered.units, 0)
-  from products as product
-  left join ordered on ordered.product_id = product.id,
+         div(available * days, nullif(used, 0)), least(rate.valid_through, stock.valid_through), null::bigint
+  from (select distinct unnest(product_ids) as id) as requested,
+  -- `offset 0` keeps this a look-up by key.
+  lateral (select * from products where id = requested.id offset 0) as product,
   lateral (select -sum(qty) as sold, private.vietnam_day(min(at)) as first_sale_day from stock_movements
            where product_id = product.id and type in ('sale', 'online')
              and at >= (select private.day_start(today - 90))) as sales,

@@ -43,8 +43,7 @@ begin
       from jsonb_array_elements(private.likely_offers(me.pharmacy_id, phrase, 1)) with ordinality as by_name (offer, match_rank)
       where phrase <> ''
     ) as found
-    where not exists (select from catalog_items as item, private.product_of_item(me.pharmacy_id, item)
-                      where item.id = (offer ->> 'id')::uuid)
+    where not exists (select from private.product_of_item(me.pharmacy_id, (offer ->> 'id')::uuid))
     group by offer order by min(match_rank), offer ->> 'id' limit 5));
 end $$;
 

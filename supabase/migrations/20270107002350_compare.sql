@@ -6,7 +6,7 @@ create function private.items_like(pharmacy uuid, item catalog_items)
 returns table (catalog_item_id uuid, units bigint, base_unit text)
 language plpgsql stable as $$
 declare
-  product uuid := (select product_id from private.product_of_item(pharmacy, item));
+  product uuid := (select product_id from private.product_of_item(pharmacy, item.id));
 begin
   if product is not null then
     return query select (same.item).id, same.units, unit::text
@@ -61,9 +61,10 @@ begin
     product := private.product_to_buy(me.pharmacy_id, (input ->> 'product_id')::uuid);
   else
     asked := private.item_to_compare(me.pharmacy_id, (input ->> 'item_id')::uuid);
-    select products.* into product from private.product_of_item(me.pharmacy_id, asked) join products on id = product_id;
+    select products.* into product from private.product_of_item(me.pharmacy_id, asked.id) join products on id = product_id;
   end if;
-  select * into outlook from private.calculate_outlooks(me.pharmacy_id) where product_id = product.id;
+  select * into outlook from private.calculate_outlooks(me.pharmacy_id, array[product.id]);
+  outlook.on_order := coalesce((select units from private.sum_on_order(me.pharmacy_id) where product_id = product.id), 0);
 
   return (
     with same as (

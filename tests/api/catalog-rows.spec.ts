@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { searchOffers } from '@contracts/marketplace';
+import { compareOffers } from '@contracts/restock';
 
 import { givenOrder, givenOwner, inDays } from '../support/given';
 import { boxOf, givenStocked, givenWholesaler, uniqueRegNo } from '../support/restock';
@@ -46,6 +47,14 @@ test("another supplier's item with the same registration number shows the same s
   expect(await listRows(owner, otherSeller, 'low')).toMatchObject([
     { mine: { available: 40 }, on_order: 30 },
   ]);
+});
+
+test('a comparison shows the quantity on order', async () => {
+  const [owner, seller] = await givenCatalog();
+  const product = await givenStocked(owner, { items: [seller.items[0]] });
+  await givenOrder(owner, seller, { quantities: [3, 7] });
+
+  expect((await owner.send(compareOffers, { product_id: product.id })).product.on_order).toBe(30);
 });
 
 test('offers of one medicine are listed by price per base unit, with those out of stock last', async () => {

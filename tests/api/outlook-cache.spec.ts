@@ -38,13 +38,15 @@ const productHistory = fc.record({
 
 async function createRandomPharmacy() {
   const owner = await givenOwner();
+  const productIds = [];
   for (const { sales, lots, ...fields } of fc.sample(productHistory, { seed: 8, numRuns: 60 })) {
     const at = `${inDays(-fields.age)}T02:00:00Z`;
     const left = 1 + sum(sales.map(({ qty }) => qty));
     const product = await givenStocked(owner, { ...fields, left, lots: lots.map((lot) => ({ ...lot, at })) });
     for (const { qty, daysAgo } of sales) await givenPastSale(product, qty, Math.min(daysAgo, fields.age));
+    productIds.push(product.id);
   }
-  return owner.pharmacy.id;
+  return { pharmacyId: owner.pharmacy.id, productIds };
 }
 
 test('a sale invalidates the cached outlook', async () => {
@@ -73,11 +75,11 @@ test('outlooks cached on an earlier day are recalculated', async () => {
 });
 
 test('the cache equals a fresh calculation on each of the next 120 days', async () => {
-  const pharmacyId = await createRandomPharmacy();
+  const { pharmacyId, productIds } = await createRandomPharmacy();
   for (const day of times(120, inDays)) {
     await sql`select private.refresh_outlook_cache(${pharmacyId}, ${day})`;
     const staleRows = await sql`
-      select ${pharmacyId}::uuid, * from private.calculate_outlooks(${pharmacyId}, ${day})
+      select ${pharmacyId}::uuid, * from private.calculate_outlooks(${pharmacyId}, ${productIds}, ${day})
       except select * from private.cached_outlooks where pharmacy_id = ${pharmacyId}`;
     expect([...staleRows], day).toEqual([]);
   }
@@ -85,17 +87,18 @@ test('the cache equals a fresh calculation on each of the next 120 days', async 
 
 test('an outlook is valid until its oldest sale leaves the 90-day window', async () => {
   const owner = await givenOwner();
-  await givenStocked(owner, { sold: 90, left: 20 });
-  const [outlook] = await sql`select * from private.calculate_outlooks(${owner.pharmacy.id})`;
+  const product = await givenStocked(owner, { sold: 90, left: 20 });
+  const [outlook] =
+    await sql`select * from private.calculate_outlooks(${owner.pharmacy.id}, ${[product.id]})`;
   expect(outlook.valid_through).toBe(inDays(89));
 });
 
 test('is_running_low agrees with calculate_target', async () => {
-  const pharmacyId = await createRandomPharmacy();
+  const { pharmacyId, productIds } = await createRandomPharmacy();
   const results = await sql`
     select distinct private.is_running_low(outlook, horizon) as is_low,
                     available < private.calculate_target(outlook, horizon) as is_below_target
-    from private.calculate_outlooks(${pharmacyId}) as outlook, generate_series(7, 90) as horizon order by 1`;
+    from private.calculate_outlooks(${pharmacyId}, ${productIds}) as outlook, generate_series(7, 90) as horizon order by 1`;
   expect([...results]).toEqual([
     { is_low: false, is_below_target: false },
     { is_low: true, is_below_target: true },
