@@ -6,6 +6,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ReadState } from '@/hooks/useRead';
 
 import { NotLoaded, StaleNotice } from './Loaded';
+import { RowCell } from './RowCell';
 
 interface Props<Item> {
   rows: readonly Item[] | undefined;
@@ -34,6 +35,7 @@ export function RowList<Item>({ rows, read, keyOf, renderRow, header, footer, em
     <FlashList
       ref={ref}
       data={rows}
+      CellRendererComponent={RowCell}
       keyExtractor={keyOf}
       // The key stops a recycled cell from carrying one row's press, typing or swipe over to another.
       renderItem={({ item }) => (
