@@ -41,7 +41,8 @@ create unique index catalog_items_one_per_code on catalog_items (supplier_id, co
 create index on catalog_items (supplier_id, folded_name, id);
 create index on catalog_items (barcode_key) where barcode_key is not null;
 create index on catalog_items (reg_no) where reg_no is not null;
-create index on catalog_items using gin (search_text extensions.gin_trgm_ops);
+-- Every search scans the index's pending list, which an import would fill to the default of 4,096 kB.
+create index on catalog_items using gin (search_text extensions.gin_trgm_ops) with (gin_pending_list_limit = 128);
 
 create table public.discount_tiers (
   id uuid primary key default gen_random_uuid(),

@@ -1,6 +1,6 @@
 -- The likeliest items for each line of a pasted list. The phone judges them: see features/ordering/paste-list.
 
-create index on catalog_items using gin (folded_name extensions.gin_trgm_ops);
+create index on catalog_items using gin (folded_name extensions.gin_trgm_ops) with (gin_pending_list_limit = 128);
 
 create function private.list_purchased_items(pharmacy uuid) returns table (catalog_item_id uuid)
 language sql stable as $$
