@@ -14,7 +14,7 @@ export interface Tab {
   count?: number;
 }
 
-function TabButton({
+function BubbleBarItem({
   tab,
   selected,
   onSelect,
@@ -53,7 +53,7 @@ function BubbleBar({ tabs, state, navigation, insets }: BottomTabBarProps & { ta
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
     >
       {tabs.map((tab) => (
-        <TabButton
+        <BubbleBarItem
           key={tab.route}
           tab={tab}
           selected={tab.route === selectedRoute}
