@@ -18,7 +18,8 @@ export const now = () => new Date(Date.now() + offsetMs);
 export const today = () => vietnamDay(now());
 
 /** An instant on Vietnam's clock, or a `YYYY-MM-DD` day on its calendar. */
-export const inVietnam = (when: string | Date) => moment.utc(when).utcOffset(VIETNAM_OFFSET_MINUTES);
+export const inVietnam = (when: string | Date) =>
+  moment.utc(new Date(when)).utcOffset(VIETNAM_OFFSET_MINUTES);
 
 export const addDays = (day: string, days: number) => inVietnam(day).add(days, 'days').format(DAY_FORMAT);
 

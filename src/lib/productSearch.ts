@@ -10,6 +10,8 @@ interface SearchEntry {
 
 // Folding is the costly part, and a product object lasts until the product changes.
 const entries = new WeakMap<Product, SearchEntry>();
+// The last product seen with each barcode. It may have changed or been removed since.
+const lastProductIdByBarcode = new Map<string, string>();
 
 function entryOf(product: Product): SearchEntry {
   let entry = entries.get(product);
@@ -17,6 +19,7 @@ function entryOf(product: Product): SearchEntry {
     const { name, ingredient, strength, reg_no, barcode, packs, lots } = product;
     const packByBarcode = new Map<string, Pack | null>(barcode ? [[barcodeKey(barcode), null]] : []);
     packs.forEach((pack) => pack.barcode && packByBarcode.set(barcodeKey(pack.barcode), pack));
+    packByBarcode.forEach((_, key) => lastProductIdByBarcode.set(key, product.id));
     const words = [
       name,
       ingredient,
@@ -37,16 +40,26 @@ export function sortedByName(products: Iterable<Product>): Product[] {
     .map(({ product }) => product);
 }
 
+// A query that extends the last one can match only what that one matched.
+const lastSearches = new WeakMap<readonly Product[], { foldedQuery: string; matches: Product[] }>();
+
+function findMatches(products: readonly Product[], foldedQuery: string) {
+  const last = lastSearches.get(products);
+  const candidates = last && foldedQuery.startsWith(last.foldedQuery) ? last.matches : products;
+  const isMatch = matcherFor(foldedQuery);
+  const matches = candidates.filter((product) => isMatch(entryOf(product).text));
+  lastSearches.set(products, { foldedQuery, matches });
+  return matches;
+}
+
 /** By name, ingredient, registration number, barcode or lot number. Names that start with the query come first. */
 export function searchProducts(products: readonly Product[], query: string): readonly Product[] {
-  const start = fold(query);
-  if (!start) return products;
-  const matches = matcherFor(query);
+  const foldedQuery = fold(query);
+  if (!foldedQuery) return products;
   const leading: Product[] = [];
   const others: Product[] = [];
-  for (const product of products) {
-    const { name, text } = entryOf(product);
-    if (matches(text)) (name.startsWith(start) ? leading : others).push(product);
+  for (const product of findMatches(products, foldedQuery)) {
+    (entryOf(product).name.startsWith(foldedQuery) ? leading : others).push(product);
   }
   return leading.concat(others);
 }
@@ -64,6 +77,12 @@ export function findByBarcode(products: Iterable<Product>, code: string): Barcod
     if (pack !== undefined) return { product, pack };
   }
   return undefined;
+}
+
+/** The same as `findByBarcode`, in constant time for a product that has been listed or searched. */
+export function findInMapByBarcode(productsById: ReadonlyMap<string, Product>, code: string) {
+  const candidate = productsById.get(lastProductIdByBarcode.get(barcodeKey(code)) ?? '');
+  return (candidate && findByBarcode([candidate], code)) ?? findByBarcode(productsById.values(), code);
 }
 
 const SHORTEST_LOT_QUERY = 3;

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { readFolder, removeFolder, writeStored } from '@/lib/storage';
-import { product, type Product, stockCursor, type StockCursor } from '@contracts/stockCopy';
+import { type Product, productList, stockCursor, type StockCursor } from '@contracts/stockCopy';
 
 const FOLDER = 'stock';
 
 /** Android holds about 2 MB an entry, so products are kept in 256 chunks by the end of their id. */
 const chunkOf = (productId: string) => productId.slice(-2);
 
-const storedCopy = z.object({ cursor: stockCursor, products: z.array(product) });
+const storedCopy = z.object({ cursor: stockCursor, products: productList });
 
 export async function loadStockCopy(pharmacyId: string) {
   const { cursor, ...chunks } = await readFolder(`${FOLDER}/${pharmacyId}`);

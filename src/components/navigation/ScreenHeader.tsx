@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 
 export interface HeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** A `pushed` screen has a back button, a pharmacy's `tab` a Home button, and `home` and `alone` neither. */
   kind?: 'pushed' | 'tab' | 'home' | 'alone';
   /** Round buttons or a pill, at the right. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { haptics } from '@/lib/haptics';
-import { type BarcodeMatch, findByBarcode, searchProducts } from '@/lib/productSearch';
+import { type BarcodeMatch, findInMapByBarcode, searchProducts } from '@/lib/productSearch';
 import { useShelf } from '@/store/shelf';
 
 import { readScan, type Scan } from './readScan';
@@ -13,12 +13,11 @@ interface ScannedProduct extends BarcodeMatch {
 
 const ONE_WORD_WITH_DIGITS = /^\S*\d{4}\S*$/;
 
-const products = () => useShelf.getState().products.values();
-const lookUp = ({ code }: Scan) => findByBarcode(products(), code);
+const lookUp = ({ code }: Scan) => findInMapByBarcode(useShelf.getState().products, code);
 
 /** A lot or registration number looks like a code too, but searching for it finds something. */
 const isStrangeCode = ({ code }: Scan) =>
-  ONE_WORD_WITH_DIGITS.test(code) && !searchProducts([...products()], code).length;
+  ONE_WORD_WITH_DIGITS.test(code) && !searchProducts([...useShelf.getState().products.values()], code).length;
 
 /** Turns scans into the pharmacy's products, archived ones included. Render `unknownCodeSheet`. */
 export function useProductScanner(onMatch: (found: ScannedProduct) => void, onCreate?: (scan: Scan) => void) {

@@ -13,5 +13,5 @@ export function RowCell({ onLayout, ...viewProps }: ViewProps) {
       currentOnLayout.current = undefined;
     };
   }, [onLayout]);
-  return <View {...viewProps} onLayout={(event) => currentOnLayout.current?.(event)} />;
+  return <View {...viewProps} className="pb-3" onLayout={(event) => currentOnLayout.current?.(event)} />;
 }

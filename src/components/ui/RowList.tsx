@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { Fragment, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -18,11 +18,13 @@ interface Props<Item> {
   /** Scrolls away with the rows. */
   header?: ReactNode;
   footer?: ReactNode;
-  empty: ReactElement;
+  empty: ReactElement | null;
   ref?: Ref<FlashListRef<Item>>;
 }
 
 const CONTENT = { paddingHorizontal: 20, paddingBottom: 12 };
+// In points. It is FlashList's default on a phone, and half of that in a browser.
+const DRAW_DISTANCE = 250;
 // The default would hold the old first row in place and hide new ones above it.
 const START_AT_TOP = { disabled: true };
 // Native only: react-native-web also blurs the focused input on a programmatic scroll.
@@ -38,11 +40,8 @@ export function RowList<Item>({ rows, read, keyOf, renderRow, header, footer, em
       CellRendererComponent={RowCell}
       keyExtractor={keyOf}
       // The key stops a recycled cell from carrying one row's press, typing or swipe over to another.
-      renderItem={({ item }) => (
-        <View key={keyOf(item)} className="pb-3">
-          {renderRow(item)}
-        </View>
-      )}
+      renderItem={({ item }) => <Fragment key={keyOf(item)}>{renderRow(item)}</Fragment>}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={
         <View className={header || read?.error ? 'gap-3 pb-3' : ''}>
           {header}

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { color, type ColorName, typeScale } from '@/theme/tokens';
 
@@ -10,12 +10,16 @@ interface Props extends TextProps {
   figures?: boolean;
 }
 
+// Registered styles are processed once, and inline styles on every render.
+const variantStyles = StyleSheet.create(typeScale);
+const toneStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(color).map(([name, value]) => [name, { color: value }])),
+);
+const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'] } });
+
 export function Text({ variant = 'body', tone, figures, style, ...rest }: Props) {
-  const ink = color[tone ?? (variant === 'detail' ? 'muted' : 'ink')];
+  const toneStyle = toneStyles[tone ?? (variant === 'detail' ? 'muted' : 'ink')];
   return (
-    <NativeText
-      style={[typeScale[variant], { color: ink }, figures && { fontVariant: ['tabular-nums'] }, style]}
-      {...rest}
-    />
+    <NativeText style={[variantStyles[variant], toneStyle, figures && styles.figures, style]} {...rest} />
   );
 }

@@ -6,19 +6,20 @@ import { backToCart, useCheckout } from './checkout';
 import { DiscountSheet } from './DiscountSheet';
 import { nameOfLine } from './LineInCart';
 import { PaymentSheet } from './PaymentSheet';
-import { canBePaid, type PricedCart } from './pricing';
+import { usePricedCart } from './pricedCart';
+import { canBePaid } from './pricing';
 
 export const WHOLE_CART = 'whole cart';
 
 interface Props {
-  cart: PricedCart;
   /** A line's key, or `WHOLE_CART`. */
   discounting: string | undefined;
   onDiscountDone: () => void;
 }
 
 /** Whichever sheet is open over the counter. */
-export function CounterSheets({ cart, discounting, onDiscountDone }: Props) {
+export function CounterSheets({ discounting, onDiscountDone }: Props) {
+  const cart = usePricedCart();
   const { discount, pay_type } = useCart();
   const checkout = useCheckout();
   // Stock can run out on another phone while the customer is looking for her money.

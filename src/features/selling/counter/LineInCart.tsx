@@ -22,13 +22,19 @@ import { showToast } from '@/store/toast';
 
 import { changeLine, removeLines, toggleLine, useCart } from './cart';
 import { discountLabel } from './DiscountSheet';
-import type { PricedLine } from './pricing';
+import { usePricedCart } from './pricedCart';
+import type { PricedCart, PricedLine } from './pricing';
 import { DiscountNote } from '../receipts/SaleParts';
 import { describeQty } from '../receipts/saleWords';
 
 export const nameOfLine = ({ product }: PricedLine) => product?.name ?? t`Removed product`;
 
-function removeLine(lineKey: string, name: string) {
+const findLine = ({ lines }: PricedCart, lineKey: string) => lines.find(({ key }) => key === lineKey);
+
+function removeLine(lineKey: string) {
+  const line = findLine(usePricedCart.getState(), lineKey);
+  if (!line) return;
+  const name = nameOfLine(line);
   showToast(
     t`Removed ${name}`,
     removeLines(({ key }) => key === lineKey),
@@ -66,12 +72,11 @@ function LineProblem({ line }: { line: PricedLine }) {
 }
 
 interface Props {
-  line: PricedLine;
-  open: boolean;
+  lineKey: string;
   onDiscount: (key: string) => void;
 }
 
-function LineControls({ line, onDiscount }: Omit<Props, 'open'>) {
+function LineControls({ line, onDiscount }: { line: PricedLine; onDiscount: Props['onDiscount'] }) {
   const { key, product } = line;
   const name = nameOfLine(line);
   const units = product && unitsOf(product).map((unit) => ({ value: unit.id, label: unit.name }));
@@ -105,14 +110,19 @@ function LineControls({ line, onDiscount }: Omit<Props, 'open'>) {
           icon="trash-outline"
           tone="muted"
           label={t`Remove ${name}`}
-          onPress={() => removeLine(key, name)}
+          onPress={() => removeLine(key)}
         />
       </View>
     </View>
   );
 }
 
-function LineContent({ line, open, onDiscount }: Props) {
+function LineContent({ lineKey, onDiscount }: Props) {
+  const line = usePricedCart((cart) => findLine(cart, lineKey));
+  const isOpenLine = useCart(({ openKey }) => openKey === lineKey);
+  // The controls are slow to mount, so a scanned line is painted without them first.
+  const open = useDeferredValue(isOpenLine, false);
+  if (!line) return null;
   const { product, picks } = line;
   const description = product && describeProduct(product);
   return (
@@ -138,22 +148,16 @@ function LineContent({ line, open, onDiscount }: Props) {
   );
 }
 
-export const LineInCart = memo(function LineInCart({ line, open, onDiscount }: Props) {
-  const { key } = line;
+export const LineInCart = memo(function LineInCart({ lineKey, onDiscount }: Props) {
   // The cart is listed newest first.
-  const first = useCart(({ lines }) => lines.at(-1)?.key === key);
-  const last = useCart(({ lines }) => lines[0]?.key === key);
-  const name = nameOfLine(line);
-  // `SwipeToRemove` is slow to mount, so a scanned line is painted without it first.
-  const isSwipeable = useDeferredValue(true, open);
-  const content = <LineContent line={line} open={open} onDiscount={onDiscount} />;
+  const first = useCart(({ lines }) => lines.at(-1)?.key === lineKey);
+  const last = useCart(({ lines }) => lines[0]?.key === lineKey);
+  // Like the controls, `SwipeToRemove` mounts after the line's first paint.
+  const isSwipeable = useDeferredValue(true, false);
+  const content = <LineContent lineKey={lineKey} onDiscount={onDiscount} />;
   return (
     <CardPart first={first} last={last}>
-      {isSwipeable ? (
-        <SwipeToRemove onRemove={() => removeLine(key, name)}>{content}</SwipeToRemove>
-      ) : (
-        content
-      )}
+      {isSwipeable ? <SwipeToRemove onRemove={() => removeLine(lineKey)}>{content}</SwipeToRemove> : content}
     </CardPart>
   );
 });

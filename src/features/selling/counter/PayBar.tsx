@@ -16,7 +16,8 @@ import { useCart } from './cart';
 import { startPaying, useCheckout } from './checkout';
 import { discountLabel } from './DiscountSheet';
 import { nameOfLine } from './LineInCart';
-import { canBePaid, type PricedCart } from './pricing';
+import { usePricedCart } from './pricedCart';
+import { canBePaid } from './pricing';
 
 const PAY_ICONS: Record<PayType, IconName> = {
   cash: 'cash-outline',
@@ -46,7 +47,8 @@ function PayTypePicker() {
   );
 }
 
-function Obstacle({ cart }: { cart: PricedCart }) {
+function Obstacle() {
+  const cart = usePricedCart();
   const error = useCheckout((checkout) => checkout.step === 'cart' && checkout.error);
   if (error) return <ErrorNotice error={error} />;
   if (cart.overLimit)
@@ -59,10 +61,11 @@ function Obstacle({ cart }: { cart: PricedCart }) {
   );
 }
 
-export function PayBar({ cart, onDiscount }: { cart: PricedCart; onDiscount: () => void }) {
+export function PayBar({ onDiscount }: { onDiscount: () => void }) {
+  const cart = usePricedCart();
   return (
     <>
-      <Obstacle cart={cart} />
+      <Obstacle />
       <View className="flex-row gap-2">
         <PayTypePicker />
         <Button

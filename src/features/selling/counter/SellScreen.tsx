@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
 import { QueueBanner } from '@/components/queue/QueueBanner';
@@ -15,7 +15,6 @@ import { useToday } from '@/hooks/useToday';
 import { haptics } from '@/lib/haptics';
 import { searchProducts } from '@/lib/productSearch';
 import { describeLimit } from '@/lib/refusals/common';
-import { useShelf } from '@/store/shelf';
 import { showToast } from '@/store/toast';
 import { LIMITS } from '@contracts/limits';
 import type { Product } from '@contracts/stockCopy';
@@ -24,44 +23,55 @@ import { addOne, removeLines, useCart } from './cart';
 import { useCheckout } from './checkout';
 import { CounterSheets, WHOLE_CART } from './CounterSheets';
 import { LineInCart } from './LineInCart';
+import { NewestLines, useOlderLineKeys } from './NewestLines';
 import { NothingToSell } from './NothingToSell';
 import { PayBar } from './PayBar';
-import { priceCart, type PricedLine } from './pricing';
+import { repriceCart } from './pricedCart';
 import { ProductFinder } from './ProductFinder';
 import { ProductToSell } from './ProductToSell';
 import { SoldCard } from './SoldCard';
 import { useShortcuts } from '../queries';
 
-type CounterRow = PricedLine | Product;
+/** A cart line's key, or a product that can be added. */
+type CounterRow = string | Product;
 
-const emptyTheCart = () =>
-  showToast(
-    t`Cart emptied`,
-    removeLines(() => true),
-  );
+function CartSubtitle() {
+  const count = useCart(({ lines }) => lines.length);
+  return count
+    ? plural(count, { one: '# line in the cart', other: '# lines in the cart' })
+    : t`Scan or search`;
+}
+
+function EmptyCartButton() {
+  const hasSeveralLines = useCart(({ lines }) => lines.length > 1);
+  const emptyCart = () =>
+    showToast(
+      t`Cart emptied`,
+      removeLines(() => true),
+    );
+  return hasSeveralLines && <Button look="link" label={t`Empty the cart`} onPress={emptyCart} />;
+}
 
 export function SellScreen() {
   const products = useProducts();
-  const shelf = useShelf((state) => state.products);
   const today = useToday();
-  const { lines, discount, openKey } = useCart();
-  // A scanned line is painted first, and its controls mount in the next render.
-  const deferredOpenKey = useDeferredValue(openKey);
+  const isCartEmpty = useCart(({ lines }) => lines.length === 0);
+  const olderLineKeys = useOlderLineKeys();
   const checkout = useCheckout();
   const shortcuts = useShortcuts(products.data, today);
   const [query, setQuery] = useState('');
   const [discounting, setDiscounting] = useState<string>();
   const list = useRef<FlashListRef<CounterRow>>(null);
 
-  const cart = useMemo(() => priceCart({ lines, discount }, shelf, today), [lines, discount, shelf, today]);
-  const count = lines.length;
+  useEffect(() => repriceCart(), [today]);
+
   // Undefined while the list shows the cart.
   const productRows = useMemo(() => {
-    if (!query) return count ? undefined : shortcuts.products;
+    if (!query) return isCartEmpty ? shortcuts.products : undefined;
     return searchProducts(products.data ?? [], query).filter(({ archived }) => !archived);
-  }, [products.data, query, count, shortcuts]);
-  const rows: readonly CounterRow[] | undefined = products.data && (productRows ?? [...cart.lines].reverse());
-  const showsCart = Boolean(rows && count && !query);
+  }, [products.data, query, isCartEmpty, shortcuts]);
+  const rows: readonly CounterRow[] | undefined = products.data && (productRows ?? olderLineKeys);
+  const showsCart = rows === olderLineKeys;
 
   const add = useCallback((productId: string, packId?: string) => {
     if (!addOne(productId, packId ?? null)) {
@@ -76,21 +86,19 @@ export function SellScreen() {
     <Screen
       kind="tab"
       title={t`Sell`}
-      subtitle={
-        count ? plural(count, { one: '# line in the cart', other: '# lines in the cart' }) : t`Scan or search`
-      }
+      subtitle={<CartSubtitle />}
       actions={
         <RoundButton icon="time-outline" label={t`Sales history`} onPress={() => router.push('/sales')} />
       }
       offlineMessage={products.data && t`Offline. You can keep selling.`}
       scroll={false}
-      footer={showsCart && <PayBar cart={cart} onDiscount={() => setDiscounting(WHOLE_CART)} />}
+      footer={showsCart && <PayBar onDiscount={() => setDiscounting(WHOLE_CART)} />}
     >
       <RowList
         ref={list}
         read={products}
         rows={rows}
-        keyOf={(row) => ('key' in row ? row.key : row.id)}
+        keyOf={(row) => (typeof row === 'string' ? row : row.id)}
         header={
           <>
             <ProductFinder
@@ -103,6 +111,7 @@ export function SellScreen() {
             {!query && checkout.step === 'sold' && (
               <SoldCard sale={checkout.sale} received={checkout.received} />
             )}
+            {products.data && <NewestLines hidden={!showsCart} onDiscount={setDiscounting} />}
             {rows === shortcuts.products && Boolean(rows?.length) && (
               <Text variant="heading" role="heading" aria-level={2} className="px-1 pt-1">
                 {shortcuts.areBestSellers ? t`Best sellers` : t`Ready to sell`}
@@ -111,20 +120,23 @@ export function SellScreen() {
           </>
         }
         renderRow={(row) =>
-          'key' in row ? (
-            <LineInCart line={row} open={row.key === deferredOpenKey} onDiscount={setDiscounting} />
+          typeof row === 'string' ? (
+            <LineInCart lineKey={row} onDiscount={setDiscounting} />
           ) : (
             <CardPart first={row === productRows?.[0]} last={row === productRows?.at(-1)}>
               <ProductToSell product={row} today={today} onAdd={add} />
             </CardPart>
           )
         }
-        footer={
-          showsCart && count > 1 && <Button look="link" label={t`Empty the cart`} onPress={emptyTheCart} />
+        footer={showsCart && <EmptyCartButton />}
+        empty={
+          showsCart ? null : (
+            <NothingToSell searching={Boolean(query)} hasProducts={Boolean(products.data?.length)} />
+          )
         }
-        empty={<NothingToSell searching={Boolean(query)} hasProducts={shelf.size > 0} />}
       />
-      <CounterSheets cart={cart} discounting={discounting} onDiscountDone={() => setDiscounting(undefined)} />
+
+      <CounterSheets discounting={discounting} onDiscountDone={() => setDiscounting(undefined)} />
     </Screen>
   );
 }

@@ -41,6 +41,9 @@ export const product = z.object({
 });
 export type Product = z.infer<typeof product>;
 
+/** Compiled, because a pharmacy's whole stock is validated at sign-in and at each start. */
+export const productList = z.compile(z.array(product));
+
 export const stockCursor = z.object({ version: z.number(), product_id: z.string() }).nullable();
 export type StockCursor = z.infer<typeof stockCursor>;
 
@@ -48,7 +51,7 @@ export const stockChanges = rpc(
   'stock_changes',
   z.object({ after: stockCursor, shard: z.object({ index: z.number(), count: z.number() }).optional() }),
   z.object({
-    products: z.array(product),
+    products: productList,
     removed: z.array(z.string()),
     cursor: stockCursor,
     more: z.boolean(),

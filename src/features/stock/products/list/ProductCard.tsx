@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { describeLot } from '@/components/products/describeLot';
 import { ExpiryPill } from '@/components/products/ExpiryPill';
 import { describePrice, describeProduct } from '@/components/products/productWords';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { dotted } from '@/lib/format';
-import type { Lot, Product } from '@contracts/stockCopy';
+import type { Product } from '@contracts/stockCopy';
 import { availableStock, type ExpiryWindow, isExpired } from '@rules/lots';
 
+import { SoughtLot } from './SoughtLot';
 import { openProduct } from '../links';
 import { NameAndStock } from '../NameAndStock';
 import { ProductPills } from '../ProductPills';
@@ -17,11 +17,9 @@ import { ProductPills } from '../ProductPills';
 interface Props {
   product: Product;
   window: ExpiryWindow;
-  /** The lot whose number was searched for. */
-  soughtLot: Lot | undefined;
 }
 
-export const ProductCard = memo(function ProductCard({ product, window, soughtLot }: Props) {
+export const ProductCard = memo(function ProductCard({ product, window }: Props) {
   const nearest = product.lots.find((lot) => lot.qty_on_hand > 0 && !isExpired(lot.expiry, window.today));
   return (
     <Touch onPress={() => openProduct(product.id)} className="gap-1 rounded-card bg-card p-4">
@@ -33,11 +31,7 @@ export const ProductCard = memo(function ProductCard({ product, window, soughtLo
         {nearest && <ExpiryPill expiry={nearest.expiry} />}
         <ProductPills product={product} window={window} />
       </View>
-      {soughtLot && (
-        <Text variant="label" tone="accent">
-          {describeLot(soughtLot)}
-        </Text>
-      )}
+      <SoughtLot product={product} />
     </Touch>
   );
 });

@@ -12,12 +12,13 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
 import { useExpiryWindow } from '@/hooks/useExpiryWindow';
 import { useProducts } from '@/hooks/useProducts';
-import { findSoughtLot, searchProducts } from '@/lib/productSearch';
+import { searchProducts } from '@/lib/productSearch';
 import { useIsOwner } from '@/store/session';
 
 import { filterChoices, groupByFilter, type ProductFilter } from './filters';
 import { NoProducts } from './NoProducts';
 import { ProductCard } from './ProductCard';
+import { SearchQueryContext } from './SoughtLot';
 import { StockTiles } from './StockTiles';
 import { openEditor, openImport, openProduct } from '../links';
 
@@ -57,40 +58,40 @@ export function StockScreen() {
         )
       }
     >
-      <RowList
-        rows={rows}
-        read={read}
-        keyOf={({ id }) => id}
-        renderRow={(product) => (
-          <ProductCard product={product} window={window} soughtLot={findSoughtLot(product, query)} />
-        )}
-        header={
-          <>
-            {/* Out of the way during a search, so that results show above the keyboard. */}
-            <View style={{ display: query ? 'none' : 'flex' }}>
-              <StockTiles />
-            </View>
-            <ScanSearchBox
-              scanner={scanner}
-              value={query}
-              onChangeText={setQuery}
-              placeholder={t`Name, ingredient, lot`}
-            />
-            {products?.length ? (
-              <Chips choices={filterChoices(groups)} value={filter} onChange={setFilter} />
-            ) : null}
-          </>
-        }
-        empty={
-          products?.length ? (
-            <Empty icon="search-outline" title={t`No product matches`}>
-              <Button small look="white" label={t`See all products`} onPress={showAll} />
-            </Empty>
-          ) : (
-            <NoProducts />
-          )
-        }
-      />
+      <SearchQueryContext value={query}>
+        <RowList
+          rows={rows}
+          read={read}
+          keyOf={({ id }) => id}
+          renderRow={(product) => <ProductCard product={product} window={window} />}
+          header={
+            <>
+              {/* Out of the way during a search, so that results show above the keyboard. */}
+              <View style={{ display: query ? 'none' : 'flex' }}>
+                <StockTiles />
+              </View>
+              <ScanSearchBox
+                scanner={scanner}
+                value={query}
+                onChangeText={setQuery}
+                placeholder={t`Name, ingredient, lot`}
+              />
+              {products?.length ? (
+                <Chips choices={filterChoices(groups)} value={filter} onChange={setFilter} />
+              ) : null}
+            </>
+          }
+          empty={
+            products?.length ? (
+              <Empty icon="search-outline" title={t`No product matches`}>
+                <Button small look="white" label={t`See all products`} onPress={showAll} />
+              </Empty>
+            ) : (
+              <NoProducts />
+            )
+          }
+        />
+      </SearchQueryContext>
       {scanner.unknownCodeSheet}
     </Screen>
   );
