@@ -27,6 +27,7 @@ create table public.purchase_orders (
   unique (id, pharmacy_id, supplier_id)
 );
 create index on purchase_orders (pharmacy_id, created_at desc, id desc);
+create index on purchase_orders (pharmacy_id) where received_at is null;
 create index on purchase_orders (supplier_id, created_at desc, id desc);
 create index on purchase_orders (supplier_id, status, created_at desc, id desc);
 

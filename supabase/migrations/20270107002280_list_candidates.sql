@@ -2,14 +2,6 @@
 
 create index on catalog_items using gin (folded_name extensions.gin_trgm_ops) with (gin_pending_list_limit = 128);
 
-create function private.list_purchased_items(pharmacy uuid) returns table (catalog_item_id uuid)
-language sql stable as $$
-  select line.catalog_item_id
-  from purchase_orders as po join purchase_order_lines as line on line.purchase_order_id = po.id
-  where po.pharmacy_id = pharmacy and line.pharmacy_id = pharmacy and po.status not in ('rejected', 'cancelled')
-    and line.confirmed_qty is distinct from 0
-$$;
-
 -- Finds items by the word that names the medicine, spelt right or nearly, and ranks them by the whole line.
 create function private.likely_offers(pharmacy uuid, phrase text, qty integer) returns jsonb
 language plpgsql stable as $$

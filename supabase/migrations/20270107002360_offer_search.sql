@@ -54,10 +54,11 @@ declare
   supplier_ids uuid[] := array(
     select id from suppliers where approved and id = coalesce((input ->> 'supplier_id')::uuid, id));
   only_ids uuid[];
+  buyer uuid;
 begin
   case filter
     when 'bought' then
-      only_ids := array(select distinct catalog_item_id from private.list_purchased_items(me.pharmacy_id));
+      buyer := me.pharmacy_id;
     when 'low' then
       only_ids := private.list_low_stock_items(me.pharmacy_id);
     when 'all', 'in_stock' then
@@ -65,7 +66,7 @@ begin
   end case;
 
   return (select jsonb_build_object('rows', private.build_offer_rows(me.pharmacy_id, found_ids), 'next', next_page)
-          from private.search_items(input, supplier_ids, only_ids,
+          from private.search_items(input, supplier_ids, only_ids, buyer,
                                     case filter when 'in_stock' then filter else 'listed' end));
 end $$;
 
