@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import { sortedByName } from '@/lib/productSearch';
+import { listByName } from '@/lib/productSearch';
 import { useShelf } from '@/store/shelf';
 import { refreshStockCopy } from '@/store/stockCopy';
 import type { Product } from '@contracts/stockCopy';
@@ -17,21 +17,12 @@ export function useStockRefresh() {
   });
 }
 
-// Several screens hold the list at once, and every sale changes it.
-const sortedLists = new WeakMap<object, readonly Product[]>();
-
-function listOf(products: ReadonlyMap<string, Product>) {
-  const list = sortedLists.get(products) ?? sortedByName(products.values());
-  sortedLists.set(products, list);
-  return list;
-}
-
 /** Every product by name, archived ones included. Works offline. */
 export function useProducts(): ReadState<readonly Product[]> {
   const { products, complete } = useShelf();
   // Reading `isFetching` here would re-render the screen at the start and end of every refresh.
   const { error, isPaused, refetch } = useStockRefresh();
-  return { error, isPaused, refetch, data: complete ? listOf(products) : undefined };
+  return { error, isPaused, refetch, data: complete ? listByName(products) : undefined };
 }
 
 /** One product, or null once it is certain that there is none. */

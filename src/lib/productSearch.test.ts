@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { findInMapByBarcode, searchProducts } from './productSearch';
+import { findInMapByBarcode, listByName, searchProducts } from './productSearch';
 
 const buildProduct = (id, fields) => ({ id, name: id, barcode: null, packs: [], lots: [], ...fields });
 const mapById = (...products) => new Map(products.map((product) => [product.id, product]));
@@ -16,6 +16,19 @@ test('a search result does not depend on earlier searches', () => {
       }
     }),
     { seed: 1 },
+  );
+});
+
+test('the list holds the current products by name after any change', () => {
+  const namesById = fc.dictionary(fc.constantFrom('1', '2', '3'), fc.constantFrom('a', 'b', 'c'));
+  fc.assert(
+    fc.property(namesById, fc.nat(), (names, sell_price) => {
+      const products = Object.entries(names).map(([id, name]) =>
+        buildProduct(id, { name: name + id, sell_price }),
+      );
+      expect(listByName(mapById(...products))).toEqual(products.sort((a, b) => a.name.localeCompare(b.name)));
+    }),
+    { seed: 1, numRuns: 1_000 },
   );
 });
 

@@ -34,10 +34,25 @@ function entryOf(product: Product): SearchEntry {
   return entry;
 }
 
-export function sortedByName(products: Iterable<Product>): Product[] {
+function sortByName(products: Iterable<Product>): Product[] {
   return Array.from(products, (product) => ({ product, name: entryOf(product).name }))
     .sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name))
     .map(({ product }) => product);
+}
+
+let lastListing: { productsById?: ReadonlyMap<string, Product>; list: readonly Product[] } = { list: [] };
+
+/** Sorts only when a product was added or renamed since the last call, because every sale changes the map. */
+export function listByName(productsById: ReadonlyMap<string, Product>): readonly Product[] {
+  if (productsById === lastListing.productsById) return lastListing.list;
+  const inLastOrder: Product[] = [];
+  for (const { id, name } of lastListing.list) {
+    const product = productsById.get(id);
+    if (product?.name === name) inLastOrder.push(product);
+  }
+  const list = inLastOrder.length === productsById.size ? inLastOrder : sortByName(productsById.values());
+  lastListing = { productsById, list };
+  return list;
 }
 
 // A query that extends the last one can match only what that one matched.

@@ -9,6 +9,7 @@ import { NotLoaded, StaleNotice } from './Loaded';
 import { RowCell } from './RowCell';
 
 interface Props<Item> {
+  /** Never from a deferred value: FlashList changes its layout state while rendering, before React commits. */
   rows: readonly Item[] | undefined;
   /** Where the rows come from: gives the list its loading states, pull to refresh and further pages. */
   read?: ReadState<unknown>;

@@ -18,7 +18,7 @@ export function useSyncState(saleId: string) {
 }
 
 /** What an empty cart offers: the best sellers that can be sold today, or before there are any, the first by name. */
-export function useShortcuts(products: readonly Product[] | undefined, today: string) {
+export function useShortcuts(products: readonly Product[], today: string) {
   const fetched = useRead(bestSellers, {}).data?.product_ids;
   useEffect(() => {
     if (fetched) usePreferences.setState({ bestSellerIds: fetched });
@@ -30,12 +30,12 @@ export function useShortcuts(products: readonly Product[] | undefined, today: st
       !archived && sell_price !== null && availableStock(lots, today) > 0;
     const ranked = new Set(ids);
     const best = products
-      ?.filter((product) => ranked.has(product.id) && canBeSold(product))
+      .filter((product) => ranked.has(product.id) && canBeSold(product))
       .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-    const areBestSellers = Boolean(best?.length);
+    const areBestSellers = best.length > 0;
     return {
       areBestSellers,
-      products: (areBestSellers ? best : products?.filter(canBeSold))?.slice(0, SHORTCUTS_SHOWN),
+      products: (areBestSellers ? best : products.filter(canBeSold)).slice(0, SHORTCUTS_SHOWN),
     };
   }, [products, ids, today]);
 }

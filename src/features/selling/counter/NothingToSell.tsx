@@ -4,16 +4,7 @@ import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Empty } from '@/components/ui/Empty';
 
-export function NothingToSell({ searching, hasProducts }: { searching: boolean; hasProducts: boolean }) {
-  if (searching) {
-    return (
-      <Empty
-        icon="search-outline"
-        title={t`No product matches`}
-        message={t`Try the active ingredient, or fewer letters.`}
-      />
-    );
-  }
+export function NothingToSell({ hasProducts }: { hasProducts: boolean }) {
   return (
     <Empty
       icon="cube-outline"

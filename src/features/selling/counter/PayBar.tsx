@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { PickerTrigger } from '@/components/forms/PickerField';
 import { Button } from '@/components/ui/Button';
+import { Hideable } from '@/components/ui/Hideable';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +19,7 @@ import { discountLabel } from './DiscountSheet';
 import { nameOfLine } from './LineInCart';
 import { usePricedCart } from './pricedCart';
 import { canBePaid } from './pricing';
+import { useCounterView } from './search';
 
 const PAY_ICONS: Record<PayType, IconName> = {
   cash: 'cash-outline',
@@ -63,8 +65,9 @@ function Obstacle() {
 
 export function PayBar({ onDiscount }: { onDiscount: () => void }) {
   const cart = usePricedCart();
+  const view = useCounterView();
   return (
-    <>
+    <Hideable hidden={view !== 'cart'} className="gap-2 px-5 py-3">
       <Obstacle />
       <View className="flex-row gap-2">
         <PayTypePicker />
@@ -84,6 +87,6 @@ export function PayBar({ onDiscount }: { onDiscount: () => void }) {
         disabled={!canBePaid(cart)}
         onPress={startPaying}
       />
-    </>
+    </Hideable>
   );
 }

@@ -12,18 +12,18 @@ import { haptics } from '@/lib/haptics';
 
 import { useCart } from './cart';
 import { findPastExpiry } from './scannedLot';
+import { setQuery, useSearch } from './search';
 import { usePreferences } from '../preferences';
 
 interface Props {
-  query: string;
-  onQuery: (query: string) => void;
   onAdd: (productId: string, packId?: string) => void;
   /** A sheet covers the camera. */
   paused: boolean;
 }
 
 /** The camera and the search box. */
-export const ProductFinder = memo(function ProductFinder({ query, onQuery, onAdd, paused }: Props) {
+export const ProductFinder = memo(function ProductFinder({ onAdd, paused }: Props) {
+  const query = useSearch((search) => search.query);
   const cameraOpen = usePreferences((preferences) => preferences.cameraOpen);
   const [blocked, setBlocked] = useState<string>();
   useEffect(() => useCart.subscribe(() => setBlocked(undefined)), []);
@@ -52,7 +52,7 @@ export const ProductFinder = memo(function ProductFinder({ query, onQuery, onAdd
         <ScanSearchBox
           scanner={scanner}
           value={query}
-          onChangeText={onQuery}
+          onChangeText={setQuery}
           placeholder={t`Name or barcode`}
           trailing={
             <RoundButton

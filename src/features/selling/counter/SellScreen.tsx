@@ -1,15 +1,12 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
-import { QueueBanner } from '@/components/queue/QueueBanner';
-import { Button } from '@/components/ui/Button';
-import { CardPart } from '@/components/ui/CardPart';
+import { Empty } from '@/components/ui/Empty';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
-import { Text } from '@/components/ui/Text';
 import { useProducts } from '@/hooks/useProducts';
 import { useToday } from '@/hooks/useToday';
 import { haptics } from '@/lib/haptics';
@@ -19,68 +16,44 @@ import { showToast } from '@/store/toast';
 import { LIMITS } from '@contracts/limits';
 import type { Product } from '@contracts/stockCopy';
 
-import { addOne, removeLines, useCart } from './cart';
-import { useCheckout } from './checkout';
+import { addOne } from './cart';
+import { CartSubtitle, EmptyCartButton } from './CartParts';
+import { CounterHeader } from './CounterHeader';
 import { CounterSheets, WHOLE_CART } from './CounterSheets';
 import { LineInCart } from './LineInCart';
-import { NewestLines, useOlderLineKeys } from './NewestLines';
-import { NothingToSell } from './NothingToSell';
+import { useOlderLineKeys } from './NewestLines';
 import { PayBar } from './PayBar';
 import { repriceCart } from './pricedCart';
-import { ProductFinder } from './ProductFinder';
 import { ProductToSell } from './ProductToSell';
-import { SoldCard } from './SoldCard';
-import { useShortcuts } from '../queries';
+import { setQuery, useSearch } from './search';
 
-/** A cart line's key, or a product that can be added. */
+/** A cart line's key, or a search result. */
 type CounterRow = string | Product;
-
-function CartSubtitle() {
-  const count = useCart(({ lines }) => lines.length);
-  return count
-    ? plural(count, { one: '# line in the cart', other: '# lines in the cart' })
-    : t`Scan or search`;
-}
-
-function EmptyCartButton() {
-  const hasSeveralLines = useCart(({ lines }) => lines.length > 1);
-  const emptyCart = () =>
-    showToast(
-      t`Cart emptied`,
-      removeLines(() => true),
-    );
-  return hasSeveralLines && <Button look="link" label={t`Empty the cart`} onPress={emptyCart} />;
-}
 
 export function SellScreen() {
   const products = useProducts();
   const today = useToday();
-  const isCartEmpty = useCart(({ lines }) => lines.length === 0);
   const olderLineKeys = useOlderLineKeys();
-  const checkout = useCheckout();
-  const shortcuts = useShortcuts(products.data, today);
-  const [query, setQuery] = useState('');
   const [discounting, setDiscounting] = useState<string>();
   const list = useRef<FlashListRef<CounterRow>>(null);
-
   useEffect(() => repriceCart(), [today]);
+  useEffect(() => () => setQuery(''), []);
 
-  // Undefined while the list shows the cart.
-  const productRows = useMemo(() => {
-    if (!query) return isCartEmpty ? shortcuts.products : undefined;
+  const query = useSearch((search) => search.query);
+  const results = useMemo(() => {
+    if (!query) return undefined;
     return searchProducts(products.data ?? [], query).filter(({ archived }) => !archived);
-  }, [products.data, query, isCartEmpty, shortcuts]);
-  const rows: readonly CounterRow[] | undefined = products.data && (productRows ?? olderLineKeys);
-  const showsCart = rows === olderLineKeys;
+  }, [products.data, query]);
+  const rows: readonly CounterRow[] | undefined = products.data && (results ?? olderLineKeys);
 
-  const add = useCallback((productId: string, packId?: string) => {
+  const addProduct = (productId: string, packId?: string) => {
     if (!addOne(productId, packId ?? null)) {
       return showToast(describeLimit({ limit: 'lines', min: 1, max: LIMITS.documentLines }));
     }
     haptics.tap();
     setQuery('');
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, []);
+  };
 
   return (
     <Screen
@@ -92,7 +65,6 @@ export function SellScreen() {
       }
       offlineMessage={products.data && t`Offline. You can keep selling.`}
       scroll={false}
-      footer={showsCart && <PayBar onDiscount={() => setDiscounting(WHOLE_CART)} />}
     >
       <RowList
         ref={list}
@@ -100,42 +72,38 @@ export function SellScreen() {
         rows={rows}
         keyOf={(row) => (typeof row === 'string' ? row : row.id)}
         header={
-          <>
-            <ProductFinder
-              query={query}
-              onQuery={setQuery}
-              onAdd={add}
-              paused={Boolean(discounting) || checkout.step === 'paying' || checkout.step === 'sending'}
-            />
-            {!query && !showsCart && <QueueBanner />}
-            {!query && checkout.step === 'sold' && (
-              <SoldCard sale={checkout.sale} received={checkout.received} />
-            )}
-            {products.data && <NewestLines hidden={!showsCart} onDiscount={setDiscounting} />}
-            {rows === shortcuts.products && Boolean(rows?.length) && (
-              <Text variant="heading" role="heading" aria-level={2} className="px-1 pt-1">
-                {shortcuts.areBestSellers ? t`Best sellers` : t`Ready to sell`}
-              </Text>
-            )}
-          </>
+          <CounterHeader
+            products={products.data}
+            isDiscounting={Boolean(discounting)}
+            onAdd={addProduct}
+            onDiscount={setDiscounting}
+          />
         }
         renderRow={(row) =>
           typeof row === 'string' ? (
             <LineInCart lineKey={row} onDiscount={setDiscounting} />
           ) : (
-            <CardPart first={row === productRows?.[0]} last={row === productRows?.at(-1)}>
-              <ProductToSell product={row} today={today} onAdd={add} />
-            </CardPart>
+            <ProductToSell
+              product={row}
+              first={row === results?.[0]}
+              last={row === results?.at(-1)}
+              today={today}
+              onAdd={addProduct}
+            />
           )
         }
-        footer={showsCart && <EmptyCartButton />}
+        footer={<EmptyCartButton />}
         empty={
-          showsCart ? null : (
-            <NothingToSell searching={Boolean(query)} hasProducts={Boolean(products.data?.length)} />
-          )
+          results ? (
+            <Empty
+              icon="search-outline"
+              title={t`No product matches`}
+              message={t`Try the active ingredient, or fewer letters.`}
+            />
+          ) : null
         }
       />
-
+      <PayBar onDiscount={() => setDiscounting(WHOLE_CART)} />
       <CounterSheets discounting={discounting} onDiscountDone={() => setDiscounting(undefined)} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
+import { useDebounced } from '@/hooks/useDebounced';
 import { useProducts } from '@/hooks/useProducts';
 import { searchProducts } from '@/lib/productSearch';
 
@@ -15,8 +16,8 @@ export function CountScreen() {
   const { show } = useLocalSearchParams<{ show?: string }>();
   const { data: products, refetch } = useProducts();
   const recounts = useRecounts();
-  // Deferred, so that the sheet shows the next lot before the list behind it updates.
-  const counts = useDeferredValue(useCheck((check) => check.counts));
+  // Debounced, so that the sheet shows the next lot before the list behind it updates.
+  const counts = useDebounced(useCheck((check) => check.counts));
   const [selection, setSelection] = useState<LotSelection>(show === 'recount' ? { filter: show } : ALL_LOTS);
   const { filter, query = '', scannedId } = selection;
 

@@ -1,6 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 
 import { Screen } from '@/components/navigation/Screen';
 import { ScanSearchBox } from '@/components/scanner/ScanSearchBox';
@@ -8,6 +7,7 @@ import { useProductScanner } from '@/components/scanner/useProductScanner';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Empty } from '@/components/ui/Empty';
+import { Hideable } from '@/components/ui/Hideable';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
 import { useExpiryWindow } from '@/hooks/useExpiryWindow';
@@ -67,9 +67,9 @@ export function StockScreen() {
           header={
             <>
               {/* Out of the way during a search, so that results show above the keyboard. */}
-              <View style={{ display: query ? 'none' : 'flex' }}>
+              <Hideable hidden={Boolean(query)}>
                 <StockTiles />
-              </View>
+              </Hideable>
               <ScanSearchBox
                 scanner={scanner}
                 value={query}
