@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+import { myAccount } from '@contracts/account';
+
 import { button, expect, field, sheet } from './browser';
 import { sql } from './given';
 
@@ -22,6 +26,24 @@ export function counterOn(page, say = inEnglish) {
     await expect(receipt).toBeVisible();
   };
   return { receipt, payButton, add, complete, pay, sellOne };
+}
+
+/** Restarts the app with a saved cart that holds one of each of `products`. */
+export async function storeCart(page, seller, products) {
+  const { profile } = await seller.send(myAccount, {});
+  const lines = products.map(({ id }) => ({
+    key: id,
+    product_id: id,
+    pack_id: null,
+    qty: 1,
+    discount: null,
+  }));
+  const cart = { id: randomUUID(), lines, openKey: null, discount: null, pay_type: 'cash' };
+  await page.evaluate(
+    ([key, draft]) => localStorage.setItem(key, draft),
+    [`senkho/v1/drafts/${profile.id}/sale`, JSON.stringify(cart)],
+  );
+  await page.reload();
 }
 
 export const salesOf = (owner) =>
