@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { findInMapByBarcode, listByName, searchProducts } from './productSearch';
+import { findProductByBarcode, listByName, searchProducts } from './productSearch';
 
 const buildProduct = (id, fields) => ({ id, name: id, barcode: null, packs: [], lots: [], ...fields });
 const mapById = (...products) => new Map(products.map((product) => [product.id, product]));
@@ -37,12 +37,12 @@ test('a barcode that moves to another product finds that product', () => {
   const before = mapById(buildProduct('first', { barcode: code }), buildProduct('second'));
   const after = mapById(buildProduct('first'), buildProduct('second', { barcode: code }));
 
-  expect(findInMapByBarcode(before, code).product.id).toBe('first');
-  expect(findInMapByBarcode(after, code).product.id).toBe('second');
+  expect(findProductByBarcode(before, code).product.id).toBe('first');
+  expect(findProductByBarcode(after, code).product.id).toBe('second');
 });
 
 test("a removed product's barcode finds nothing", () => {
   const code = '8935206000028';
-  expect(findInMapByBarcode(mapById(buildProduct('first', { barcode: code })), code)).toBeDefined();
-  expect(findInMapByBarcode(mapById(), code)).toBeUndefined();
+  expect(findProductByBarcode(mapById(buildProduct('first', { barcode: code })), code)).toBeDefined();
+  expect(findProductByBarcode(mapById(), code)).toBeUndefined();
 });

@@ -55,6 +55,11 @@ export function listByName(productsById: ReadonlyMap<string, Product>): readonly
   return list;
 }
 
+export function clearProductCaches() {
+  lastListing = { list: [] };
+  lastProductIdByBarcode.clear();
+}
+
 // A query that extends the last one can match only what that one matched.
 const lastSearches = new WeakMap<readonly Product[], { foldedQuery: string; matches: Product[] }>();
 
@@ -95,7 +100,7 @@ export function findByBarcode(products: Iterable<Product>, code: string): Barcod
 }
 
 /** The same as `findByBarcode`, in constant time for a product that has been listed or searched. */
-export function findInMapByBarcode(productsById: ReadonlyMap<string, Product>, code: string) {
+export function findProductByBarcode(productsById: ReadonlyMap<string, Product>, code: string) {
   const candidate = productsById.get(lastProductIdByBarcode.get(barcodeKey(code)) ?? '');
   return (candidate && findByBarcode([candidate], code)) ?? findByBarcode(productsById.values(), code);
 }
@@ -103,7 +108,7 @@ export function findInMapByBarcode(productsById: ReadonlyMap<string, Product>, c
 const SHORTEST_LOT_QUERY = 3;
 
 /** The lot that a search was for, if it was for one. */
-export function findSoughtLot(product: Product, query: string) {
+export function findMatchedLot(product: Product, query: string) {
   const sought = fold(query);
   if (sought.length < SHORTEST_LOT_QUERY) return undefined;
   return product.lots.find(({ lot_no }) => lot_no && fold(lot_no).includes(sought));

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { clearProductCaches } from '@/lib/productSearch';
 import { send } from '@/lib/send';
 import { createStockReader, type StockPage } from '@/lib/stockChanges';
 import { type Product, stockChanges } from '@contracts/stockCopy';
@@ -30,6 +31,7 @@ let source: Source | undefined;
 /** Loads a pharmacy's stored copy. With no pharmacy, as on sign-out, erases it. */
 export async function openStockCopy(pharmacyId: string | undefined) {
   source = undefined;
+  clearProductCaches();
   if (!pharmacyId) {
     useStockCopy.setState(useStockCopy.getInitialState());
     return eraseStockCopy();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { haptics } from '@/lib/haptics';
-import { type BarcodeMatch, findInMapByBarcode, searchProducts } from '@/lib/productSearch';
+import { type BarcodeMatch, findProductByBarcode, searchProducts } from '@/lib/productSearch';
 import { useShelf } from '@/store/shelf';
 
 import { readScan, type Scan } from './readScan';
@@ -13,10 +13,10 @@ interface ScannedProduct extends BarcodeMatch {
 
 const ONE_WORD_WITH_DIGITS = /^\S*\d{4}\S*$/;
 
-const lookUp = ({ code }: Scan) => findInMapByBarcode(useShelf.getState().products, code);
+const lookUp = ({ code }: Scan) => findProductByBarcode(useShelf.getState().products, code);
 
 /** A lot or registration number looks like a code too, but searching for it finds something. */
-const isStrangeCode = ({ code }: Scan) =>
+const isUnknownCode = ({ code }: Scan) =>
   ONE_WORD_WITH_DIGITS.test(code) && !searchProducts([...useShelf.getState().products.values()], code).length;
 
 /** Turns scans into the pharmacy's products, archived ones included. Render `unknownCodeSheet`. */
@@ -35,7 +35,7 @@ export function useProductScanner(onMatch: (found: ScannedProduct) => void, onCr
   const takeTyped = (text: string) => {
     const scan = readScan(text);
     const match = lookUp(scan);
-    const isCode = match !== undefined || isStrangeCode(scan);
+    const isCode = match !== undefined || isUnknownCode(scan);
     if (isCode) handleLookup(scan, match);
     return isCode;
   };

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 // In a browser, `block` saves a second layout pass of the flex columns inside.
 const SHOWN = 'web:block';
-// `absolute` takes it out of the parent's gaps. `content-visibility` takes it out of a browser's tab order.
-const HIDDEN = `${SHOWN} absolute h-0 w-full overflow-hidden web:[content-visibility:hidden]`;
+// A browser keeps the layout under `content-visibility`, and `absolute` takes the view out of its parent's gaps.
+const HIDDEN = 'hidden web:absolute web:block web:w-full web:[content-visibility:hidden]';
 
 interface Props {
   hidden: boolean;
@@ -12,10 +12,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** Hides `children` and keeps their views. With `display: 'none'`, showing them again would rebuild the views. */
+/** Keeps `children` mounted while `hidden`, for content that is shown again often. */
 export function Hideable({ hidden, className, children }: Props) {
   return (
-    <View aria-hidden={hidden} collapsable={false} className={hidden ? HIDDEN : SHOWN}>
+    <View aria-hidden={hidden} className={hidden ? HIDDEN : SHOWN}>
       <View className={className}>{children}</View>
     </View>
   );

@@ -24,7 +24,7 @@ interface Props<Item> {
 }
 
 const CONTENT = { paddingHorizontal: 20, paddingBottom: 12 };
-// In points. It is FlashList's default on a phone, and half of that in a browser.
+// In points. This is FlashList's default on a phone; its default in a browser is 500.
 const DRAW_DISTANCE = 250;
 // The default would hold the old first row in place and hide new ones above it.
 const START_AT_TOP = { disabled: true };
@@ -45,8 +45,8 @@ export function RowList<Item>({ rows, read, keyOf, renderRow, header, footer, em
       drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={
         <View className={header || read?.error ? 'gap-3 pb-3' : ''}>
-          {header}
           {read && <StaleNotice read={read} />}
+          {header}
         </View>
       }
       ListFooterComponent={<View className="gap-3">{footer}</View>}

@@ -2,23 +2,24 @@ import { QueueBanner } from '@/components/queue/QueueBanner';
 import { Hideable } from '@/components/ui/Hideable';
 import type { Product } from '@contracts/stockCopy';
 
+import { AddedLines } from './AddedLines';
 import { useCheckout } from './checkout';
-import { NewestLines } from './NewestLines';
 import { ProductFinder } from './ProductFinder';
-import { useCounterView } from './search';
 import { Shortcuts } from './Shortcuts';
 import { SoldCard } from './SoldCard';
+import { useCounterView } from './useCounterView';
 
 interface Props {
   /** Undefined while the stock is loading. */
   products: readonly Product[] | undefined;
+  restoredLineCount: number;
   isDiscounting: boolean;
   onAdd: (productId: string, packId?: string) => void;
   onDiscount: (lineKey: string) => void;
 }
 
 /** Everything above the counter's list rows. The cart and the shortcuts alternate often, so both stay mounted. */
-export function CounterHeader({ products, isDiscounting, onAdd, onDiscount }: Props) {
+export function CounterHeader({ products, restoredLineCount, isDiscounting, onAdd, onDiscount }: Props) {
   const view = useCounterView();
   const checkout = useCheckout();
   const isSheetOpen = isDiscounting || checkout.step === 'paying' || checkout.step === 'sending';
@@ -32,7 +33,7 @@ export function CounterHeader({ products, isDiscounting, onAdd, onDiscount }: Pr
       {products && (
         <>
           <Hideable hidden={view !== 'cart'} className="gap-3">
-            <NewestLines onDiscount={onDiscount} />
+            <AddedLines restoredLineCount={restoredLineCount} onDiscount={onDiscount} />
           </Hideable>
           <Hideable hidden={view !== 'shortcuts'} className="gap-3">
             <Shortcuts products={products} onAdd={onAdd} />

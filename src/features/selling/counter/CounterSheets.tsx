@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { changeLine, useCart } from './cart';
 import { backToCart, useCheckout } from './checkout';
 import { DiscountSheet } from './DiscountSheet';
-import { nameOfLine } from './LineInCart';
+import { getLineName } from './lineName';
 import { PaymentSheet } from './PaymentSheet';
 import { usePricedCart } from './pricedCart';
 import { canBePaid } from './pricing';
@@ -36,7 +36,7 @@ export function CounterSheets({ discounting, onDiscountDone }: Props) {
   if (line) {
     return (
       <DiscountSheet
-        subject={nameOfLine(line)}
+        subject={getLineName(line)}
         amount={line.qty * line.price}
         discount={line.discount}
         onApply={(chosen) => changeLine(line.key, { discount: chosen })}

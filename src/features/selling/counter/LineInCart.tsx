@@ -22,19 +22,18 @@ import { showToast } from '@/store/toast';
 
 import { changeLine, removeLines, toggleLine, useCart } from './cart';
 import { discountLabel } from './DiscountSheet';
+import { getLineName } from './lineName';
 import { usePricedCart } from './pricedCart';
 import type { PricedCart, PricedLine } from './pricing';
 import { DiscountNote } from '../receipts/SaleParts';
 import { describeQty } from '../receipts/saleWords';
-
-export const nameOfLine = ({ product }: PricedLine) => product?.name ?? t`Removed product`;
 
 const findLine = ({ lines }: PricedCart, lineKey: string) => lines.find(({ key }) => key === lineKey);
 
 function removeLine(lineKey: string) {
   const line = findLine(usePricedCart.getState(), lineKey);
   if (!line) return;
-  const name = nameOfLine(line);
+  const name = getLineName(line);
   showToast(
     t`Removed ${name}`,
     removeLines(({ key }) => key === lineKey),
@@ -78,7 +77,7 @@ interface Props {
 
 function LineControls({ line, onDiscount }: { line: PricedLine; onDiscount: Props['onDiscount'] }) {
   const { key, product } = line;
-  const name = nameOfLine(line);
+  const name = getLineName(line);
   const units = product && unitsOf(product).map((unit) => ({ value: unit.id, label: unit.name }));
   return (
     <View className="flex-row flex-wrap items-center gap-2">
@@ -126,9 +125,9 @@ function LineContent({ lineKey, onDiscount }: Props) {
   const { product, picks } = line;
   const description = product && describeProduct(product);
   return (
-    <View role="group" aria-label={nameOfLine(line)} className="gap-2 bg-card">
+    <View role="group" aria-label={getLineName(line)} className="gap-2 bg-card">
       <LineItem
-        name={nameOfLine(line)}
+        name={getLineName(line)}
         pill={product?.rx && <Pill tone="danger" label={t`Prescription`} />}
         detail={describeQty(line)}
         value={formatMoney(line.amount)}
@@ -152,8 +151,8 @@ export const LineInCart = memo(function LineInCart({ lineKey, onDiscount }: Prop
   // The cart is listed newest first.
   const first = useCart(({ lines }) => lines.at(-1)?.key === lineKey);
   const last = useCart(({ lines }) => lines[0]?.key === lineKey);
-  // Like the controls, `SwipeToRemove` mounts after the line's first paint.
-  const isSwipeable = useDeferredValue(true, false);
+  // Like its controls, a scanned line's `SwipeToRemove` mounts after the first paint.
+  const isSwipeable = useDeferredValue(true, !first);
   const content = <LineContent lineKey={lineKey} onDiscount={onDiscount} />;
   return (
     <CardPart first={first} last={last}>

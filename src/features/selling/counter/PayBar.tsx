@@ -16,10 +16,10 @@ import type { PayType } from '@contracts/sales';
 import { useCart } from './cart';
 import { startPaying, useCheckout } from './checkout';
 import { discountLabel } from './DiscountSheet';
-import { nameOfLine } from './LineInCart';
+import { getLineName } from './lineName';
 import { usePricedCart } from './pricedCart';
 import { canBePaid } from './pricing';
-import { useCounterView } from './search';
+import { useCounterView } from './useCounterView';
 
 const PAY_ICONS: Record<PayType, IconName> = {
   cash: 'cash-outline',
@@ -49,7 +49,7 @@ function PayTypePicker() {
   );
 }
 
-function Obstacle() {
+function PaymentBlockedNotice() {
   const cart = usePricedCart();
   const error = useCheckout((checkout) => checkout.step === 'cart' && checkout.error);
   if (error) return <ErrorNotice error={error} />;
@@ -57,7 +57,7 @@ function Obstacle() {
     return <Notice tone="danger" message={describeLimit({ limit: 'amount', min: 0, max: LIMITS.amount })} />;
   const blocked = cart.lines.find(({ problem }) => problem);
   if (!blocked) return null;
-  const name = nameOfLine(blocked);
+  const name = getLineName(blocked);
   return (
     <Text variant="detail" tone="danger" numberOfLines={1}>{t`Fix this line to continue: ${name}`}</Text>
   );
@@ -68,7 +68,7 @@ export function PayBar({ onDiscount }: { onDiscount: () => void }) {
   const view = useCounterView();
   return (
     <Hideable hidden={view !== 'cart'} className="gap-2 px-5 py-3">
-      <Obstacle />
+      <PaymentBlockedNotice />
       <View className="flex-row gap-2">
         <PayTypePicker />
         <Button

@@ -17,15 +17,16 @@ import { LIMITS } from '@contracts/limits';
 import type { Product } from '@contracts/stockCopy';
 
 import { addOne } from './cart';
-import { CartSubtitle, EmptyCartButton } from './CartParts';
+import { CartSubtitle } from './CartSubtitle';
 import { CounterHeader } from './CounterHeader';
 import { CounterSheets, WHOLE_CART } from './CounterSheets';
+import { EmptyCartButton } from './EmptyCartButton';
 import { LineInCart } from './LineInCart';
-import { useOlderLineKeys } from './NewestLines';
 import { PayBar } from './PayBar';
 import { repriceCart } from './pricedCart';
 import { ProductToSell } from './ProductToSell';
 import { setQuery, useSearch } from './search';
+import { useRestoredLineKeys } from './useRestoredLineKeys';
 
 /** A cart line's key, or a search result. */
 type CounterRow = string | Product;
@@ -33,7 +34,7 @@ type CounterRow = string | Product;
 export function SellScreen() {
   const products = useProducts();
   const today = useToday();
-  const olderLineKeys = useOlderLineKeys();
+  const restoredLineKeys = useRestoredLineKeys();
   const [discounting, setDiscounting] = useState<string>();
   const list = useRef<FlashListRef<CounterRow>>(null);
   useEffect(() => repriceCart(), [today]);
@@ -44,7 +45,7 @@ export function SellScreen() {
     if (!query) return undefined;
     return searchProducts(products.data ?? [], query).filter(({ archived }) => !archived);
   }, [products.data, query]);
-  const rows: readonly CounterRow[] | undefined = products.data && (results ?? olderLineKeys);
+  const rows: readonly CounterRow[] | undefined = products.data && (results ?? restoredLineKeys);
 
   const addProduct = (productId: string, packId?: string) => {
     if (!addOne(productId, packId ?? null)) {
@@ -74,6 +75,7 @@ export function SellScreen() {
         header={
           <CounterHeader
             products={products.data}
+            restoredLineCount={restoredLineKeys.length}
             isDiscounting={Boolean(discounting)}
             onAdd={addProduct}
             onDiscount={setDiscounting}

@@ -11,6 +11,7 @@ import { commonRefusals, refusedAs } from '@contracts/refusal';
 import type { Sale } from '@contracts/sales';
 
 import { putBack, startNewCart, useCart } from './cart';
+import { repriceCart } from './pricedCart';
 import type { PricedCart } from './pricing';
 import { receiptOf } from '../receipts/receiptOf';
 
@@ -32,7 +33,11 @@ export const useCheckout = create<Checkout>(() => ({ step: 'cart' }));
 
 const moveTo = (checkout: Checkout) => useCheckout.setState(checkout, true);
 
-export const startPaying = () => moveTo({ step: 'paying' });
+export function startPaying() {
+  // The screen learns of a new day only on its next clock tick.
+  repriceCart();
+  moveTo({ step: 'paying' });
+}
 
 export function backToCart() {
   if (useCheckout.getState().step !== 'sending') moveTo(useCheckout.getInitialState());

@@ -9,7 +9,7 @@ import { dotted } from '@/lib/format';
 import type { Product } from '@contracts/stockCopy';
 import { availableStock, type ExpiryWindow, isExpired } from '@rules/lots';
 
-import { SoughtLot } from './SoughtLot';
+import { MatchedLot } from './MatchedLot';
 import { openProduct } from '../links';
 import { NameAndStock } from '../NameAndStock';
 import { ProductPills } from '../ProductPills';
@@ -31,7 +31,7 @@ export const ProductCard = memo(function ProductCard({ product, window }: Props)
         {nearest && <ExpiryPill expiry={nearest.expiry} />}
         <ProductPills product={product} window={window} />
       </View>
-      <SoughtLot product={product} />
+      <MatchedLot product={product} />
     </Touch>
   );
 });

@@ -16,9 +16,9 @@ import { searchProducts } from '@/lib/productSearch';
 import { useIsOwner } from '@/store/session';
 
 import { filterChoices, groupByFilter, type ProductFilter } from './filters';
+import { SearchQueryContext } from './MatchedLot';
 import { NoProducts } from './NoProducts';
 import { ProductCard } from './ProductCard';
-import { SearchQueryContext } from './SoughtLot';
 import { StockTiles } from './StockTiles';
 import { openEditor, openImport, openProduct } from '../links';
 

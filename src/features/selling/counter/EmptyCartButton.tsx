@@ -1,18 +1,11 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 
 import { Button } from '@/components/ui/Button';
 import { Hideable } from '@/components/ui/Hideable';
 import { showToast } from '@/store/toast';
 
 import { removeLines, useCart } from './cart';
-import { useCounterView } from './search';
-
-export function CartSubtitle() {
-  const count = useCart(({ lines }) => lines.length);
-  return count
-    ? plural(count, { one: '# line in the cart', other: '# lines in the cart' })
-    : t`Scan or search`;
-}
+import { useCounterView } from './useCounterView';
 
 export function EmptyCartButton() {
   const view = useCounterView();
