@@ -54,3 +54,13 @@ test("a cart left open can't be paid once its lot expires at midnight", async ({
   await expect(text(page, 'Not enough stock: 0 viên available.')).toBeVisible();
   await expect(counterOn(page).payButton).toBeDisabled();
 });
+
+test('a search result after the first eight can be added', async ({ open }) => {
+  const page = await openCart(open, 10);
+  await field(page, 'Name or barcode').fill('thuoc');
+  await button(page, 'See all 10 results').click();
+  await expect(button(page, / available/)).toHaveCount(10);
+  await button(page, 'Thuốc J').click();
+
+  await expect(field(page, 'Quantity: Thuốc J')).toHaveValue('2');
+});

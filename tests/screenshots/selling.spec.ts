@@ -5,7 +5,7 @@ import { postStockCheck } from '@contracts/stockChecks';
 import { capture, say, test as base } from './capture';
 import { button, expect, field, sheet, tab, text } from '../support/browser';
 import { cameraFixture } from '../support/camera';
-import { counterOn, goOffline } from '../support/counter';
+import { counterOn, goOffline, storeCart } from '../support/counter';
 import { givenOwner, givenProduct, givenStaff, inDays } from '../support/given';
 import { countOf } from '../support/goods';
 import { lineOf, minutesAgo, queuedSaleOf, sell } from '../support/sales';
@@ -56,6 +56,12 @@ test('the counter and past sales of a busy pharmacy', async ({ open, demo }) => 
   await capture(page, 'sell-best-sellers');
   await field(page, say('Name or barcode')).fill('500');
   await capture(page, 'sell-search');
+  await field(page, say('Name or barcode')).fill('a');
+  const seeAllButton = button(page, new RegExp(say('See all {count} results', { count: '\\d+' })));
+  await seeAllButton.scrollIntoViewIfNeeded();
+  await capture(page, 'sell-search-end');
+  await seeAllButton.click();
+  await capture(page, 'sell-search-all');
   await button(page, say('Sales history')).click();
   await capture(page, 'sales-history');
   await button(page, new RegExp(`HD-.*${say('Voided')}`))
@@ -68,6 +74,17 @@ test('the counter and past sales of a busy pharmacy', async ({ open, demo }) => 
   await capture(page, 'flagged-sale');
   await button(page, say('Post it')).click();
   await capture(page, 'flagged-post');
+});
+
+test('a restored cart with an added line', async ({ open }) => {
+  const owner = await givenOwner();
+  const restoredProduct = await givenProduct(owner, { lots: [{ qty: 9 }] });
+  await givenProduct(owner, { name: 'Vitamin C 500mg', lots: [{ qty: 9 }] });
+  const page = await open(owner, '/sell');
+  await storeCart(page, owner, [restoredProduct]);
+  await capture(page, 'sell-cart-restored');
+  await counterOn(page, say).add('Vitamin');
+  await capture(page, 'sell-cart-restored-and-added');
 });
 
 test('long names and large totals, offline', async ({ open }) => {

@@ -7,6 +7,7 @@ import { useCheckout } from './checkout';
 import { ProductFinder } from './ProductFinder';
 import { Shortcuts } from './Shortcuts';
 import { SoldCard } from './SoldCard';
+import { TopResults } from './TopResults';
 import { useCounterView } from './useCounterView';
 
 interface Props {
@@ -32,9 +33,8 @@ export function CounterHeader({ products, restoredLineCount, isDiscounting, onAd
       )}
       {products && (
         <>
-          <Hideable hidden={view !== 'cart'} className="gap-3">
-            <AddedLines restoredLineCount={restoredLineCount} onDiscount={onDiscount} />
-          </Hideable>
+          {view === 'results' && <TopResults products={products} onAdd={onAdd} />}
+          <AddedLines restoredLineCount={restoredLineCount} onDiscount={onDiscount} />
           <Hideable hidden={view !== 'shortcuts'} className="gap-3">
             <Shortcuts products={products} onAdd={onAdd} />
           </Hideable>

@@ -4,13 +4,11 @@ import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { Screen } from '@/components/navigation/Screen';
-import { Empty } from '@/components/ui/Empty';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { RowList } from '@/components/ui/RowList';
 import { useProducts } from '@/hooks/useProducts';
 import { useToday } from '@/hooks/useToday';
 import { haptics } from '@/lib/haptics';
-import { searchProducts } from '@/lib/productSearch';
 import { describeLimit } from '@/lib/refusals/common';
 import { showToast } from '@/store/toast';
 import { LIMITS } from '@contracts/limits';
@@ -25,11 +23,13 @@ import { LineInCart } from './LineInCart';
 import { PayBar } from './PayBar';
 import { repriceCart } from './pricedCart';
 import { ProductToSell } from './ProductToSell';
-import { setQuery, useSearch } from './search';
+import { searchCurrentProducts, setQuery, TOP_RESULT_COUNT, useSearch } from './search';
 import { useRestoredLineKeys } from './useRestoredLineKeys';
 
-/** A cart line's key, or a search result. */
+/** A restored line's key, or a search result after the top ones. The header holds all other content. */
 type CounterRow = string | Product;
+
+const NO_ROWS: readonly CounterRow[] = [];
 
 export function SellScreen() {
   const products = useProducts();
@@ -40,12 +40,17 @@ export function SellScreen() {
   useEffect(() => repriceCart(), [today]);
   useEffect(() => () => setQuery(''), []);
 
-  const query = useSearch((search) => search.query);
-  const results = useMemo(() => {
-    if (!query) return undefined;
-    return searchProducts(products.data ?? [], query).filter(({ archived }) => !archived);
-  }, [products.data, query]);
-  const rows: readonly CounterRow[] | undefined = products.data && (results ?? restoredLineKeys);
+  const isSearching = useSearch(({ query }) => query !== '');
+  const expandedQuery = useSearch(({ query, isExpanded }) => isExpanded && query);
+  const furtherResults = useMemo(
+    () =>
+      expandedQuery
+        ? searchCurrentProducts(products.data ?? [], expandedQuery).slice(TOP_RESULT_COUNT)
+        : NO_ROWS,
+    [products.data, expandedQuery],
+  );
+  // An empty list keeps one identity, so that starting or ending a search doesn't re-render it.
+  const rows = isSearching || !restoredLineKeys.length ? furtherResults : restoredLineKeys;
 
   const addProduct = (productId: string, packId?: string) => {
     if (!addOne(productId, packId ?? null)) {
@@ -70,7 +75,7 @@ export function SellScreen() {
       <RowList
         ref={list}
         read={products}
-        rows={rows}
+        rows={products.data && rows}
         keyOf={(row) => (typeof row === 'string' ? row : row.id)}
         header={
           <CounterHeader
@@ -87,23 +92,15 @@ export function SellScreen() {
           ) : (
             <ProductToSell
               product={row}
-              first={row === results?.[0]}
-              last={row === results?.at(-1)}
+              first={false}
+              last={row === furtherResults.at(-1)}
               today={today}
               onAdd={addProduct}
             />
           )
         }
         footer={<EmptyCartButton />}
-        empty={
-          results ? (
-            <Empty
-              icon="search-outline"
-              title={t`No product matches`}
-              message={t`Try the active ingredient, or fewer letters.`}
-            />
-          ) : null
-        }
+        empty={null}
       />
       <PayBar onDiscount={() => setDiscounting(WHOLE_CART)} />
       <CounterSheets discounting={discounting} onDiscountDone={() => setDiscounting(undefined)} />

@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/useToday';
 import type { Product } from '@contracts/stockCopy';
 
 import { NothingToSell } from './NothingToSell';
-import { ProductToSell } from './ProductToSell';
+import { ProductRows } from './ProductRows';
 import { useShortcuts } from '../queries';
 
 interface Props {
@@ -23,16 +23,7 @@ export function Shortcuts({ products, onAdd }: Props) {
       <Text variant="heading" role="heading" aria-level={2} className="px-1 pt-1">
         {areBestSellers ? t`Best sellers` : t`Ready to sell`}
       </Text>
-      {offered.map((product, index) => (
-        <ProductToSell
-          key={product.id}
-          product={product}
-          first={index === 0}
-          last={index === offered.length - 1}
-          today={today}
-          onAdd={onAdd}
-        />
-      ))}
+      <ProductRows products={offered} onAdd={onAdd} />
     </>
   );
 }
