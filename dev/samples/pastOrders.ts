@@ -3,8 +3,8 @@ import { database } from '../localSupabase';
 const LINES_PER_ORDER = 20;
 
 /**
- * Inserts `orderCount` received orders, spread over a year and over `supplierIds`. Their lines are items that the
- * pharmacy has linked. They have no Goods In, so they move no stock.
+ * Inserts up to `orderCount` received orders of linked items, spread over a year and over `supplierIds`. A supplier
+ * with no linked item gets none. The orders have no Goods In, so they move no stock.
  */
 export async function insertPastOrders(pharmacyId: string, supplierIds: string[], orderCount: number) {
   await database()`
