@@ -1,4 +1,4 @@
-import { button, expect, field, text, test } from '../support/browser';
+import { button, expect, field, tab, text, test } from '../support/browser';
 import { counterOn, storeCart } from '../support/counter';
 import { givenOwner, givenProduct, inDays } from '../support/given';
 import { times } from '../support/outcomes';
@@ -36,9 +36,9 @@ test('the Tab key skips the cart during a search', async ({ open }) => {
   const page = await openCart(open, 2);
   await counterOn(page).add('Vitamin C');
   await field(page, 'Name or barcode').fill('thuoc a');
-  await button(page, 'Clear search').press('Tab');
+  await button(page, /^Thuốc A.* available/).press('Tab');
 
-  await expect(button(page, /^Thuốc A.* available/)).toBeFocused();
+  await expect(tab(page, 'Sell')).toBeFocused();
 });
 
 test("a cart left open can't be paid once its lot expires at midnight", async ({ open }) => {
