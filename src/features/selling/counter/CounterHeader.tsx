@@ -35,11 +35,12 @@ export function CounterHeader({ products, restoredLineCount, isDiscounting, onAd
         <>
           {view === 'results' && <TopResults products={products} onAdd={onAdd} />}
           <AddedLines restoredLineCount={restoredLineCount} onDiscount={onDiscount} />
-          <Hideable hidden={view !== 'shortcuts'} className="gap-3">
-            <Shortcuts products={products} onAdd={onAdd} />
-          </Hideable>
         </>
       )}
+      {/* Mounted while the stock loads, so that the best sellers are fetched at the same time. */}
+      <Hideable hidden={view !== 'shortcuts'} className="gap-3">
+        <Shortcuts products={products ?? []} onAdd={onAdd} />
+      </Hideable>
     </>
   );
 }
