@@ -71,6 +71,15 @@ export async function fillIn(scope, values) {
   for (const [label, value] of Object.entries(values)) await field(scope, label).fill(value);
 }
 
+/** Saves `draft` as `person`'s draft called `name`. The app reads it at its next start. */
+export async function storeDraft(page, person, name, draft) {
+  const { profile } = await person.send(myAccount, {});
+  await page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [`senkho/v1/drafts/${profile.id}/${name}`, JSON.stringify(draft)],
+  );
+}
+
 /** The server carries out the next call of `name`, and its reply never arrives. */
 export async function loseNextReply(page, name) {
   await page.route(`**/v1/{rpc/,}${name}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });

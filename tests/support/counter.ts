@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { myAccount } from '@contracts/account';
-
-import { button, expect, field, sheet } from './browser';
+import { button, expect, field, sheet, storeDraft } from './browser';
 import { sql } from './given';
 
 const inEnglish = (message) => message;
@@ -30,7 +28,6 @@ export function counterOn(page, say = inEnglish) {
 
 /** Restarts the app with a saved cart that holds one of each of `products`. */
 export async function storeCart(page, seller, products) {
-  const { profile } = await seller.send(myAccount, {});
   const lines = products.map(({ id }) => ({
     key: id,
     product_id: id,
@@ -39,10 +36,7 @@ export async function storeCart(page, seller, products) {
     discount: null,
   }));
   const cart = { id: randomUUID(), lines, openKey: null, discount: null, pay_type: 'cash' };
-  await page.evaluate(
-    ([key, draft]) => localStorage.setItem(key, draft),
-    [`senkho/v1/drafts/${profile.id}/sale`, JSON.stringify(cart)],
-  );
+  await storeDraft(page, seller, 'sale', cart);
   await page.reload();
 }
 

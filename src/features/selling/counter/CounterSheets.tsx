@@ -7,7 +7,7 @@ import { DiscountSheet } from './DiscountSheet';
 import { getLineName } from './lineName';
 import { PaymentSheet } from './PaymentSheet';
 import { usePricedCart } from './pricedCart';
-import { canBePaid } from './pricing';
+import { canBePaid, findLine } from './pricing';
 
 export const WHOLE_CART = 'whole cart';
 
@@ -32,7 +32,7 @@ export function CounterSheets({ discounting, onDiscountDone }: Props) {
     return <PaymentSheet busy cart={checkout.cart} payType={checkout.sale.pay_type} />;
   if (checkout.step === 'paying') return <PaymentSheet busy={interrupted} cart={cart} payType={pay_type} />;
 
-  const line = cart.lines.find(({ key }) => key === discounting);
+  const line = findLine(cart, discounting);
   if (line) {
     return (
       <DiscountSheet

@@ -24,11 +24,9 @@ import { changeLine, removeLines, toggleLine, useCart } from './cart';
 import { discountLabel } from './DiscountSheet';
 import { getLineName } from './lineName';
 import { usePricedCart } from './pricedCart';
-import type { PricedCart, PricedLine } from './pricing';
+import { findLine, type PricedLine } from './pricing';
 import { DiscountNote } from '../receipts/SaleParts';
 import { describeQty } from '../receipts/saleWords';
-
-const findLine = ({ lines }: PricedCart, lineKey: string) => lines.find(({ key }) => key === lineKey);
 
 function removeLine(lineKey: string) {
   const line = findLine(usePricedCart.getState(), lineKey);

@@ -18,7 +18,7 @@ import { startPaying, useCheckout } from './checkout';
 import { discountLabel } from './DiscountSheet';
 import { getLineName } from './lineName';
 import { usePricedCart } from './pricedCart';
-import { canBePaid } from './pricing';
+import { canBePaid, type PricedCart } from './pricing';
 import { useCounterView } from './useCounterView';
 
 const PAY_ICONS: Record<PayType, IconName> = {
@@ -49,8 +49,7 @@ function PayTypePicker() {
   );
 }
 
-function PaymentBlockedNotice() {
-  const cart = usePricedCart();
+function PaymentBlockedNotice({ cart }: { cart: PricedCart }) {
   const error = useCheckout((checkout) => checkout.step === 'cart' && checkout.error);
   if (error) return <ErrorNotice error={error} />;
   if (cart.overLimit)
@@ -68,7 +67,7 @@ export function PayBar({ onDiscount }: { onDiscount: () => void }) {
   const view = useCounterView();
   return (
     <Hideable hidden={view !== 'cart'} className="gap-2 px-5 py-3">
-      <PaymentBlockedNotice />
+      <PaymentBlockedNotice cart={cart} />
       <View className="flex-row gap-2">
         <PayTypePicker />
         <Button

@@ -23,7 +23,7 @@ import { LineInCart } from './LineInCart';
 import { PayBar } from './PayBar';
 import { repriceCart } from './pricedCart';
 import { ProductToSell } from './ProductToSell';
-import { searchCurrentProducts, setQuery, TOP_RESULT_COUNT, useSearch } from './search';
+import { searchCurrentProducts, setQuery, TOP_RESULT_COUNT, useIsSearching, useSearch } from './search';
 import { useRestoredLineKeys } from './useRestoredLineKeys';
 
 /** A restored line's key, or a search result after the top ones. The header holds all other content. */
@@ -40,7 +40,7 @@ export function SellScreen() {
   useEffect(() => repriceCart(), [today]);
   useEffect(() => () => setQuery(''), []);
 
-  const isSearching = useSearch(({ query }) => query !== '');
+  const isSearching = useIsSearching();
   const expandedQuery = useSearch(({ query, isExpanded }) => isExpanded && query);
   const furtherResults = useMemo(
     () =>

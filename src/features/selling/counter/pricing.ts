@@ -88,5 +88,8 @@ export function priceCart(
 
 export type PricedCart = ReturnType<typeof priceCart>;
 
+export const findLine = ({ lines }: PricedCart, lineKey: string | undefined) =>
+  lines.find(({ key }) => key === lineKey);
+
 export const canBePaid = ({ lines, overLimit }: PricedCart) =>
   lines.length > 0 && !overLimit && lines.every(({ problem }) => !problem);
